@@ -1,0 +1,44 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['src', 'test', 'scripts', 'plugins'].map((directory) => `<rootDir>/${directory}`),
+    testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/emptyModule.js',
+      '^~/(.*)$': '<rootDir>/src/$1',
+    },
+  };
+}
+
+// Suites whose behavior depends on the platform run under both presets; the rest run once.
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject('ios', ['**/*.test.{js,ts,tsx}']),
+    createProject('android', ['test/acceptance/*.test.tsx', 'src/services/**/*.test.{ts,tsx}']),
+  ],
+};

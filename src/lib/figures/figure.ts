@@ -1,0 +1,16 @@
+/** SVG markup without text, and the size of its viewBox. Renderers set labels as real text. */
+export interface Figure {
+  svg: string;
+  width: number;
+  height: number;
+}
+
+export function createFigure(width: number, height: number, content: string): Figure {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${content}</svg>`;
+  return { svg, width, height };
+}
+
+/** Rounds to two decimals, which keeps the markup short. */
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
