@@ -1,0 +1,25 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** A form's photo: a file in the photo directory, or the picker's temporary file. */
+export type PhotoSelection = { kind: 'stored'; path: string } | { kind: 'picked'; uri: string };
+
+export type PhotoPickResult =
+  | { status: 'picked'; uri: string }
+  | { status: 'cancelled' }
+  | { status: 'denied' };
+
+/** Every `path` is relative to the document directory. Removing a missing file does nothing. */
+export interface PhotoService {
+  requestPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** The URI of a photo that was picked while Android had destroyed the activity. */
+  getPendingPhoto(): Promise<string | null>;
+  discardPickedPhoto(uri: string): void;
+  /** Re-encodes the picked file and writes the result to `path`. */
+  importPhoto(uri: string, path: string): Promise<void>;
+  getPhotoUri(path: string): string;
+  hasPhoto(path: string): boolean;
+  readPhoto(path: string): Promise<Uint8Array>;
+  writePhoto(path: string, bytes: Uint8Array): Promise<void>;
+  removePhoto(path: string): Promise<void>;
+  removePhotoDirectory(path: string): Promise<void>;
+}

@@ -1,0 +1,20 @@
+import type { Hemisphere } from './time';
+
+export const APPEARANCES = ['light', 'dark', 'system'] as const;
+export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
+export const EXPORT_FORMATS = ['image', 'pdf'] as const;
+export const IMAGE_LAYOUTS = ['whole', 'summary'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+export type ImageLayout = (typeof IMAGE_LAYOUTS)[number];
+
+export interface Settings {
+  appearance: Appearance;
+  hemisphere: Hemisphere;
+  temperatureUnit: TemperatureUnit;
+  exportFormat: ExportFormat;
+  imageLayout: ImageLayout;
+  lastBackupAt: string | null;
+}
