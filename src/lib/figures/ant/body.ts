@@ -1,0 +1,68 @@
+import type { Anatomy } from './anatomy';
+import { createGaster } from './gaster';
+import type { Gaster } from './gaster';
+import { createHead, drawHeadFeatures } from './head';
+import { createMandibles, drawMandibles } from './mandibles';
+import type { Mandible } from './mandibles';
+import type { Attributes } from './markup';
+import { createMesosoma } from './mesosoma';
+import type { Mesosoma } from './mesosoma';
+import { createGradient } from './paint';
+import type { Pose } from './pose';
+import { drawSclerite } from './sclerite';
+import type { Sclerite } from './sclerite';
+import { drawMarking, drawTergites } from './tergites';
+import { createWaist, drawPeduncle } from './waist';
+import type { Waist } from './waist';
+
+/** The parts that count toward the body length. */
+export interface Body {
+  mandibles: Mandible[];
+  head: Sclerite;
+  mesosoma: Mesosoma;
+  waist: Waist;
+  gaster: Gaster;
+}
+
+const REPLETE_COLOR = '#E39A26';
+
+export function createBody(anatomy: Anatomy, pose: Pose): Body {
+  const head = createHead(anatomy, pose.headRotation);
+  const mesosoma = createMesosoma(anatomy);
+  const waist = createWaist(anatomy, mesosoma);
+  const gaster = createGaster(anatomy, waist.end, pose.gasterRotation);
+  return { mandibles: createMandibles(anatomy, head), head, mesosoma, waist, gaster };
+}
+
+export function drawBody(anatomy: Anatomy, body: Body, idPrefix: string): string {
+  const { marking, subcaste, surface } = anatomy;
+  const { mandibles, head, mesosoma, waist, gaster } = body;
+
+  // Parts of the same color share one gradient.
+  const definitions = new Set<string>();
+  function registerGradient(color: string): Attributes {
+    const gradient = createGradient(`${idPrefix}-${color.slice(1)}`, color, surface.gloss);
+    definitions.add(gradient.definition);
+    return gradient.paint;
+  }
+
+  const mesosomaPaint = registerGradient(anatomy.mesosoma.color);
+  const gasterPaint = registerGradient(
+    subcaste === 'replete' ? REPLETE_COLOR : anatomy.gaster.color,
+  );
+  const layers = [
+    drawPeduncle(anatomy, waist),
+    drawSclerite(gaster, gasterPaint),
+    marking
+      ? drawMarking(gaster, marking.pattern, registerGradient(marking.color), `${idPrefix}-marking`)
+      : '',
+    drawTergites(anatomy, gaster),
+    ...[mesosoma, ...mesosoma.plates, ...waist.nodes].map((part) =>
+      drawSclerite(part, mesosomaPaint),
+    ),
+    drawMandibles(anatomy, mandibles),
+    drawSclerite(head, registerGradient(anatomy.head.color)),
+    drawHeadFeatures(anatomy, head),
+  ];
+  return `<defs>${Array.from(definitions).join('')}</defs><g id="${idPrefix}-body">${layers.join('')}</g>`;
+}

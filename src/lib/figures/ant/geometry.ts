@@ -1,0 +1,68 @@
+/**
+ * Ant coordinates: the head points to negative y, the right side is positive x, the neck is the
+ * origin and a worker is about 1000 units long. A third entry marks a sharp corner of a curve.
+ */
+export type Point = readonly [x: number, y: number, corner?: 'corner'];
+
+export interface Bounds {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export function interpolate(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return [interpolate(start[0], end[0], fraction), interpolate(start[1], end[1], fraction)];
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end[0] - start[0], end[1] - start[1]);
+}
+
+/** Returns the direction in degrees, clockwise from the ant's front. */
+export function getHeading(start: Point, end: Point): number {
+  return (Math.atan2(end[0] - start[0], start[1] - end[1]) * 180) / Math.PI;
+}
+
+export function movePoint([x, y]: Point, heading: number, distance: number): Point {
+  const radians = (heading * Math.PI) / 180;
+  return [x + Math.sin(radians) * distance, y - Math.cos(radians) * distance];
+}
+
+export function translatePoint([x, y, corner]: Point, offset: Point): Point {
+  return [x + offset[0], y + offset[1], corner];
+}
+
+export function scalePoint([x, y, corner]: Point, scaleX: number, scaleY: number): Point {
+  return [x * scaleX, y * scaleY, corner];
+}
+
+/** Rotates clockwise about the origin, like SVG's rotate(). */
+export function rotatePoint([x, y, corner]: Point, degrees: number): Point {
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  return [x * cosine - y * sine, x * sine + y * cosine, corner];
+}
+
+export function getBounds(points: Point[]): Bounds {
+  const xValues = points.map((point) => point[0]);
+  const yValues = points.map((point) => point[1]);
+  const left = Math.min(...xValues);
+  const top = Math.min(...yValues);
+  return { left, top, width: Math.max(...xValues) - left, height: Math.max(...yValues) - top };
+}
+
+/** Returns `count` evenly spaced values from `start` to `end`, both included. */
+export function createRange(start: number, end: number, count: number): number[] {
+  return Array.from({ length: count }, (_, index) =>
+    interpolate(start, end, index / Math.max(1, count - 1)),
+  );
+}
+
+/** The sign of x on the ant's left and right side. */
+export const SIDES = [-1, 1] as const;
+export type Side = (typeof SIDES)[number];

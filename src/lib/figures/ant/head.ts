@@ -1,0 +1,64 @@
+import type { Anatomy } from './anatomy';
+import { SIDES, rotatePoint, scalePoint } from './geometry';
+import type { Point } from './geometry';
+import { HEAD_SHAPES } from './headShapes';
+import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
+import { darkenColor, getFlatPaint, lightenColor, mixColors } from './paint';
+import { createSclerite, mapProfilePoint } from './sclerite';
+import type { Sclerite } from './sclerite';
+
+const FRONTAL_LOBE_COLOR = '#B9772F';
+
+// prettier-ignore
+const FEATURES = {
+  clypeus: [[-0.56, 0.1], [-0.3, 0.17], [0, 0.22], [0.3, 0.17], [0.56, 0.1]],
+  frontalCarina: [[0.14, 0.22], [0.2, 0.36], [0.19, 0.5]],
+  ocularFurrow: [[0.1, 0.46], [0.46, 0.5], [0.8, 0.62]],
+  frontalLobe: [[0.3, 0.05, 'corner'], [0.58, 0], [0.9, 0.22], [0.98, 0.58, 'corner'], [0.66, 0.3]],
+  truncation: [[0, 0], [0.94, 0.05, 'corner'], [0.66, 0.2], [0, 0.25], [-0.66, 0.2], [-0.94, 0.05, 'corner']],
+} satisfies Record<string, Point[]>;
+
+function getOcciputPosition({ profile }: Pick<Sclerite, 'profile'>): number {
+  return profile[profile.length - 1][1];
+}
+
+export function createHead({ head, build }: Anatomy, rotation: number): Sclerite {
+  const shape = HEAD_SHAPES[head.shape];
+  const length = shape.length * head.size;
+  const halfWidth = shape.halfWidth * head.size * Math.sqrt(build);
+  const origin = rotatePoint([0, 10 - length * getOcciputPosition(shape)], rotation);
+  return createSclerite({ profile: shape.profile, length, halfWidth }, origin, rotation);
+}
+
+function mirrorFeature(points: Point[]): Point[][] {
+  return SIDES.map((side) => points.map((point) => scalePoint(point, side, 1)));
+}
+
+function mapFeatures(head: Sclerite, features: Point[][]): Point[][] {
+  return features.map((points) => points.map((point) => mapProfilePoint(head, point)));
+}
+
+/** Draws the sutures, or the plates that replace them on a shield or a truncate head. */
+export function drawHeadFeatures(anatomy: Anatomy, head: Sclerite): string {
+  const { shape, color } = anatomy.head;
+  if (shape === 'shield') {
+    const lobes = mapFeatures(head, mirrorFeature(FEATURES.frontalLobe));
+    return drawPath(lobes.map(traceShape), getFlatPaint(mixColors(color, FRONTAL_LOBE_COLOR, 0.6)));
+  }
+  if (shape === 'truncate') {
+    const plates = mapFeatures(head, [FEATURES.truncation]);
+    return drawPath(plates.map(traceShape), getFlatPaint(lightenColor(color, 0.3)));
+  }
+  const hasLobes = ['bilobed', 'heart', 'pear'].includes(shape);
+  const furrow: Point[] = [
+    [0, 0.28],
+    [0, hasLobes ? getOcciputPosition(head) : 0.56],
+  ];
+  const sutures = mapFeatures(head, [
+    FEATURES.clypeus,
+    furrow,
+    ...mirrorFeature(FEATURES.frontalCarina),
+    ...(shape === 'pear' ? mirrorFeature(FEATURES.ocularFurrow) : []),
+  ]);
+  return drawStroke(sutures.map(traceCurve), darkenColor(color, 0.6), 3, 0.6);
+}

@@ -1,0 +1,97 @@
+import type { Anatomy } from './anatomy';
+import { SIDES, createRange, getHeading, interpolatePoint, movePoint } from './geometry';
+import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } from './limbSegment';
+import type { LimbSegment } from './limbSegment';
+import { drawFill, drawPath, drawStroke, tracePolyline } from './markup';
+import { darkenColor, getFlatPaint, lightenColor, mixColors } from './paint';
+import type { Pose } from './pose';
+import { mapSurfacePoint } from './sclerite';
+import type { Sclerite } from './sclerite';
+
+export interface Leg {
+  coxa: LimbSegment;
+  femur: LimbSegment;
+  tibia: LimbSegment;
+  tarsus: LimbSegment[];
+}
+
+const TARSUS_TINT = '#A8703A';
+
+/** Fore, middle and hind leg. The lengths are foreshortened, as seen from above. */
+const LEG_SHAPES = [
+  { position: 0.34, femurLength: 146, tibiaLength: 132, tarsusLength: 150 },
+  { position: 0.62, femurLength: 162, tibiaLength: 156, tarsusLength: 180 },
+  { position: 0.82, femurLength: 220, tibiaLength: 208, tarsusLength: 240 },
+];
+
+const TARSOMERE_FRACTIONS = [0.46, 0.17, 0.13, 0.1, 0.14];
+
+export function createLegs(anatomy: Anatomy, mesosoma: Sclerite, pose: Pose): Leg[] {
+  const { build, limbs } = anatomy;
+  return SIDES.flatMap((side) =>
+    LEG_SHAPES.map((shape, index) => {
+      const headings = (side < 0 ? pose.left : pose.right).legs[index];
+      const [femurHeading, tibiaHeading, tarsusHeading] = headings.map((angle) => side * angle);
+      const origin = mapSurfacePoint(mesosoma, [side * 0.5, shape.position]);
+      const [coxa, femur] = createChain(origin, femurHeading, 0, [
+        { length: 16 + mesosoma.halfWidth * 0.4, radius: 21 * build },
+        { length: shape.femurLength * limbs.length, radius: 17 * build },
+      ]);
+      const [tibia] = createChain(femur.end, tibiaHeading, 0, [
+        { length: shape.tibiaLength * limbs.length, radius: 12 * build },
+      ]);
+      const tarsomeres = TARSOMERE_FRACTIONS.map((fraction) => ({
+        length: fraction * shape.tarsusLength * limbs.length,
+        radius: (6.4 + 2 * fraction) * build,
+      }));
+      const tarsus = createChain(
+        tibia.end,
+        tarsusHeading,
+        side * (index === 0 ? 4 : -4),
+        tarsomeres,
+      );
+      return { coxa, femur, tibia, tarsus };
+    }),
+  );
+}
+
+function traceClaws({ tarsus }: Leg): string {
+  const { start, end } = tarsus[tarsus.length - 1];
+  const heading = getHeading(start, end);
+  return tracePolyline([movePoint(end, heading - 38, 13), end, movePoint(end, heading + 38, 13)]);
+}
+
+/** The first bristle lies at the end of the tibia, where it stands for the spur. */
+function traceBristles({ start, end, radius }: LimbSegment, count: number): string[] {
+  const heading = getHeading(start, end);
+  return createRange(1, 0.25, count).map((position, index) => {
+    const side = SIDES[index % 2];
+    const base = movePoint(
+      interpolatePoint(start, end, position),
+      heading + side * 90,
+      radius * 0.8,
+    );
+    return tracePolyline([base, movePoint(base, heading + side * 32, 20)]);
+  });
+}
+
+export function drawLegs({ limbs, surface }: Anatomy, legs: Leg[]): string {
+  const femora = legs.map((leg) => leg.femur);
+  const tibiae = legs.map((leg) => leg.tibia);
+  const coxae = legs.map((leg) => leg.coxa);
+  const tarsomeres = legs.flatMap((leg) => leg.tarsus);
+  const bristles = tibiae.flatMap((tibia) =>
+    traceBristles(tibia, 1 + Math.round(surface.hair * 6)),
+  );
+  return [
+    drawStroke([...legs.map(traceClaws), ...bristles], darkenColor(limbs.color, 0.4), 2.4, 0.8),
+    drawPath(tarsomeres.map(traceCone), getFlatPaint(mixColors(limbs.color, TARSUS_TINT, 0.3))),
+    drawPath(tibiae.map(traceClub), getFlatPaint(limbs.color)),
+    drawPath([...coxae, ...femora].map(traceSpindle), getFlatPaint(darkenColor(limbs.color, 0.12))),
+    drawFill(
+      [...femora, ...tibiae].map(traceLimbHighlight),
+      lightenColor(limbs.color, 1.1),
+      0.4 + 0.35 * surface.gloss,
+    ),
+  ].join('');
+}

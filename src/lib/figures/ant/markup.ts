@@ -1,0 +1,95 @@
+import { roundCoordinate } from '../figure';
+import type { Point } from './geometry';
+import { fitSpline } from './spline';
+
+export type Attributes = Record<string, string | number>;
+
+/** Integer offsets keep the markup short; one unit is a thousandth of the body length. */
+function formatOffsets(origin: Point, points: Point[]): string {
+  const originX = Math.round(origin[0]);
+  const originY = Math.round(origin[1]);
+  return points
+    .map(([x, y]) => `${Math.round(x) - originX} ${Math.round(y) - originY}`)
+    .join(' ')
+    .replaceAll(' -', '-');
+}
+
+function traceMove(point: Point): string {
+  return `M${formatOffsets([0, 0], [point])}`;
+}
+
+function traceSpline(points: Point[], isClosed: boolean): string {
+  const commands = fitSpline(points, isClosed).map(([start, startHandle, endHandle, end]) =>
+    start[2] && end[2]
+      ? `l${formatOffsets(start, [end])}`
+      : `c${formatOffsets(start, [startHandle, endHandle, end])}`,
+  );
+  return traceMove(points[0]) + commands.join('');
+}
+
+/** Subpaths of opposite winding would cut holes into each other where they overlap. */
+function orientClockwise(points: Point[]): Point[] {
+  const signedArea = points.reduce((sum, [x, y], index) => {
+    const next = points[(index + 1) % points.length];
+    return sum + x * next[1] - next[0] * y;
+  }, 0);
+  return signedArea < 0 ? [...points].reverse() : points;
+}
+
+/** Returns path data for an open, smooth curve. */
+export function traceCurve(points: Point[]): string {
+  return traceSpline(points, false);
+}
+
+/** Returns path data for a closed, smooth shape. */
+export function traceShape(points: Point[]): string {
+  return `${traceSpline(orientClockwise(points), true)}z`;
+}
+
+export function tracePolyline(points: Point[]): string {
+  const commands = points.slice(1).map((end, index) => `l${formatOffsets(points[index], [end])}`);
+  return traceMove(points[0]) + commands.join('');
+}
+
+export function tracePolygon(points: Point[]): string {
+  return `${tracePolyline(orientClockwise(points))}z`;
+}
+
+export function traceQuadratic(start: Point, handle: Point, end: Point): string {
+  return `${traceMove(start)}q${formatOffsets(start, [handle, end])}`;
+}
+
+export function traceCircle([x, y]: Point, radius: number): string {
+  const size = Math.max(1, Math.round(radius));
+  const arc = `a${size} ${size} 0 0 1`;
+  return `${traceMove([x - size, y])}${arc} ${2 * size} 0${arc} ${-2 * size} 0z`;
+}
+
+/** Merges `subpaths` into one element, because each element is a native view on a phone. */
+export function drawPath(subpaths: string[], attributes: Attributes): string {
+  if (subpaths.length === 0) {
+    return '';
+  }
+  const attributeList = Object.entries(attributes).map(
+    ([name, value]) => `${name}="${typeof value === 'number' ? roundCoordinate(value) : value}"`,
+  );
+  return `<path d="${subpaths.join('')}" ${attributeList.join(' ')}/>`;
+}
+
+export function drawFill(subpaths: string[], color: string, opacity: number): string {
+  return drawPath(subpaths, { fill: color, 'fill-opacity': opacity });
+}
+
+export function drawStroke(
+  subpaths: string[],
+  color: string,
+  width: number,
+  opacity: number,
+): string {
+  return drawPath(subpaths, {
+    fill: 'none',
+    stroke: color,
+    'stroke-width': width,
+    'stroke-opacity': opacity,
+  });
+}

@@ -1,0 +1,98 @@
+import type { Anatomy } from './anatomy';
+import type { Point } from './geometry';
+import { ELLIPSE_PROFILE, createSclerite } from './sclerite';
+import type { Sclerite, ScleriteShape } from './sclerite';
+
+/** Position and size in fractions of the mesosoma's `length` and `halfWidth`. */
+type PlateShape = [profile: Point[], start: number, end: number, halfWidth: number];
+
+interface MesosomaShape extends ScleriteShape {
+  /** Dorsal plates in painting order. */
+  plates: PlateShape[];
+}
+
+export interface Mesosoma extends Sclerite {
+  plates: Sclerite[];
+}
+
+// prettier-ignore
+const PRONOTUM: Point[] = [[0, 0], [0.56, 0.12], [1, 0.56], [0.72, 0.92], [0, 1]];
+// prettier-ignore
+const NOTUM: Point[] = [[0, 0], [0.92, 0.26], [0.72, 0.86], [0, 1]];
+// prettier-ignore
+const SCUTUM: Point[] = [[0, 0], [0.72, 0.16], [1, 0.62], [0.74, 0.95], [0, 1]];
+
+// prettier-ignore
+const WORKER_SHAPES: Record<Anatomy['mesosoma']['shape'], MesosomaShape> = {
+  tapered: {
+    length: 315, halfWidth: 74,
+    profile: [[0, 0], [0.36, 0.03], [0.98, 0.26], [0.8, 0.5], [0.64, 0.72], [0.5, 0.94], [0, 1]],
+    plates: [[ELLIPSE_PROFILE, 0.56, 0.99, 0.52], [PRONOTUM, 0.04, 0.48, 1], [NOTUM, 0.34, 0.68, 0.68]],
+  },
+  hourglass: {
+    length: 295, halfWidth: 68,
+    profile: [
+      [0, 0], [0.36, 0.03], [0.98, 0.26], [0.74, 0.48], [0.58, 0.62], [0.72, 0.8], [0.54, 0.96], [0, 1],
+    ],
+    plates: [[SCUTUM, 0.64, 0.99, 0.66], [PRONOTUM, 0.04, 0.46, 1], [NOTUM, 0.31, 0.62, 0.62]],
+  },
+  domed: {
+    length: 280, halfWidth: 70,
+    profile: [
+      [0, 0], [0.38, 0.03], [0.98, 0.26], [0.78, 0.5], [0.58, 0.65], [0.64, 0.82], [0.48, 0.97], [0, 1],
+    ],
+    plates: [[SCUTUM, 0.62, 0.98, 0.54], [NOTUM, 0.36, 0.66, 0.62], [PRONOTUM, 0.04, 0.52, 1]],
+  },
+  cylindrical: {
+    length: 320, halfWidth: 68,
+    profile: [
+      [0, 0], [0.42, 0.03], [0.98, 0.22], [0.82, 0.44], [0.74, 0.62], [0.76, 0.82], [0.58, 0.97], [0, 1],
+    ],
+    plates: [[SCUTUM, 0.48, 0.99, 0.66], [PRONOTUM, 0.03, 0.4, 1], [NOTUM, 0.33, 0.55, 0.66]],
+  },
+  slender: {
+    length: 335, halfWidth: 62,
+    profile: [
+      [0, 0], [0.32, 0.04], [0.96, 0.28], [0.62, 0.48], [0.52, 0.6], [0.72, 0.8], [0.52, 0.96], [0, 1],
+    ],
+    plates: [[SCUTUM, 0.62, 0.99, 0.66], [NOTUM, 0.38, 0.64, 0.52], [PRONOTUM, 0.07, 0.45, 1]],
+  },
+  armored: {
+    length: 270, halfWidth: 104,
+    profile: [
+      [0, 0], [0.5, 0.05], [0.98, 0.16, 'corner'], [0.86, 0.42], [0.6, 0.52, 'corner'],
+      [0.54, 0.66, 'corner'], [0.68, 0.76], [0.52, 0.96, 'corner'], [0, 1],
+    ],
+    plates: [[SCUTUM, 0.62, 0.98, 0.54], [NOTUM, 0.06, 0.64, 0.82]],
+  },
+  shield: {
+    length: 215, halfWidth: 102,
+    profile: [
+      [0, 0], [0.5, 0.06], [1, 0.16, 'corner'], [0.9, 0.46], [0.72, 0.56, 'corner'], [0.76, 0.76],
+      [0.5, 0.95, 'corner'], [0, 1],
+    ],
+    plates: [[NOTUM, 0.08, 0.92, 0.78]],
+  },
+};
+
+/** The flight muscles of a queen or a male lie under a large scutum and a scutellum. */
+// prettier-ignore
+const ALATE_SHAPE: MesosomaShape = {
+  length: 370, halfWidth: 106,
+  profile: [[0, 0], [0.5, 0.05], [0.96, 0.28], [0.98, 0.54], [0.74, 0.8], [0.5, 0.97], [0, 1]],
+  plates: [[SCUTUM, 0.7, 0.99, 0.6], [NOTUM, 0.54, 0.8, 0.58], [SCUTUM, 0.09, 0.6, 0.9]],
+};
+
+export function createMesosoma({ caste, mesosoma, build }: Anatomy): Mesosoma {
+  const shape = caste === 'worker' ? WORKER_SHAPES[mesosoma.shape] : ALATE_SHAPE;
+  // Ponerine queens hunt while founding, and store little in their flight muscles.
+  const isNarrow = caste === 'queen' && mesosoma.shape === 'cylindrical';
+  const halfWidth = shape.halfWidth * build * (isNarrow ? 0.82 : 1);
+  const plates = shape.plates.map(([profile, start, end, plateWidth]) =>
+    createSclerite(
+      { profile, length: (end - start) * shape.length, halfWidth: plateWidth * halfWidth },
+      [0, start * shape.length],
+    ),
+  );
+  return { ...createSclerite({ ...shape, halfWidth }, [0, 0]), plates };
+}

@@ -1,0 +1,62 @@
+import { interpolate } from './geometry';
+import type { Attributes } from './markup';
+
+export const INK_COLOR = '#140A06';
+export const HIGHLIGHT_COLOR = '#FFFBF2';
+
+function parseColor(color: string): number[] {
+  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
+}
+
+function formatColor(channels: number[]): string {
+  const digits = channels.map((channel) =>
+    Math.min(255, Math.round(channel)).toString(16).padStart(2, '0'),
+  );
+  return `#${digits.join('').toUpperCase()}`;
+}
+
+export function mixColors(start: string, end: string, fraction: number): string {
+  const endChannels = parseColor(end);
+  return formatColor(
+    parseColor(start).map((channel, index) => interpolate(channel, endChannels[index], fraction)),
+  );
+}
+
+/** Raises the exposure, which keeps the saturation that a mix with white would lose. */
+export function lightenColor(color: string, amount: number): string {
+  return formatColor(parseColor(color).map((channel) => channel + amount * (0.3 * channel + 62)));
+}
+
+/** Darkens green and blue faster than red, like light that passes through cuticle. */
+export function darkenColor(color: string, amount: number): string {
+  const exponents = [1, 1.25, 1.3];
+  return formatColor(
+    parseColor(color).map((channel, index) => channel * (1 - amount) ** exponents[index]),
+  );
+}
+
+export function getFlatPaint(color: string): Attributes {
+  return { fill: color, stroke: darkenColor(color, 0.55) };
+}
+
+export interface Gradient {
+  definition: string;
+  paint: Attributes;
+}
+
+/** Shades a convex part that is lit from the ant's front left. The stops are opaque for PDFs. */
+export function createGradient(id: string, color: string, gloss: number): Gradient {
+  const stops: [offset: number, color: string][] = [
+    [0, lightenColor(color, 0.45 + 0.3 * gloss)],
+    [0.48 - 0.08 * gloss, color],
+    [0.86, darkenColor(color, 0.36 + 0.14 * gloss)],
+    [1, darkenColor(color, 0.42)],
+  ];
+  const content = stops.map(
+    ([offset, value]) => `<stop offset="${offset}" stop-color="${value}"/>`,
+  );
+  return {
+    definition: `<radialGradient id="${id}" cx="0.39" cy="0.4" r="0.66">${content.join('')}</radialGradient>`,
+    paint: { fill: `url(#${id})`, stroke: darkenColor(color, 0.6) },
+  };
+}

@@ -1,0 +1,76 @@
+import { createRange, interpolate, rotatePoint, scalePoint, translatePoint } from './geometry';
+import type { Point } from './geometry';
+import { drawPath, traceShape } from './markup';
+import type { Attributes } from './markup';
+import { sampleSpline } from './spline';
+
+export interface ScleriteShape {
+  /** Right half of the outline from front to rear, in fractions of `halfWidth` and `length`. */
+  profile: Point[];
+  halfWidth: number;
+  length: number;
+}
+
+/** A bilaterally symmetric plate of the body, positioned in ant coordinates. */
+export interface Sclerite extends ScleriteShape {
+  /** The front end of the midline. */
+  origin: Point;
+  rotation: number;
+  outline: Point[];
+  /** Fractions of `halfWidth` at even steps from front to rear. */
+  widthTable: number[];
+}
+
+const WIDTH_TABLE_STEPS = 32;
+
+// prettier-ignore
+export const ELLIPSE_PROFILE: Point[] = [[0, 0], [0.87, 0.25], [0.87, 0.75], [0, 1]];
+
+function mirrorProfile(profile: Point[]): Point[] {
+  const leftHalf = profile.slice(1, -1).map((point) => scalePoint(point, -1, 1));
+  return [...profile, ...leftHalf.reverse()];
+}
+
+function measureHalfWidth(polygon: Point[], y: number): number {
+  return polygon.reduce((halfWidth, start, index) => {
+    const end = polygon[(index + 1) % polygon.length];
+    const fraction = (y - start[1]) / (end[1] - start[1]);
+    const isCrossing = fraction >= 0 && fraction <= 1;
+    return isCrossing ? Math.max(halfWidth, interpolate(start[0], end[0], fraction)) : halfWidth;
+  }, 0);
+}
+
+/** Converts a point in the units of the profile to ant coordinates. */
+export function mapProfilePoint(
+  sclerite: Pick<Sclerite, 'halfWidth' | 'length' | 'origin' | 'rotation'>,
+  point: Point,
+): Point {
+  const scaled = scalePoint(point, sclerite.halfWidth, sclerite.length);
+  return translatePoint(rotatePoint(scaled, sclerite.rotation), sclerite.origin);
+}
+
+/** Like mapProfilePoint, but x = ±1 is the margin at that y, so that marks follow the contour. */
+export function mapSurfacePoint(sclerite: Sclerite, point: Point): Point {
+  const position = Math.min(Math.max(point[1], 0), 1) * WIDTH_TABLE_STEPS;
+  const index = Math.min(Math.floor(position), WIDTH_TABLE_STEPS - 1);
+  const { widthTable } = sclerite;
+  const width = interpolate(widthTable[index], widthTable[index + 1], position - index);
+  return mapProfilePoint(sclerite, scalePoint(point, width, 1));
+}
+
+export function createSclerite(shape: ScleriteShape, origin: Point, rotation = 0): Sclerite {
+  const { profile, halfWidth, length } = shape;
+  const frame = { halfWidth, length, origin, rotation };
+  const unitOutline = mirrorProfile(profile);
+  const polygon = sampleSpline(unitOutline);
+  return {
+    ...frame,
+    profile,
+    outline: unitOutline.map((point) => mapProfilePoint(frame, point)),
+    widthTable: createRange(0, 1, WIDTH_TABLE_STEPS + 1).map((y) => measureHalfWidth(polygon, y)),
+  };
+}
+
+export function drawSclerite(sclerite: Sclerite, paint: Attributes): string {
+  return drawPath([traceShape(sclerite.outline)], paint);
+}

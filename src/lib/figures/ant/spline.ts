@@ -1,0 +1,44 @@
+import { getDistance, interpolatePoint } from './geometry';
+import type { Point } from './geometry';
+
+export type BezierSegment = [start: Point, startHandle: Point, endHandle: Point, end: Point];
+
+const HANDLE_RATIO = 0.36;
+const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75];
+
+/** Returns the handle of `point` that faces `next`. */
+function getHandle(previous: Point, point: Point, next: Point): Point {
+  const chordLength = getDistance(previous, next);
+  if (point[2] === 'corner' || chordLength === 0) {
+    return point;
+  }
+  const ratio = (HANDLE_RATIO * getDistance(point, next)) / chordLength;
+  return [point[0] + (next[0] - previous[0]) * ratio, point[1] + (next[1] - previous[1]) * ratio];
+}
+
+/** Fits a smooth curve through `points`. */
+export function fitSpline(points: Point[], isClosed: boolean): BezierSegment[] {
+  const first = points[0];
+  const last = points[points.length - 1];
+  const padded = isClosed ? [last, ...points, first, points[1]] : [first, ...points, last];
+  return padded.slice(3).map((next, index) => {
+    const [previous, start, end] = padded.slice(index, index + 3);
+    return [start, getHandle(previous, start, end), getHandle(next, end, start), end];
+  });
+}
+
+function evaluateBezier([start, startHandle, endHandle, end]: BezierSegment, t: number): Point {
+  const middle = interpolatePoint(startHandle, endHandle, t);
+  return interpolatePoint(
+    interpolatePoint(interpolatePoint(start, startHandle, t), middle, t),
+    interpolatePoint(middle, interpolatePoint(endHandle, end, t), t),
+    t,
+  );
+}
+
+/** Approximates the closed curve through `points` with a polygon. */
+export function sampleSpline(points: Point[]): Point[] {
+  return fitSpline(points, true).flatMap((segment) =>
+    SAMPLE_FRACTIONS.map((fraction) => evaluateBezier(segment, fraction)),
+  );
+}
