@@ -4,6 +4,8 @@ export interface SkyColors {
   zenith: string;
   middle: string;
   horizon: string;
+  /** Mixed into distant layers for atmospheric perspective. */
+  haze: string;
   /** The sun or the moon. */
   disc: string;
   glow: string;
@@ -20,20 +22,22 @@ export const SKY_COLORS: Record<SkyPhase, SkyColors> = {
   night: {
     zenith: '#090F2E',
     middle: '#1B2B63',
-    horizon: '#3A5590',
+    horizon: '#4A68A8',
+    haze: '#1C2860',
     disc: '#FDF3D3',
     glow: '#9DB4F0',
     cloud: '#3C4F8C',
     cloudShade: '#2E407A',
     text: '#F6F7FF',
-    surfaceLight: '#5567A3',
-    soilLight: '#8C88A6',
+    surfaceLight: '#7B86BD',
+    soilLight: '#A09CB8',
     chamberLight: '#F0E0C6',
   },
   dawn: {
     zenith: '#9FB4E6',
     middle: '#F9CBC4',
     horizon: '#FFE5AE',
+    haze: '#DDB4D2',
     disc: '#FFFBE6',
     glow: '#FFE9A3',
     cloud: '#FFEDE3',
@@ -47,6 +51,7 @@ export const SKY_COLORS: Record<SkyPhase, SkyColors> = {
     zenith: '#62B6EC',
     middle: '#B2E0F7',
     horizon: '#E6F6F5',
+    haze: '#B5D9EE',
     disc: '#FFD851',
     glow: '#FFF7CC',
     cloud: '#FFFFFF',
@@ -59,13 +64,14 @@ export const SKY_COLORS: Record<SkyPhase, SkyColors> = {
   dusk: {
     zenith: '#282460',
     middle: '#9A4272',
-    horizon: '#FA9552',
+    horizon: '#FFA552',
+    haze: '#6B3372',
     disc: '#FFDC8F',
     glow: '#FF9F55',
     cloud: '#E67F80',
     cloudShade: '#A64E7E',
     text: '#FFFFFF',
-    surfaceLight: '#BF8F96',
+    surfaceLight: '#DBA9AB',
     soilLight: '#CCB0B5',
     chamberLight: '#FCEBD9',
   },
@@ -173,6 +179,7 @@ export const SOIL_COLORS = {
 export const CHAMBER_COLORS = {
   tunnel: '#D8B17C',
   wall: '#B98A55',
+  opening: '#3A1E0F',
   center: '#FFF6E0',
   edge: '#F0D8AC',
   floor: '#D8B17C',

@@ -36,7 +36,7 @@ const FOUNDING_CHAMBER: Chamber = {
   frame: { x: 5, y: 15, ...FRAME_SIZE },
   outline:
     'M2,42C1,29 8,21 16,15C24,6 38,2 52,3C66,1 80,6 89,15C99,21 105,32 104,44C103,57 92,63 76,63.5C60,65 44,64 30,64C13,64 3,57 2,42Z',
-  ants: [repeatAnt(LATERAL_QUEEN, [[29, 61.5, 1.2, 5]])],
+  ants: [repeatAnt(LATERAL_QUEEN, [[28, 61.5, 1.12, 7]])],
   items: {
     brood: repeatPath(EGG, [
       [46, 60, 1, -10],
@@ -80,7 +80,6 @@ const GROWING_CHAMBER: Chamber = {
       [42, 59.5, 1, 4],
       [52.5, 60],
       [63, 59.5, -1, -5],
-      [47.5, 55.6, 0.9, -4],
     ]),
   },
 };
@@ -115,7 +114,7 @@ const ARCHIVED_CHAMBER: Chamber = {
   outline:
     'M2,43C2,31 8,22 17,16C25,7 38,3 51,3C64,2 77,5 86,13C98,19 104,30 104,42C104,55 95,63 78,63.5C62,65 46,64 30,64C13,63 2,57 2,43Z',
   ants: [],
-  items: { leaf: transformPath(DRY_LEAF, [85, 55.5, 0.92, -20]) },
+  items: { leaf: transformPath(DRY_LEAF, [82, 56.5, 0.9, -12]) },
 };
 
 export const CHAMBERS: readonly Chamber[] = [

@@ -43,15 +43,14 @@ function applyLight<Colors extends Record<string, string>>(
   return Object.fromEntries(entries) as Colors;
 }
 
-/** Distant layers are mixed with the horizon color for atmospheric perspective. */
 export function getLandscapeColors(skyPhase: SkyPhase, season: Season): LandscapeColors {
-  const { surfaceLight, horizon } = SKY_COLORS[skyPhase];
+  const { surfaceLight, haze } = SKY_COLORS[skyPhase];
   const colors = applyLight({ ...SEASON_COLORS[season], ...TREE_COLORS }, surfaceLight);
   return {
     ...colors,
-    mountain: mixColors(colors.mountain, horizon, 0.25),
-    mountainPeak: mixColors(colors.mountainPeak, horizon, 0.25),
-    farHill: mixColors(colors.farHill, horizon, 0.12),
+    mountain: mixColors(colors.mountain, haze, 0.45),
+    mountainPeak: mixColors(colors.mountainPeak, haze, 0.25),
+    farHill: mixColors(colors.farHill, haze, 0.22),
   };
 }
 

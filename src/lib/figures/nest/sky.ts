@@ -19,15 +19,15 @@ const BIRD = 'M-4,-1Q-2,-2.4 0,.4Q2,-2.4 4,-1';
 
 const DISCS: Record<SkyPhase, { x: number; y: number; radius: number }> = {
   night: { x: 232, y: 28, radius: 12 },
-  dawn: { x: 224, y: 64, radius: 13 },
+  dawn: { x: 218, y: 67, radius: 13 },
   day: { x: 234, y: 27, radius: 12 },
-  dusk: { x: 230, y: 68, radius: 16 },
+  dusk: { x: 220, y: 69, radius: 16 },
 };
 
 const CLOUDS: Record<SkyPhase, string> = {
   night: repeatPath(STRATUS, [
     [247, 45, 0.75],
-    [196, 56, -0.55],
+    [194, 53, -0.55],
   ]),
   dawn: repeatPath(STRATUS, [
     [204, 32, 0.95],
@@ -77,7 +77,7 @@ export function renderSkyGradients(skyPhase: SkyPhase): string {
     renderVerticalGradient('nest-sky', [
       [0, zenith],
       [0.62, middle],
-      [0.8, horizon],
+      [0.76, horizon],
     ]) +
     renderRadialGradient('nest-glow', [
       [0, glow, skyPhase === 'night' ? 0.3 : 0.85],

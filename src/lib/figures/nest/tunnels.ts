@@ -2,7 +2,8 @@ import type { ChamberColors } from '~/theme/nestColors';
 import type { Season } from '~/types/time';
 
 import { DORSAL_WORKER, LATERAL_WORKER, renderAnts, repeatAnt } from './ants';
-import { renderFill, renderStroke } from './svgElements';
+import { buildEllipsePath } from './pathData';
+import { renderFill, renderOutlinedFill, renderStroke } from './svgElements';
 
 const WALL_WIDTH = 13;
 const TUNNEL_WIDTH = 10;
@@ -12,6 +13,7 @@ const ENTRANCE_WALL =
   'M170,77Q180,80 190,77C185,82 185,88 185.5,94Q186.5,102 186.5,113L173.5,113Q173.5,102 172.5,94C172.5,88 175,82 170,77Z';
 const ENTRANCE =
   'M172,77.5Q180,80 188,77.5C183.5,82 183.5,88 184,94Q185,102 185,113L175,113Q175,102 174,94C174,88 176.5,82 172,77.5Z';
+const ENTRANCE_OPENING = buildEllipsePath(180, 77.8, 9, 2.9);
 const TUNNELS =
   'M180,-8L180,4C180,14 178,20 180,30' +
   'M180,5C168,14 152,8 136,11C118,14 106,20 94,32' +
@@ -35,6 +37,7 @@ export function renderEntrance(season: Season, colors: ChamberColors): string {
   return [
     renderFill(ENTRANCE_WALL, colors.wall),
     renderFill(ENTRANCE, colors.tunnel),
+    renderOutlinedFill(ENTRANCE_OPENING, colors.opening, colors.wall, 1.5),
     renderAnts(season === 'winter' ? [] : [ENTRANCE_ANT, FORAGERS], colors.ant),
   ].join('');
 }
