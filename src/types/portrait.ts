@@ -106,6 +106,8 @@ const limbsSchema = z
     length: z.number().min(0.6).max(1.4),
     /** Number of enlarged segments at the tip of the antenna. */
     clubSegments: z.number().int().min(0).max(4),
+    /** Color of the last antennal segments; absent when it equals `color`. */
+    antennaTipColor: colorSchema.optional(),
   })
   .strict();
 

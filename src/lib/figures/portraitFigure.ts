@@ -2,7 +2,7 @@ import type { Portrait } from '~/types/portrait';
 
 import { drawAnt, measureAnt, positionAnt } from './ant/drawAnt';
 import type { Point } from './ant/geometry';
-import { WALKING_POSE } from './ant/pose';
+import { COMPACT_POSE, WALKING_POSE, adaptPose } from './ant/pose';
 import { createFigure } from './figure';
 import type { Figure } from './figure';
 
@@ -29,18 +29,18 @@ export const GENERIC_PORTRAIT: Portrait = {
 /** Fraction of the frame's shorter side that stays empty at each edge. */
 const MARGIN_RATIO = 0.035;
 
-// Candidate rotations, clockwise from head-up.
-const LANDSCAPE_ROTATIONS = [78, 82, 86];
-const DIAGONAL_ROTATIONS = [40, 45, 50];
+// The rotations are candidates, in degrees clockwise from head-up.
+const LANDSCAPE_LAYOUT = { pose: WALKING_POSE, rotations: [70, 74, 78, 82, 86] };
+const DIAGONAL_LAYOUT = { pose: COMPACT_POSE, rotations: [41, 43, 45, 47, 49] };
 const MIN_LANDSCAPE_RATIO = 1.2;
 
 /** Draws a worker from above, as large as the frame allows. */
 export function buildPortraitFigure(portrait: Portrait, options: PortraitOptions): Figure {
   const { width, height, idPrefix } = options;
-  const drawing = drawAnt({ ...portrait, caste: 'worker' }, WALKING_POSE, idPrefix);
+  const { pose, rotations } =
+    width / height >= MIN_LANDSCAPE_RATIO ? LANDSCAPE_LAYOUT : DIAGONAL_LAYOUT;
+  const drawing = drawAnt({ ...portrait, caste: 'worker' }, adaptPose(pose, portrait), idPrefix);
   const margins = 2 * MARGIN_RATIO * Math.min(width, height);
-  const rotations =
-    width / height >= MIN_LANDSCAPE_RATIO ? LANDSCAPE_ROTATIONS : DIAGONAL_ROTATIONS;
 
   const candidates = rotations.map((rotation) => {
     const bounds = measureAnt(drawing, rotation);

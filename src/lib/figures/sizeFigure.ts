@@ -36,6 +36,8 @@ interface Specimen {
 
 const MAX_FITTED_HEIGHT = 170;
 const MIN_COLUMN_WIDTH = 96;
+/** Keeps the legs of neighboring ants apart. */
+const COLUMN_WIDTH_RATIO = 1.05;
 const TOP_MARGIN = 3;
 const MIN_ANT_ROW_HEIGHT = 28;
 const BAR_ROW_HEIGHT = 17;
@@ -52,7 +54,7 @@ function createSpecimen(anatomy: Anatomy, lengthMm: number, idPrefix: string): S
     drawing,
     mmPerAntUnit,
     topMm: top * mmPerAntUnit,
-    widthMm: width * mmPerAntUnit,
+    widthMm: width * mmPerAntUnit * COLUMN_WIDTH_RATIO,
     heightMm: height * mmPerAntUnit,
   };
 }

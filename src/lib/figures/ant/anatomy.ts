@@ -54,7 +54,7 @@ export function deriveQueen(portrait: Portrait): Anatomy {
     ...portrait,
     caste: 'queen',
     subcaste: undefined,
-    head: { ...head, size: Math.min(head.size, 1.08), eyeSize: Math.max(head.eyeSize, 1) },
+    head: { ...head, size: Math.min(head.size * 1.04, 1.18), eyeSize: Math.max(head.eyeSize, 1) },
     mesosoma: { ...mesosoma, spines: hasReducedSpines ? 'short' : mesosoma.spines },
     limbs: { ...limbs, length: Math.min(limbs.length * 1.05, 1.1) },
   };

@@ -1,9 +1,10 @@
 import type { Anatomy } from './anatomy';
 import { SIDES, createRange } from './geometry';
 import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } from './limbSegment';
-import type { LimbSegment } from './limbSegment';
-import { drawFill, drawPath, traceCircle } from './markup';
+import type { LimbSegment, SegmentSize } from './limbSegment';
+import { drawFill, drawPath } from './markup';
 import { getFlatPaint, lightenColor } from './paint';
+import { foreshortenLimb } from './pose';
 import type { Pose } from './pose';
 import { mapSurfacePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
@@ -13,24 +14,27 @@ export interface Antenna {
   funiculus: LimbSegment[];
 }
 
-function getFuniculusSizes({ caste, limbs, build }: Anatomy): { length: number; radius: number }[] {
+const TIP_SEGMENT_COUNT = 4;
+
+function getFuniculusSizes({ caste, limbs, build }: Anatomy, lengthScale: number): SegmentSize[] {
   const segmentCount = caste === 'male' ? 12 : 11;
   return createRange(0, 1, segmentCount).map((position, index) => {
     const isClub = index >= segmentCount - limbs.clubSegments;
     const isTerminal = index === 0 || index === segmentCount - 1;
     return {
-      length: limbs.length * (20 + (isClub ? 7 : 0) + (isTerminal ? 10 : 0)),
-      radius: Math.sqrt(build) * (6 + position * (isClub ? 6 : 2)),
+      length: lengthScale * (19 + (isClub ? 7 : 0) + (isTerminal ? 10 : 0)),
+      radius: Math.sqrt(build) * (5.4 + position * (isClub ? 6 : 1.8)),
     };
   });
 }
 
 export function createAntennae(anatomy: Anatomy, head: Sclerite, pose: Pose): Antenna[] {
   const { caste, limbs, build } = anatomy;
+  const lengthScale = foreshortenLimb(limbs.length, pose);
   const hasLateralSockets = ['shield', 'truncate'].includes(anatomy.head.shape);
   // Only formicine males have a long scape, and they have a scale for a petiole.
   const hasShortScape = hasLateralSockets || (caste === 'male' && anatomy.petiole !== 'scale');
-  const scapeLength = (hasShortScape ? 100 : 180) * limbs.length * Math.sqrt(anatomy.head.size);
+  const scapeLength = (hasShortScape ? 100 : 176) * lengthScale * Math.cbrt(anatomy.head.size);
   return SIDES.map((side) => {
     const [scapeHeading, funiculusHeading] = (side < 0 ? pose.left : pose.right).antenna.map(
       (heading) => side * heading + head.rotation,
@@ -45,8 +49,8 @@ export function createAntennae(anatomy: Anatomy, head: Sclerite, pose: Pose): An
     const funiculus = createChain(
       scape.end,
       funiculusHeading,
-      side * 2.4,
-      getFuniculusSizes(anatomy),
+      side * 2.2,
+      getFuniculusSizes(anatomy, lengthScale),
     );
     return { scape, funiculus };
   });
@@ -54,14 +58,17 @@ export function createAntennae(anatomy: Anatomy, head: Sclerite, pose: Pose): An
 
 export function drawAntennae({ limbs }: Anatomy, antennae: Antenna[]): string {
   const scapes = antennae.map(({ scape }) => scape);
-  const sockets = scapes.map(({ start }) => traceCircle(start, 9));
-  const funiculi = antennae.flatMap(({ funiculus }) => [
-    ...funiculus.slice(0, -1).map(traceCone),
+  const shafts = antennae.flatMap(({ funiculus }) =>
+    funiculus.slice(0, -TIP_SEGMENT_COUNT).map(traceCone),
+  );
+  const tips = antennae.flatMap(({ funiculus }) => [
+    ...funiculus.slice(-TIP_SEGMENT_COUNT, -1).map(traceCone),
     ...funiculus.slice(-1).map(traceSpindle),
   ]);
   return [
-    drawPath(funiculi, getFlatPaint(lightenColor(limbs.color, 0.15))),
-    drawPath([...sockets, ...scapes.map(traceClub)], getFlatPaint(limbs.color)),
+    drawPath(tips, getFlatPaint(limbs.antennaTipColor ?? lightenColor(limbs.color, 0.3))),
+    drawPath(shafts, getFlatPaint(lightenColor(limbs.color, 0.2))),
+    drawPath(scapes.map(traceClub), getFlatPaint(limbs.color)),
     drawFill(scapes.map(traceLimbHighlight), lightenColor(limbs.color, 1.1), 0.6),
   ].join('');
 }

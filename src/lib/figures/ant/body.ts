@@ -4,15 +4,16 @@ import type { Gaster } from './gaster';
 import { createHead, drawHeadFeatures } from './head';
 import { createMandibles, drawMandibles } from './mandibles';
 import type { Mandible } from './mandibles';
+import { drawStroke, tracePolyline } from './markup';
 import type { Attributes } from './markup';
-import { createMesosoma } from './mesosoma';
+import { createMesosoma, drawSutures } from './mesosoma';
 import type { Mesosoma } from './mesosoma';
-import { createGradient } from './paint';
+import { createGradient, darkenColor } from './paint';
 import type { Pose } from './pose';
-import { drawSclerite } from './sclerite';
+import { drawSclerite, mapProfilePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 import { drawMarking, drawTergites } from './tergites';
-import { createWaist, drawPeduncle } from './waist';
+import { createWaist } from './waist';
 import type { Waist } from './waist';
 
 /** The parts that count toward the body length. */
@@ -31,7 +32,19 @@ export function createBody(anatomy: Anatomy, pose: Pose): Body {
   const mesosoma = createMesosoma(anatomy);
   const waist = createWaist(anatomy, mesosoma);
   const gaster = createGaster(anatomy, waist.end, pose.gasterRotation);
-  return { mandibles: createMandibles(anatomy, head), head, mesosoma, waist, gaster };
+  return {
+    mandibles: createMandibles(anatomy, head, pose.mandibleOpening),
+    head,
+    mesosoma,
+    waist,
+    gaster,
+  };
+}
+
+/** Draws the neck and the stalk of the waist as one line under the sclerites. */
+function drawJoints({ mesosoma, build }: Anatomy, { head, waist }: Body): string {
+  const axis = tracePolyline([mapProfilePoint(head, [0, 0.7]), [0, 0], waist.end]);
+  return drawStroke([axis], darkenColor(mesosoma.color, 0.35), 32 * build, 1);
 }
 
 export function drawBody(anatomy: Anatomy, body: Body, idPrefix: string): string {
@@ -51,7 +64,7 @@ export function drawBody(anatomy: Anatomy, body: Body, idPrefix: string): string
     subcaste === 'replete' ? REPLETE_COLOR : anatomy.gaster.color,
   );
   const layers = [
-    drawPeduncle(anatomy, waist),
+    drawJoints(anatomy, body),
     drawSclerite(gaster, gasterPaint),
     marking
       ? drawMarking(gaster, marking.pattern, registerGradient(marking.color), `${idPrefix}-marking`)
@@ -60,6 +73,7 @@ export function drawBody(anatomy: Anatomy, body: Body, idPrefix: string): string
     ...[mesosoma, ...mesosoma.plates, ...waist.nodes].map((part) =>
       drawSclerite(part, mesosomaPaint),
     ),
+    drawSutures(anatomy, mesosoma),
     drawMandibles(anatomy, mandibles),
     drawSclerite(head, registerGradient(anatomy.head.color)),
     drawHeadFeatures(anatomy, head),

@@ -1,13 +1,13 @@
 import type { Anatomy } from './anatomy';
-import { SIDES, createRange, movePoint, rotatePoint, scalePoint, translatePoint } from './geometry';
+import { SIDES, movePoint, scalePoint } from './geometry';
 import type { Point } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
-import { drawFill, drawPath, traceCircle, traceShape } from './markup';
-import { HIGHLIGHT_COLOR, getFlatPaint, lightenColor } from './paint';
+import { drawFill, drawPath, traceEllipse } from './markup';
+import { HIGHLIGHT_COLOR, getFlatPaint, isDarkColor, lightenColor } from './paint';
 import { mapSurfacePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 
-const EYE_COLOR = '#15100F';
+const EYE_COLOR = '#211916';
 const EYE_SHEEN_COLOR = '#8A7D6E';
 const OCELLUS_COLOR = '#E3C99A';
 
@@ -17,35 +17,38 @@ const FRONTAL_EYE: Point = [0.76, 0.28];
 // prettier-ignore
 const OCELLI: Point[] = [[0, 0.66], [-0.17, 0.77], [0.17, 0.77]];
 
-function traceEllipse(center: Point, radius: number, rotation: number): string {
-  const points = createRange(0, 300, 6).map((heading) => {
-    const point = scalePoint(movePoint([0, 0], heading, radius), 0.66, 1);
-    return translatePoint(rotatePoint(point, rotation), center);
-  });
-  return traceShape(points);
-}
-
 /** Draws the compound eyes, and the three ocelli of a queen or a male. */
 export function drawEyes(anatomy: Anatomy, head: Sclerite): string {
   const { shape, size, eyeSize, color } = anatomy.head;
   const position = anatomy.mandibles.shape === 'forceps' ? FRONTAL_EYE : HEAD_SHAPES[shape].eye;
   const radius = 27 * eyeSize * Math.min(size, 1.1);
+  // A large eye wraps around the side of the head, so it looks narrower from above.
+  const halfWidth = radius * (0.7 - 0.08 * eyeSize);
 
   function traceLayer(scale: number, offset: number): string[] {
     return SIDES.map((side) => {
       const center = mapSurfacePoint(head, scalePoint(position, side, 1));
       const rotation = head.rotation - side * 10;
-      return traceEllipse(movePoint(center, -35, radius * offset), radius * scale, rotation);
+      return traceEllipse(
+        movePoint(center, -35, radius * offset),
+        halfWidth * scale,
+        radius * scale,
+        rotation,
+      );
     });
   }
 
   const ocelli = anatomy.caste === 'worker' ? [] : OCELLI;
   return [
-    drawPath(traceLayer(1, 0), { fill: EYE_COLOR, stroke: lightenColor(color, 0.4) }),
-    drawFill(traceLayer(0.66, 0.16), EYE_SHEEN_COLOR, 0.35),
-    drawFill(traceLayer(0.24, 0.38), HIGHLIGHT_COLOR, 0.85),
+    drawPath(traceLayer(1, 0), {
+      fill: EYE_COLOR,
+      stroke: lightenColor(color, isDarkColor(color) ? 0.8 : 0.15),
+    }),
+    drawFill(traceLayer(0.78, 0.1), EYE_SHEEN_COLOR, 0.25),
+    drawFill(traceLayer(0.5, 0.22), EYE_SHEEN_COLOR, 0.35),
+    drawFill(traceLayer(0.22, 0.32), HIGHLIGHT_COLOR, 0.45),
     drawPath(
-      ocelli.map((point) => traceCircle(mapSurfacePoint(head, point), 7)),
+      ocelli.map((point) => traceEllipse(mapSurfacePoint(head, point), 7, 7, 0)),
       getFlatPaint(OCELLUS_COLOR),
     ),
   ].join('');

@@ -18,7 +18,7 @@ const GASTER_SHAPES: Record<Anatomy['gaster']['shape'], GasterShape> = {
     profile: [[0, 0], [0.6, 0.07], [0.98, 0.36], [0.88, 0.68], [0.42, 0.93], [0, 1]],
   },
   round: {
-    length: 290, halfWidth: 112, tergiteMargins: [0.58, 0.76, 0.89],
+    length: 305, halfWidth: 114, tergiteMargins: [0.58, 0.76, 0.89],
     profile: [[0, 0], [0.56, 0.08], [0.98, 0.4], [0.88, 0.72], [0.42, 0.94], [0, 1]],
   },
   heart: {
@@ -26,7 +26,7 @@ const GASTER_SHAPES: Record<Anatomy['gaster']['shape'], GasterShape> = {
     profile: [[0, 0.03, 'corner'], [0.56, 0.01], [1, 0.26], [0.8, 0.58], [0.32, 0.85], [0, 1, 'corner']],
   },
   constricted: {
-    length: 365, halfWidth: 90, tergiteMargins: [0.33, 0.66, 0.8, 0.9],
+    length: 385, halfWidth: 98, tergiteMargins: [0.33, 0.66, 0.8, 0.9],
     profile: [
       [0, 0], [0.62, 0.04], [0.95, 0.2], [0.82, 0.35, 'corner'], [1, 0.52], [0.82, 0.75],
       [0.36, 0.93], [0, 1, 'corner'],
@@ -40,7 +40,7 @@ const GASTER_SHAPES: Record<Anatomy['gaster']['shape'], GasterShape> = {
 
 // prettier-ignore
 const REPLETE_SHAPE: GasterShape = {
-  length: 600, halfWidth: 272, tergiteMargins: [0.05, 0.3, 0.57, 0.82],
+  length: 570, halfWidth: 268, tergiteMargins: [0.06, 0.3, 0.57, 0.82],
   profile: [[0, 0], [0.7, 0.14], [1, 0.5], [0.7, 0.86], [0, 1]],
 };
 

@@ -48,6 +48,11 @@ export function rotatePoint([x, y, corner]: Point, degrees: number): Point {
   return [x * cosine - y * sine, x * sine + y * cosine, corner];
 }
 
+export function rotatePointAround(point: Point, center: Point, degrees: number): Point {
+  const offset = translatePoint(point, scalePoint(center, -1, -1));
+  return translatePoint(rotatePoint(offset, degrees), center);
+}
+
 export function getBounds(points: Point[]): Bounds {
   const xValues = points.map((point) => point[0]);
   const yValues = points.map((point) => point[1]);

@@ -3,7 +3,7 @@ import { SIDES, rotatePoint, scalePoint } from './geometry';
 import type { Point } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
 import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
-import { darkenColor, getFlatPaint, lightenColor, mixColors } from './paint';
+import { darkenColor, getFlatPaint, mixColors } from './paint';
 import { createSclerite, mapProfilePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 
@@ -12,21 +12,17 @@ const FRONTAL_LOBE_COLOR = '#B9772F';
 // prettier-ignore
 const FEATURES = {
   clypeus: [[-0.56, 0.1], [-0.3, 0.17], [0, 0.22], [0.3, 0.17], [0.56, 0.1]],
-  frontalCarina: [[0.14, 0.22], [0.2, 0.36], [0.19, 0.5]],
+  frontalCarina: [[0.12, 0.21], [0.26, 0.33], [0.24, 0.44]],
   ocularFurrow: [[0.1, 0.46], [0.46, 0.5], [0.8, 0.62]],
   frontalLobe: [[0.3, 0.05, 'corner'], [0.58, 0], [0.9, 0.22], [0.98, 0.58, 'corner'], [0.66, 0.3]],
   truncation: [[0, 0], [0.94, 0.05, 'corner'], [0.66, 0.2], [0, 0.25], [-0.66, 0.2], [-0.94, 0.05, 'corner']],
 } satisfies Record<string, Point[]>;
 
-function getOcciputPosition({ profile }: Pick<Sclerite, 'profile'>): number {
-  return profile[profile.length - 1][1];
-}
-
 export function createHead({ head, build }: Anatomy, rotation: number): Sclerite {
   const shape = HEAD_SHAPES[head.shape];
   const length = shape.length * head.size;
   const halfWidth = shape.halfWidth * head.size * Math.sqrt(build);
-  const origin = rotatePoint([0, 10 - length * getOcciputPosition(shape)], rotation);
+  const origin = rotatePoint([0, 8 - length], rotation);
   return createSclerite({ profile: shape.profile, length, halfWidth }, origin, rotation);
 }
 
@@ -47,13 +43,10 @@ export function drawHeadFeatures(anatomy: Anatomy, head: Sclerite): string {
   }
   if (shape === 'truncate') {
     const plates = mapFeatures(head, [FEATURES.truncation]);
-    return drawPath(plates.map(traceShape), getFlatPaint(lightenColor(color, 0.3)));
+    return drawPath(plates.map(traceShape), getFlatPaint(darkenColor(color, 0.12)));
   }
   const hasLobes = ['bilobed', 'heart', 'pear'].includes(shape);
-  const furrow: Point[] = [
-    [0, 0.28],
-    [0, hasLobes ? getOcciputPosition(head) : 0.56],
-  ];
+  const furrow: Point[] = [[0, 0.28], hasLobes ? head.profile[head.profile.length - 1] : [0, 0.5]];
   const sutures = mapFeatures(head, [
     FEATURES.clypeus,
     furrow,

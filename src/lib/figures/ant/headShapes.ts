@@ -13,11 +13,11 @@ export interface HeadShape extends ScleriteShape {
 // prettier-ignore
 export const HEAD_SHAPES: Record<Portrait['head']['shape'], HeadShape> = {
   oval: {
-    length: 205, halfWidth: 90, eye: [0.8, 0.56], jawWidth: 0.68,
+    length: 205, halfWidth: 90, eye: [0.86, 0.54], jawWidth: 0.68,
     profile: [[0, 0], [0.62, 0.08], [0.92, 0.36], [1, 0.66], [0.7, 0.94], [0, 1]],
   },
   round: {
-    length: 200, halfWidth: 100, eye: [0.82, 0.56], jawWidth: 0.62,
+    length: 200, halfWidth: 100, eye: [0.87, 0.56], jawWidth: 0.62,
     profile: [[0, 0], [0.58, 0.07], [0.92, 0.34], [1, 0.66], [0.7, 0.95], [0, 0.99]],
   },
   elongate: {
@@ -29,8 +29,8 @@ export const HEAD_SHAPES: Record<Portrait['head']['shape'], HeadShape> = {
     profile: [[0, 0], [0.74, 0.07], [0.97, 0.32], [1, 0.68], [0.86, 0.94], [0.5, 1], [0, 0.98]],
   },
   trapezoid: {
-    length: 205, halfWidth: 100, eye: [0.72, 0.58], jawWidth: 0.62,
-    profile: [[0, 0.01], [0.56, 0.04], [0.85, 0.3], [1, 0.7], [0.88, 0.95], [0.52, 1], [0, 0.96]],
+    length: 205, halfWidth: 100, eye: [0.8, 0.58], jawWidth: 0.62,
+    profile: [[0, 0], [0.58, 0.07], [0.87, 0.32], [1, 0.68], [0.86, 0.93], [0.52, 1], [0, 0.96]],
   },
   triangular: {
     length: 185, halfWidth: 88, eye: [0.88, 0.54], jawWidth: 0.6,
@@ -38,12 +38,12 @@ export const HEAD_SHAPES: Record<Portrait['head']['shape'], HeadShape> = {
   },
   square: {
     length: 196, halfWidth: 105, eye: [0.88, 0.52], jawWidth: 0.72,
-    profile: [[0, 0.01], [0.7, 0.04], [0.96, 0.24], [1, 0.62], [0.9, 0.91], [0.52, 1], [0, 0.98]],
+    profile: [[0, 0], [0.68, 0.06], [0.95, 0.26], [1, 0.62], [0.87, 0.9], [0.52, 1], [0, 0.98]],
   },
   bilobed: {
     length: 212, halfWidth: 99, eye: [0.9, 0.32], jawWidth: 0.66,
     profile: [
-      [0, 0.02], [0.68, 0.03], [0.94, 0.24], [1, 0.6], [0.86, 0.9], [0.44, 1], [0, 0.92, 'corner'],
+      [0, 0.02], [0.68, 0.03], [0.94, 0.24], [1, 0.6], [0.86, 0.9], [0.44, 1], [0, 0.9, 'corner'],
     ],
   },
   heart: {
@@ -56,7 +56,7 @@ export const HEAD_SHAPES: Record<Portrait['head']['shape'], HeadShape> = {
   pear: {
     length: 245, halfWidth: 94, eye: [0.8, 0.25], jawWidth: 0.44,
     profile: [
-      [0, 0.01], [0.56, 0.02], [1, 0.25], [0.86, 0.52], [0.84, 0.78], [0.66, 0.97], [0.32, 1],
+      [0, 0.01], [0.56, 0.02], [1, 0.25], [0.8, 0.54], [0.8, 0.78], [0.66, 0.97], [0.32, 1],
       [0, 0.95, 'corner'],
     ],
   },

@@ -4,6 +4,7 @@ import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } f
 import type { LimbSegment } from './limbSegment';
 import { drawFill, drawPath, drawStroke, tracePolyline } from './markup';
 import { darkenColor, getFlatPaint, lightenColor, mixColors } from './paint';
+import { foreshortenLimb } from './pose';
 import type { Pose } from './pose';
 import { mapSurfacePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
@@ -19,30 +20,39 @@ const TARSUS_TINT = '#A8703A';
 
 /** Fore, middle and hind leg. The lengths are foreshortened, as seen from above. */
 const LEG_SHAPES = [
-  { position: 0.34, femurLength: 146, tibiaLength: 132, tarsusLength: 150 },
-  { position: 0.62, femurLength: 162, tibiaLength: 156, tarsusLength: 180 },
-  { position: 0.82, femurLength: 220, tibiaLength: 208, tarsusLength: 240 },
+  { position: 0.34, femurLength: 146, tibiaLength: 132, tarsusLength: 140 },
+  { position: 0.62, femurLength: 162, tibiaLength: 156, tarsusLength: 170 },
+  { position: 0.82, femurLength: 220, tibiaLength: 208, tarsusLength: 225 },
 ];
 
 const TARSOMERE_FRACTIONS = [0.46, 0.17, 0.13, 0.1, 0.14];
 
+/** Turns a segment of a long leg toward the body axis, which leaves more room for the body. */
+function narrowHeading(heading: number, limbLength: number): number {
+  const axisHeading = heading > 90 ? 180 : 0;
+  return axisHeading + (heading - axisHeading) / Math.max(1, limbLength) ** 1.6;
+}
+
 export function createLegs(anatomy: Anatomy, mesosoma: Sclerite, pose: Pose): Leg[] {
-  const { build, limbs } = anatomy;
+  const lengthScale = foreshortenLimb(anatomy.limbs.length, pose);
+  const thickness = Math.sqrt(anatomy.build);
   return SIDES.flatMap((side) =>
     LEG_SHAPES.map((shape, index) => {
       const headings = (side < 0 ? pose.left : pose.right).legs[index];
-      const [femurHeading, tibiaHeading, tarsusHeading] = headings.map((angle) => side * angle);
+      const femurHeading = side * headings[0];
+      const tibiaHeading = side * narrowHeading(headings[1], lengthScale);
+      const tarsusHeading = side * narrowHeading(headings[2], lengthScale);
       const origin = mapSurfacePoint(mesosoma, [side * 0.5, shape.position]);
       const [coxa, femur] = createChain(origin, femurHeading, 0, [
-        { length: 16 + mesosoma.halfWidth * 0.4, radius: 21 * build },
-        { length: shape.femurLength * limbs.length, radius: 17 * build },
+        { length: 16 + mesosoma.halfWidth * 0.4, radius: 19 * thickness },
+        { length: shape.femurLength * lengthScale, radius: 16 * thickness },
       ]);
       const [tibia] = createChain(femur.end, tibiaHeading, 0, [
-        { length: shape.tibiaLength * limbs.length, radius: 12 * build },
+        { length: shape.tibiaLength * lengthScale, radius: 11 * thickness },
       ]);
       const tarsomeres = TARSOMERE_FRACTIONS.map((fraction) => ({
-        length: fraction * shape.tarsusLength * limbs.length,
-        radius: (6.4 + 2 * fraction) * build,
+        length: fraction * shape.tarsusLength * lengthScale,
+        radius: (5.2 + 3 * fraction) * thickness,
       }));
       const tarsus = createChain(
         tibia.end,
@@ -78,7 +88,8 @@ function traceBristles({ start, end, radius }: LimbSegment, count: number): stri
 export function drawLegs({ limbs, surface }: Anatomy, legs: Leg[]): string {
   const femora = legs.map((leg) => leg.femur);
   const tibiae = legs.map((leg) => leg.tibia);
-  const coxae = legs.map((leg) => leg.coxa);
+  // A coxa narrows toward the femur, so its cone is reversed.
+  const coxae = legs.map(({ coxa }) => ({ ...coxa, start: coxa.end, end: coxa.start }));
   const tarsomeres = legs.flatMap((leg) => leg.tarsus);
   const bristles = tibiae.flatMap((tibia) =>
     traceBristles(tibia, 1 + Math.round(surface.hair * 6)),
@@ -87,7 +98,8 @@ export function drawLegs({ limbs, surface }: Anatomy, legs: Leg[]): string {
     drawStroke([...legs.map(traceClaws), ...bristles], darkenColor(limbs.color, 0.4), 2.4, 0.8),
     drawPath(tarsomeres.map(traceCone), getFlatPaint(mixColors(limbs.color, TARSUS_TINT, 0.3))),
     drawPath(tibiae.map(traceClub), getFlatPaint(limbs.color)),
-    drawPath([...coxae, ...femora].map(traceSpindle), getFlatPaint(darkenColor(limbs.color, 0.12))),
+    drawPath(coxae.map(traceCone), getFlatPaint(darkenColor(limbs.color, 0.3))),
+    drawPath(femora.map(traceSpindle), getFlatPaint(darkenColor(limbs.color, 0.12))),
     drawFill(
       [...femora, ...tibiae].map(traceLimbHighlight),
       lightenColor(limbs.color, 1.1),

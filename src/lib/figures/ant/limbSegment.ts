@@ -9,14 +9,19 @@ export interface LimbSegment {
   radius: number;
 }
 
+export interface SegmentSize {
+  length: number;
+  radius: number;
+}
+
 /** Pairs of a position along the segment and the fraction of `radius` at that position. */
 type Taper = [position: number, width: number][];
 
 // prettier-ignore
 const TAPERS = {
   spindle: [[0, 0.62], [0.42, 1], [1, 0.56]],
-  club: [[0, 0.55], [0.62, 0.96], [1, 0.86]],
-  cone: [[0, 0.62], [0.97, 1]],
+  club: [[0, 0.55], [0.62, 0.96], [1, 0.74]],
+  cone: [[0, 0.7], [0.97, 1]],
 } satisfies Record<string, Taper>;
 
 function createOutline({ start, end, radius }: LimbSegment, taper: Taper): Point[] {
@@ -63,7 +68,7 @@ export function createChain(
   origin: Point,
   heading: number,
   curvature: number,
-  sizes: { length: number; radius: number }[],
+  sizes: SegmentSize[],
 ): LimbSegment[] {
   const segments: LimbSegment[] = [];
   let start = origin;

@@ -1,5 +1,5 @@
 import type { Anatomy } from './anatomy';
-import { SIDES, createRange, interpolatePoint } from './geometry';
+import { SIDES, createRange, interpolatePoint, rotatePointAround } from './geometry';
 import type { Point } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
 import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
@@ -37,7 +37,7 @@ const MANDIBLE_SHAPES: Record<Anatomy['mandibles']['shape'], MandibleShape> = {
   triangular: {
     length: 0.27,
     outline: [
-      [1, -0.5], [0.94, 0.16], [0.58, 0.74], ...createTeeth([0.03, 1], [0.2, 0.16], 4, 0.15),
+      [1, -0.5], [0.94, 0.16], [0.58, 0.74], ...createTeeth([0.01, 1], [0.1, 0.16], 4, 0.12),
       [0.54, -0.3],
     ],
     ridge: [[0.82, -0.06], [0.68, 0.38], [0.4, 0.7]],
@@ -45,7 +45,7 @@ const MANDIBLE_SHAPES: Record<Anatomy['mandibles']['shape'], MandibleShape> = {
   heavy: {
     length: 0.28,
     outline: [
-      [1, -0.4], [0.98, 0.2], [0.62, 0.78], ...createTeeth([0.02, 1], [0.16, 0.16], 4, 0.1),
+      [1, -0.4], [0.98, 0.2], [0.62, 0.78], ...createTeeth([0.01, 1], [0.1, 0.16], 4, 0.08),
       [0.4, -0.3],
     ],
     ridge: [[0.82, 0.04], [0.68, 0.46], [0.38, 0.74]],
@@ -59,9 +59,9 @@ const MANDIBLE_SHAPES: Record<Anatomy['mandibles']['shape'], MandibleShape> = {
     ridge: [[0.82, 0], [0.66, 0.38], [0.38, 0.72]],
   },
   trapJaw: {
-    length: 0.62,
+    length: 0.74,
     outline: [
-      [0.9, -0.1], [1.16, 0.36], [1.26, 0.84], [0.98, 0.99], [0.24, 1, 'corner'],
+      [1, -0.1], [1.3, 0.36], [1.36, 0.84], [1.02, 0.99], [0.24, 1, 'corner'],
       [0.66, 0.93, 'corner'], [0.26, 0.88, 'corner'], [0.72, 0.84, 'corner'],
       ...createTeeth([0.56, 0.74], [0.26, 0.16], 5, 0.12), [0.18, -0.1, 'corner'],
     ],
@@ -77,12 +77,14 @@ const MANDIBLE_SHAPES: Record<Anatomy['mandibles']['shape'], MandibleShape> = {
   },
 };
 
-export function createMandibles(anatomy: Anatomy, head: Sclerite): Mandible[] {
+export function createMandibles(anatomy: Anatomy, head: Sclerite, opening: number): Mandible[] {
   const shape = MANDIBLE_SHAPES[anatomy.mandibles.shape];
   const { jawWidth } = HEAD_SHAPES[anatomy.head.shape];
   return SIDES.map((side) => {
+    const hinge = mapProfilePoint(head, [side * jawWidth * 0.6, 0.01]);
     function mapPoint([x, y, corner]: Point): Point {
-      return mapProfilePoint(head, [side * x * jawWidth, -y * shape.length, corner]);
+      const point = mapProfilePoint(head, [side * x * jawWidth, -y * shape.length, corner]);
+      return rotatePointAround(point, hinge, side * opening);
     }
     return { outline: shape.outline.map(mapPoint), ridge: shape.ridge.map(mapPoint) };
   });
@@ -93,6 +95,6 @@ export function drawMandibles(anatomy: Anatomy, mandibles: Mandible[]): string {
   const outlines = mandibles.map(({ outline }) => traceShape(outline));
   const ridges = mandibles.map(({ ridge }) => traceCurve(ridge));
   return (
-    drawPath(outlines, getFlatPaint(color)) + drawStroke(ridges, lightenColor(color, 0.9), 6, 0.55)
+    drawPath(outlines, getFlatPaint(color)) + drawStroke(ridges, lightenColor(color, 0.9), 8, 0.5)
   );
 }

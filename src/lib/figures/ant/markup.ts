@@ -1,4 +1,5 @@
 import { roundCoordinate } from '../figure';
+import { interpolatePoint, movePoint } from './geometry';
 import type { Point } from './geometry';
 import { fitSpline } from './spline';
 
@@ -59,10 +60,28 @@ export function traceQuadratic(start: Point, handle: Point, end: Point): string 
   return `${traceMove(start)}q${formatOffsets(start, [handle, end])}`;
 }
 
-export function traceCircle([x, y]: Point, radius: number): string {
-  const size = Math.max(1, Math.round(radius));
-  const arc = `a${size} ${size} 0 0 1`;
-  return `${traceMove([x - size, y])}${arc} ${2 * size} 0${arc} ${-2 * size} 0z`;
+/** Traces two parabolas between `start` and `end`, one through each side point. */
+export function traceLens(start: Point, firstSide: Point, end: Point, secondSide: Point): string {
+  const center = interpolatePoint(start, end, 0.5);
+  const firstArc = traceQuadratic(start, interpolatePoint(center, firstSide, 2), end);
+  return `${firstArc}q${formatOffsets(end, [interpolatePoint(center, secondSide, 2), start])}z`;
+}
+
+/** Approximates an ellipse with two cubic curves. */
+export function traceEllipse(
+  center: Point,
+  radiusX: number,
+  radiusY: number,
+  rotation: number,
+): string {
+  const front = movePoint(center, rotation, radiusY);
+  const rear = movePoint(center, rotation, -radiusY);
+  function traceHalf(start: Point, end: Point, heading: number): string {
+    const handles = [start, end].map((point) => movePoint(point, heading, (radiusX * 4) / 3));
+    return `c${formatOffsets(start, [...handles, end])}`;
+  }
+  const halves = [traceHalf(front, rear, rotation + 90), traceHalf(rear, front, rotation - 90)];
+  return `${traceMove(front)}${halves.join('')}z`;
 }
 
 /** Merges `subpaths` into one element, because each element is a native view on a phone. */

@@ -1,6 +1,8 @@
 import type { Anatomy } from './anatomy';
 import type { Point } from './geometry';
-import { ELLIPSE_PROFILE, createSclerite } from './sclerite';
+import { drawStroke, traceQuadratic } from './markup';
+import { darkenColor } from './paint';
+import { ELLIPSE_PROFILE, createSclerite, mapSurfacePoint } from './sclerite';
 import type { Sclerite, ScleriteShape } from './sclerite';
 
 /** Position and size in fractions of the mesosoma's `length` and `halfWidth`. */
@@ -9,10 +11,13 @@ type PlateShape = [profile: Point[], start: number, end: number, halfWidth: numb
 interface MesosomaShape extends ScleriteShape {
   /** Dorsal plates in painting order. */
   plates: PlateShape[];
+  /** Transverse grooves, as fractions of `length`. */
+  sutures: number[];
 }
 
 export interface Mesosoma extends Sclerite {
   plates: Sclerite[];
+  sutures: number[];
 }
 
 // prettier-ignore
@@ -27,43 +32,43 @@ const WORKER_SHAPES: Record<Anatomy['mesosoma']['shape'], MesosomaShape> = {
   tapered: {
     length: 315, halfWidth: 74,
     profile: [[0, 0], [0.36, 0.03], [0.98, 0.26], [0.8, 0.5], [0.64, 0.72], [0.5, 0.94], [0, 1]],
-    plates: [[ELLIPSE_PROFILE, 0.56, 0.99, 0.52], [PRONOTUM, 0.04, 0.48, 1], [NOTUM, 0.34, 0.68, 0.68]],
+    plates: [[PRONOTUM, 0.04, 0.5, 1], [NOTUM, 0.33, 0.99, 0.7]], sutures: [0.62],
   },
   hourglass: {
     length: 295, halfWidth: 68,
     profile: [
       [0, 0], [0.36, 0.03], [0.98, 0.26], [0.74, 0.48], [0.58, 0.62], [0.72, 0.8], [0.54, 0.96], [0, 1],
     ],
-    plates: [[SCUTUM, 0.64, 0.99, 0.66], [PRONOTUM, 0.04, 0.46, 1], [NOTUM, 0.31, 0.62, 0.62]],
+    plates: [[PRONOTUM, 0.62, 1, 0.72], [PRONOTUM, 0.03, 0.46, 1]], sutures: [0.58],
   },
   domed: {
     length: 280, halfWidth: 70,
     profile: [
       [0, 0], [0.38, 0.03], [0.98, 0.26], [0.78, 0.5], [0.58, 0.65], [0.64, 0.82], [0.48, 0.97], [0, 1],
     ],
-    plates: [[SCUTUM, 0.62, 0.98, 0.54], [NOTUM, 0.36, 0.66, 0.62], [PRONOTUM, 0.04, 0.52, 1]],
+    plates: [[ELLIPSE_PROFILE, 0.04, 0.56, 1]], sutures: [0.65],
   },
   cylindrical: {
     length: 320, halfWidth: 68,
     profile: [
       [0, 0], [0.42, 0.03], [0.98, 0.22], [0.82, 0.44], [0.74, 0.62], [0.76, 0.82], [0.58, 0.97], [0, 1],
     ],
-    plates: [[SCUTUM, 0.48, 0.99, 0.66], [PRONOTUM, 0.03, 0.4, 1], [NOTUM, 0.33, 0.55, 0.66]],
+    plates: [[PRONOTUM, 0.02, 0.42, 1]], sutures: [0.56],
   },
   slender: {
     length: 335, halfWidth: 62,
     profile: [
       [0, 0], [0.32, 0.04], [0.96, 0.28], [0.62, 0.48], [0.52, 0.6], [0.72, 0.8], [0.52, 0.96], [0, 1],
     ],
-    plates: [[SCUTUM, 0.62, 0.99, 0.66], [NOTUM, 0.38, 0.64, 0.52], [PRONOTUM, 0.07, 0.45, 1]],
+    plates: [[PRONOTUM, 0.62, 1, 0.72], [PRONOTUM, 0.06, 0.46, 1]], sutures: [],
   },
   armored: {
-    length: 270, halfWidth: 104,
+    length: 285, halfWidth: 108,
     profile: [
       [0, 0], [0.5, 0.05], [0.98, 0.16, 'corner'], [0.86, 0.42], [0.6, 0.52, 'corner'],
       [0.54, 0.66, 'corner'], [0.68, 0.76], [0.52, 0.96, 'corner'], [0, 1],
     ],
-    plates: [[SCUTUM, 0.62, 0.98, 0.54], [NOTUM, 0.06, 0.64, 0.82]],
+    plates: [], sutures: [0.4, 0.64],
   },
   shield: {
     length: 215, halfWidth: 102,
@@ -71,28 +76,40 @@ const WORKER_SHAPES: Record<Anatomy['mesosoma']['shape'], MesosomaShape> = {
       [0, 0], [0.5, 0.06], [1, 0.16, 'corner'], [0.9, 0.46], [0.72, 0.56, 'corner'], [0.76, 0.76],
       [0.5, 0.95, 'corner'], [0, 1],
     ],
-    plates: [[NOTUM, 0.08, 0.92, 0.78]],
+    plates: [], sutures: [],
   },
 };
 
 /** The flight muscles of a queen or a male lie under a large scutum and a scutellum. */
 // prettier-ignore
 const ALATE_SHAPE: MesosomaShape = {
-  length: 370, halfWidth: 106,
+  length: 370, halfWidth: 114,
   profile: [[0, 0], [0.5, 0.05], [0.96, 0.28], [0.98, 0.54], [0.74, 0.8], [0.5, 0.97], [0, 1]],
-  plates: [[SCUTUM, 0.7, 0.99, 0.6], [NOTUM, 0.54, 0.8, 0.58], [SCUTUM, 0.09, 0.6, 0.9]],
+  plates: [[NOTUM, 0.54, 0.8, 0.58], [SCUTUM, 0.09, 0.6, 0.9]], sutures: [0.81],
 };
 
-export function createMesosoma({ caste, mesosoma, build }: Anatomy): Mesosoma {
+export function createMesosoma({ caste, mesosoma, mandibles, build }: Anatomy): Mesosoma {
   const shape = caste === 'worker' ? WORKER_SHAPES[mesosoma.shape] : ALATE_SHAPE;
   // Ponerine queens hunt while founding, and store little in their flight muscles.
-  const isNarrow = caste === 'queen' && mesosoma.shape === 'cylindrical';
-  const halfWidth = shape.halfWidth * build * (isNarrow ? 0.82 : 1);
+  const isPredator = mesosoma.shape === 'cylindrical' || mandibles.shape === 'trapJaw';
+  const queenScale = isPredator ? 0.76 * build : Math.max(1, build);
+  const halfWidth = shape.halfWidth * (caste === 'queen' ? queenScale : build);
   const plates = shape.plates.map(([profile, start, end, plateWidth]) =>
     createSclerite(
       { profile, length: (end - start) * shape.length, halfWidth: plateWidth * halfWidth },
       [0, start * shape.length],
     ),
   );
-  return { ...createSclerite({ ...shape, halfWidth }, [0, 0]), plates };
+  return { ...createSclerite({ ...shape, halfWidth }, [0, 0]), plates, sutures: shape.sutures };
+}
+
+export function drawSutures(anatomy: Anatomy, mesosoma: Mesosoma): string {
+  const sutures = mesosoma.sutures.map((y) =>
+    traceQuadratic(
+      mapSurfacePoint(mesosoma, [-1, y]),
+      mapSurfacePoint(mesosoma, [0, y + 0.07]),
+      mapSurfacePoint(mesosoma, [1, y]),
+    ),
+  );
+  return drawStroke(sutures, darkenColor(anatomy.mesosoma.color, 0.6), 4, 0.75);
 }

@@ -4,6 +4,8 @@ import type { Attributes } from './markup';
 export const INK_COLOR = '#140A06';
 export const HIGHLIGHT_COLOR = '#FFFBF2';
 
+const REFLECTED_LIGHT_COLOR = '#C9A878';
+
 function parseColor(color: string): number[] {
   return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
 }
@@ -15,6 +17,10 @@ function formatColor(channels: number[]): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
+export function isDarkColor(color: string): boolean {
+  return Math.max(...parseColor(color)) < 70;
+}
+
 export function mixColors(start: string, end: string, fraction: number): string {
   const endChannels = parseColor(end);
   return formatColor(
@@ -22,9 +28,12 @@ export function mixColors(start: string, end: string, fraction: number): string 
   );
 }
 
-/** Raises the exposure, which keeps the saturation that a mix with white would lose. */
+/** Adds warm light, which keeps the saturation that a mix with white would lose. */
 export function lightenColor(color: string, amount: number): string {
-  return formatColor(parseColor(color).map((channel) => channel + amount * (0.3 * channel + 62)));
+  const offsets = [84, 84, 76];
+  return formatColor(
+    parseColor(color).map((channel, index) => channel + amount * (0.08 * channel + offsets[index])),
+  );
 }
 
 /** Darkens green and blue faster than red, like light that passes through cuticle. */
@@ -36,7 +45,7 @@ export function darkenColor(color: string, amount: number): string {
 }
 
 export function getFlatPaint(color: string): Attributes {
-  return { fill: color, stroke: darkenColor(color, 0.55) };
+  return { fill: color, stroke: darkenColor(color, 0.6) };
 }
 
 export interface Gradient {
@@ -47,10 +56,10 @@ export interface Gradient {
 /** Shades a convex part that is lit from the ant's front left. The stops are opaque for PDFs. */
 export function createGradient(id: string, color: string, gloss: number): Gradient {
   const stops: [offset: number, color: string][] = [
-    [0, lightenColor(color, 0.45 + 0.3 * gloss)],
-    [0.48 - 0.08 * gloss, color],
-    [0.86, darkenColor(color, 0.36 + 0.14 * gloss)],
-    [1, darkenColor(color, 0.42)],
+    [0, lightenColor(color, 0.55 + 0.25 * gloss)],
+    [0.5, color],
+    [0.84, darkenColor(color, 0.34 + 0.14 * gloss)],
+    [1, mixColors(darkenColor(color, 0.4), REFLECTED_LIGHT_COLOR, 0.16)],
   ];
   const content = stops.map(
     ([offset, value]) => `<stop offset="${offset}" stop-color="${value}"/>`,

@@ -72,7 +72,7 @@ export function drawPubescence({ surface, gaster }: Anatomy, body: Body): string
   const hairs = [
     ...tracePubescence(body.head, 24, 12),
     ...tracePubescence(body.mesosoma, 30, 14),
-    ...tracePubescence(body.gaster, 140, 24),
+    ...tracePubescence(body.gaster, 120, 24),
   ];
   return drawStroke(hairs, surface.pubescence, 2.2, 0.5);
 }

@@ -2,8 +2,7 @@ import type { Body } from './body';
 import { translatePoint } from './geometry';
 import type { Point } from './geometry';
 import type { Leg } from './legs';
-import { traceCone } from './limbSegment';
-import { drawFill, traceShape } from './markup';
+import { drawFill, drawStroke, tracePolyline, traceShape } from './markup';
 
 const SHADOW_COLOR = '#5A3C14';
 const BODY_HEIGHT = 26;
@@ -15,15 +14,13 @@ function projectPoint(point: Point, height: number): Point {
 }
 
 /** The shadow meets the leg at its tip, which makes the ant stand on the page. */
-function traceLegShadow({ coxa, femur, tibia, tarsus }: Leg): string[] {
-  const hip = projectPoint(coxa.start, BODY_HEIGHT);
-  const knee = projectPoint(femur.end, KNEE_HEIGHT);
-  const ankle = projectPoint(tibia.end, ANKLE_HEIGHT);
-  return [
-    traceCone({ start: knee, end: hip, radius: femur.radius }),
-    traceCone({ start: ankle, end: knee, radius: tibia.radius }),
-    traceCone({ start: tarsus[tarsus.length - 1].end, end: ankle, radius: tarsus[0].radius }),
-  ];
+function traceLegShadow({ femur, tibia, tarsus }: Leg): string {
+  return tracePolyline([
+    projectPoint(femur.start, BODY_HEIGHT),
+    projectPoint(femur.end, KNEE_HEIGHT),
+    projectPoint(tibia.end, ANKLE_HEIGHT),
+    tarsus[tarsus.length - 1].start,
+  ]);
 }
 
 export function projectBodyShadow({ head, mesosoma, waist, gaster }: Body): Point[][] {
@@ -33,6 +30,8 @@ export function projectBodyShadow({ head, mesosoma, waist, gaster }: Body): Poin
 }
 
 export function drawShadow(body: Body, legs: Leg[]): string {
-  const subpaths = [...projectBodyShadow(body).map(traceShape), ...legs.flatMap(traceLegShadow)];
-  return drawFill(subpaths, SHADOW_COLOR, 0.11);
+  return (
+    drawStroke(legs.map(traceLegShadow), SHADOW_COLOR, legs[0].femur.radius, 0.1) +
+    drawFill(projectBodyShadow(body).map(traceShape), SHADOW_COLOR, 0.13)
+  );
 }

@@ -18,22 +18,25 @@ interface Spine {
 // prettier-ignore
 const MESOSOMA_SPINES: Record<Anatomy['mesosoma']['spines'], SpineShape[]> = {
   none: [],
-  short: [[[0.66, 0.88], 150, 42]],
-  long: [[[0.62, 0.86], 150, 82]],
-  shoulder: [[[0.8, 0.18], 58, 46]],
-  thorny: [[[0.7, 0.24], 66, 84], [[0.62, 0.48], 108, 56], [[0.6, 0.86], 142, 88]],
-  horned: [[[0.72, 0.2], 52, 104], [[0.6, 0.84], 130, 108]],
-  lateral: [[[0.84, 0.2], 66, 62], [[0.84, 0.38], 98, 44], [[0.76, 0.84], 140, 104]],
+  short: [[[0.66, 0.88], 152, 48]],
+  long: [[[0.66, 0.86], 154, 92]],
+  shoulder: [[[0.8, 0.18], 52, 50]],
+  thorny: [[[0.66, 0.22], 52, 92], [[0.6, 0.42], 96, 78], [[0.6, 0.86], 152, 102]],
+  horned: [[[0.72, 0.22], 46, 128], [[0.6, 0.76], 110, 124]],
+  lateral: [[[0.82, 0.22], 62, 66], [[0.8, 0.4], 104, 58], [[0.76, 0.84], 152, 122]],
 };
 
-const OCCIPITAL_SPINE: SpineShape = [[0.9, 0.88], 128, 42];
-const LONG_PETIOLE_SPINE: SpineShape = [[0.7, 0.5], 122, 92];
-const SHORT_PETIOLE_SPINE: SpineShape = [[0.5, 0.7], 162, 52];
+const OCCIPITAL_SPINE: SpineShape = [[0.94, 0.82], 116, 46];
 const APICAL_PETIOLE_SPINE: SpineShape = [[0, 0.55], 180, 66];
+const DORSAL_PETIOLE_SPINE: SpineShape = [[0.5, 0.7], 162, 52];
+const LATERAL_PETIOLE_SPINES: Partial<Record<Anatomy['mesosoma']['spines'], SpineShape>> = {
+  horned: [[0.7, 0.5], 122, 104],
+  lateral: [[0.7, 0.5], 112, 44],
+};
 
 function getPetioleSpines({ petiole, mesosoma }: Anatomy): SpineShape[] {
   if (petiole === 'spined') {
-    return [mesosoma.spines === 'horned' ? LONG_PETIOLE_SPINE : SHORT_PETIOLE_SPINE];
+    return [LATERAL_PETIOLE_SPINES[mesosoma.spines] ?? DORSAL_PETIOLE_SPINE];
   }
   return petiole === 'conical' ? [APICAL_PETIOLE_SPINE] : [];
 }
@@ -42,7 +45,7 @@ function createSpines(sclerite: Sclerite, shapes: SpineShape[]): Spine[] {
   return SIDES.flatMap((side) =>
     shapes.map(([position, rightHeading, length]) => {
       const heading = side * rightHeading + sclerite.rotation;
-      const radius = 8 + length * 0.07;
+      const radius = 8 + length * 0.09;
       const base = mapSurfacePoint(sclerite, scalePoint(position, side, 1));
       const middle = movePoint(base, heading, length * 0.4);
       const [tipX, tipY] = movePoint(base, heading + side * 4, length);
@@ -69,6 +72,7 @@ export function drawSpines(anatomy: Anatomy, { head, mesosoma, waist }: Body): s
   const outlines = spines.map(({ outline }) => traceCurve(outline));
   const ridges = spines.map(({ ridge }) => tracePolyline(ridge));
   return (
-    drawPath(outlines, getFlatPaint(color)) + drawStroke(ridges, lightenColor(color, 1.1), 4, 0.65)
+    drawPath(outlines, { ...getFlatPaint(color), fill: lightenColor(color, 0.18) }) +
+    drawStroke(ridges, lightenColor(color, 1.2), 4, 0.6)
   );
 }

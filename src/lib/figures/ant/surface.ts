@@ -1,46 +1,61 @@
 import type { Anatomy } from './anatomy';
 import type { Body } from './body';
-import { createRange, translatePoint } from './geometry';
+import { createRange, interpolate, translatePoint } from './geometry';
 import type { Point } from './geometry';
-import { drawFill, drawStroke, traceCurve, tracePolyline, traceShape } from './markup';
-import { HIGHLIGHT_COLOR, INK_COLOR } from './paint';
+import { drawFill, drawStroke, traceCurve, traceLens, tracePolyline } from './markup';
+import { HIGHLIGHT_COLOR, INK_COLOR, isDarkColor } from './paint';
 import { mapSurfacePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 
-/** Returns evenly scattered surface points from the R2 low-discrepancy sequence. */
+/** Returns element `index` of the Halton sequence, which fills 0 to 1 without a visible grid. */
+function getHaltonValue(index: number, base: number): number {
+  return index === 0 ? 0 : ((index % base) + getHaltonValue(Math.floor(index / base), base)) / base;
+}
+
 export function scatterSurfacePoints(count: number): Point[] {
   return Array.from({ length: Math.round(count) }, (_, index) => [
-    ((0.3 + index * 0.754878) % 1) * 1.8 - 0.9,
-    ((0.6 + index * 0.56984) % 1) * 0.8 + 0.08,
+    interpolate(-0.9, 0.9, getHaltonValue(index + 1, 2)),
+    interpolate(0.08, 0.88, getHaltonValue(index + 1, 3)),
   ]);
 }
 
-/** Traces a lens that follows the contour; all values are in surface coordinates. */
-function traceLens(
+/** Traces a lens that follows the contour at `x`; all values are surface coordinates. */
+function traceReflection(
   sclerite: Sclerite,
   [x, y]: Point,
   halfWidth: number,
   halfLength: number,
 ): string {
-  // prettier-ignore
-  const points: Point[] = [[x, y - halfLength, 'corner'], [x + halfWidth, y], [x, y + halfLength, 'corner'], [x - halfWidth, y]];
-  return traceShape(points.map((point) => mapSurfacePoint(sclerite, point)));
+  return traceLens(
+    mapSurfacePoint(sclerite, [x, y - halfLength]),
+    mapSurfacePoint(sclerite, [x + halfWidth, y]),
+    mapSurfacePoint(sclerite, [x, y + halfLength]),
+    mapSurfacePoint(sclerite, [x - halfWidth, y]),
+  );
 }
 
 /** Draws the specular highlights on the lit side and the reflected light on the other. */
 export function drawGloss({ surface }: Anatomy, { head, mesosoma, waist, gaster }: Body): string {
-  const largeParts = [head, gaster];
-  const allParts = [...largeParts, ...mesosoma.plates, ...waist.nodes];
-  const sheen = largeParts.flatMap((part) => [
-    traceLens(part, [-0.42, 0.42], 0.24, 0.27),
-    traceLens(part, [0.84, 0.55], 0.06, 0.26),
-  ]);
-  const halos = allParts.map((part) => traceLens(part, [-0.42, 0.41], 0.15, 0.2));
-  const cores = allParts.map((part) => traceLens(part, [-0.43, 0.4], 0.06, 0.13));
+  const highlights = [
+    { part: head, y: 0.56, length: 1 },
+    { part: gaster, y: 0.36, length: 0.95 },
+    { part: mesosoma, y: 0.78, length: 0.5 },
+    ...[...mesosoma.plates, ...waist.nodes].map((part) => ({ part, y: 0.44, length: 1 })),
+  ];
+  function traceLayer(halfWidth: number, halfLength: number): string[] {
+    return highlights.map(({ part, y, length }) =>
+      traceReflection(part, [-0.42, y], halfWidth, halfLength * length),
+    );
+  }
+  const rimLights = [head, gaster].map((part) => traceReflection(part, [0.84, 0.52], 0.06, 0.3));
   return [
-    drawFill(sheen, HIGHLIGHT_COLOR, 0.03 + 0.08 * surface.gloss),
-    drawFill(halos, HIGHLIGHT_COLOR, 0.03 + 0.15 * surface.gloss),
-    drawFill(cores, HIGHLIGHT_COLOR, 0.75 * surface.gloss ** 1.5),
+    drawFill(
+      [...traceLayer(0.25, 0.29), ...rimLights],
+      HIGHLIGHT_COLOR,
+      0.03 + 0.06 * surface.gloss,
+    ),
+    drawFill(traceLayer(0.14, 0.23), HIGHLIGHT_COLOR, 0.03 + 0.14 * surface.gloss),
+    drawFill(traceLayer(0.055, 0.16), HIGHLIGHT_COLOR, 0.72 * surface.gloss ** 1.5),
   ].join('');
 }
 
@@ -58,23 +73,32 @@ function tracePunctures(sclerite: Sclerite, count: number): string[] {
   });
 }
 
-export function drawSculpture({ surface }: Anatomy, { head, mesosoma }: Body): string {
+function drawTexture({ surface }: Anatomy, sclerite: Sclerite, color: string): string {
+  // On a blackish cuticle only the lit edges of the relief are visible.
+  const [ink, opacity] = isDarkColor(color) ? [HIGHLIGHT_COLOR, 0.17] : [INK_COLOR, 0.34];
   switch (surface.sculpture) {
     case 'smooth':
-      return '';
+      return drawStroke(
+        tracePunctures(sclerite, surface.pubescence ? 0 : sclerite.halfWidth * 0.4),
+        ink,
+        2.6,
+        opacity * 0.8,
+      );
     case 'striate':
       return drawStroke(
-        [...traceStriae(head, 14), ...traceStriae(mesosoma, 7)],
-        INK_COLOR,
-        2.6,
-        0.36,
+        traceStriae(sclerite, Math.round(sclerite.halfWidth / 8)),
+        ink,
+        2.4,
+        opacity,
       );
     case 'punctate':
-      return drawStroke(
-        [...tracePunctures(head, 60), ...tracePunctures(mesosoma, 45)],
-        INK_COLOR,
-        5.5,
-        0.34,
-      );
+      return drawStroke(tracePunctures(sclerite, sclerite.halfWidth * 0.7), ink, 5, opacity);
   }
+}
+
+export function drawSculpture(anatomy: Anatomy, { head, mesosoma }: Body): string {
+  return (
+    drawTexture(anatomy, head, anatomy.head.color) +
+    drawTexture(anatomy, mesosoma, anatomy.mesosoma.color)
+  );
 }

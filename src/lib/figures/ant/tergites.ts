@@ -2,7 +2,7 @@ import type { Anatomy } from './anatomy';
 import type { Gaster } from './gaster';
 import { SIDES } from './geometry';
 import type { Point } from './geometry';
-import { drawFill, drawPath, traceCircle, traceShape } from './markup';
+import { drawFill, drawPath, traceEllipse, traceShape } from './markup';
 import type { Attributes } from './markup';
 import { darkenColor, getFlatPaint, mixColors } from './paint';
 import { drawSclerite, mapProfilePoint, mapSurfacePoint } from './sclerite';
@@ -47,16 +47,15 @@ function tracePattern(gaster: Gaster, pattern: Pattern): string[] {
     case 'stripes':
       return margins.map((margin) => traceBand(gaster, margin - 0.08, margin));
     case 'spots':
-      return SIDES.flatMap((side) =>
-        margins
-          .slice(0, 2)
-          .map((margin) =>
-            traceCircle(
-              mapSurfacePoint(gaster, [side * 0.54, margin - 0.08]),
-              gaster.length * 0.095,
-            ),
-          ),
-      );
+      return SIDES.map((side) => {
+        const center = mapSurfacePoint(gaster, [side * 0.62, margins[0] + 0.13]);
+        return traceEllipse(
+          center,
+          gaster.halfWidth * 0.4,
+          gaster.length * 0.085,
+          gaster.rotation - side * 12,
+        );
+      });
   }
 }
 
@@ -74,7 +73,7 @@ export function drawMarking(
 
 /** The tergites of a replete lie apart on the stretched membrane. */
 function traceRepletePlate(gaster: Gaster, position: number): string {
-  const width = 0.46 - 0.42 * Math.abs(position - 0.42);
+  const width = 0.56 - 0.56 * Math.abs(position - 0.42);
   // prettier-ignore
   const points: Point[] = [
     [-width, -0.02, 'corner'], [0, -0.03], [width, -0.02, 'corner'],
@@ -90,12 +89,12 @@ export function drawTergites(anatomy: Anatomy, gaster: Gaster): string {
   const margins = gaster.tergiteMargins;
   if (anatomy.subcaste === 'replete') {
     const plates = margins.map((position) => traceRepletePlate(gaster, position));
-    return drawPath(plates, getFlatPaint(color));
+    return drawPath(plates, getFlatPaint(darkenColor(color, 0.3)));
   }
   const edges = margins.map((position) => traceMargin(gaster, position, -0.026));
   const shadows = margins.map((position) => traceMargin(gaster, position, 0.02));
   return (
-    drawFill(edges, mixColors(color, MARGIN_COLOR, 0.7), 0.45) +
+    drawFill(edges, mixColors(color, MARGIN_COLOR, 0.7), 0.38) +
     drawFill(shadows, darkenColor(color, 0.65), 0.55)
   );
 }

@@ -1,7 +1,5 @@
 import type { Anatomy } from './anatomy';
 import type { Point } from './geometry';
-import { drawStroke, tracePolyline } from './markup';
-import { darkenColor } from './paint';
 import { ELLIPSE_PROFILE, createSclerite } from './sclerite';
 import type { Sclerite, ScleriteShape } from './sclerite';
 
@@ -13,7 +11,6 @@ interface PetioleShape extends ScleriteShape {
 export interface Waist {
   /** The petiole, then the postpetiole if there is one. */
   nodes: Sclerite[];
-  start: Point;
   end: Point;
 }
 
@@ -43,15 +40,5 @@ export function createWaist(anatomy: Anatomy, mesosoma: Sclerite): Waist {
     nodes.push(createSclerite({ ...shape, halfWidth: shape.halfWidth * widthScale }, [0, y]));
     y += shape.length + 2;
   }
-  return { nodes, start: [0, mesosoma.length], end: [0, y] };
-}
-
-/** Draws the stalk that joins the mesosoma, the nodes and the gaster. */
-export function drawPeduncle({ mesosoma, build }: Anatomy, { start, end }: Waist): string {
-  return drawStroke(
-    [tracePolyline([start, end])],
-    darkenColor(mesosoma.color, 0.35),
-    30 * build,
-    1,
-  );
+  return { nodes, end: [0, y] };
 }

@@ -33,8 +33,8 @@ const STIGMA: Point[] = [[0.072, 0.5, 'corner'], [0.082, 0.68, 'corner'], [0.042
 const SCAR: Point[] = [[0.88, 0.42], [0.98, 0.5], [0.86, 0.62], [0.76, 0.52]];
 
 const WING_SHAPES = [
-  { position: 0.6, length: 450, angle: 17, veins: VEINS.slice(0, 2), stigmata: [] },
-  { position: 0.44, length: 690, angle: 27, veins: VEINS, stigmata: [STIGMA] },
+  { position: 0.6, length: 460, angle: 14, veins: VEINS.slice(0, 2), stigmata: [] },
+  { position: 0.44, length: 730, angle: 23, veins: VEINS, stigmata: [STIGMA] },
 ];
 
 export function createWings(mesosoma: Sclerite): Wing[] {
