@@ -1,0 +1,43 @@
+export interface NativeError {
+  /** "<NSError domain>:<NSError code>", for example "CKErrorDomain:25". */
+  code: string;
+  message: string;
+}
+
+export interface RecordInput {
+  id: string;
+  json: string;
+  version: string;
+}
+
+export interface RecordResult {
+  id: string;
+  /** Empty when `error` is set or the record has no json field. */
+  json: string;
+  error: NativeError | null;
+}
+
+export interface ChangePage {
+  changedRecords: { id: string; version: string }[];
+  deletedIds: string[];
+  changeToken: string;
+  moreComing: boolean;
+}
+
+/**
+ * The functions of modules/cloud-store/ios/CloudStoreModule.swift. A failed request rejects with a
+ * `NativeError`. Record results are in no particular order.
+ */
+export interface NativeCloudStore {
+  /** Resolves to the raw value of a CKAccountStatus. */
+  getAccountStatus(): Promise<number>;
+  getAccountId(): Promise<string>;
+  createZone(): Promise<void>;
+  /** Fetches one page of changes. A null `changeToken` starts at the creation of the zone. */
+  fetchChanges(changeToken: string | null): Promise<ChangePage>;
+  fetchRecords(ids: string[]): Promise<RecordResult[]>;
+  saveRecords(records: RecordInput[]): Promise<RecordResult[]>;
+  fetchPhoto(id: string): Promise<Uint8Array>;
+  savePhoto(id: string, bytes: Uint8Array, version: string): Promise<void>;
+  deleteRecord(id: string): Promise<void>;
+}
