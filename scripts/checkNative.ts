@@ -1,0 +1,200 @@
+// Generates both native projects in a temporary directory and checks their configuration.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+import { AndroidConfig, XML } from 'expo/config-plugins';
+
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'app.json',
+  'assets/images/identity',
+  'modules',
+  'package.json',
+  'plugins',
+];
+const APP_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const DATABASE_RULES = ['RKStorage', 'RKStorage-journal', 'RKStorage-wal'].map((fileName) => ({
+  $: { domain: 'database', path: fileName },
+}));
+const PHOTO_RULE_ATTRIBUTES = { domain: 'file', path: 'photos/' };
+
+interface AppleModule {
+  packageName: string;
+  pods: { podName: string }[];
+  modules: { class: string }[];
+}
+
+const repositoryDirectory = path.resolve(__dirname, '..');
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'nanitic-prebuild-'));
+
+function runCommand(binaryName: string, args: string[]): string {
+  return execFileSync(path.join(repositoryDirectory, 'node_modules/.bin', binaryName), args, {
+    cwd: projectDirectory,
+    encoding: 'utf8',
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+}
+
+function generateNativeProjects(): void {
+  for (const inputPath of PREBUILD_INPUTS) {
+    cpSync(path.join(repositoryDirectory, inputPath), path.join(projectDirectory, inputPath), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(repositoryDirectory, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
+  runCommand('expo', ['prebuild', '--no-install', '--platform', 'all']);
+}
+
+function readProjectFile(filePath: string): string {
+  return readFileSync(path.join(projectDirectory, filePath), 'utf8');
+}
+
+/** Returns the XML without the whitespace between its elements. */
+function readPlist(fileName: string): string {
+  return readProjectFile(`ios/Nanitic/${fileName}`).replace(/>\s+</g, '><');
+}
+
+function assertPlistValue(fileName: string, key: string, expectedXml: string): void {
+  const hasValue = readPlist(fileName).includes(`<key>${key}</key>${expectedXml}`);
+  assert.ok(hasValue, `${fileName}: expected ${key} to be ${expectedXml}`);
+}
+
+function readManifest(filePath: string): Promise<AndroidConfig.Manifest.AndroidManifest> {
+  return AndroidConfig.Manifest.readAndroidManifestAsync(path.join(projectDirectory, filePath));
+}
+
+async function readAndroidResource(filePath: string): Promise<XML.XMLObject> {
+  const resource = await XML.parseXMLAsync(readProjectFile(`android/app/src/main/res/${filePath}`));
+  // The parser's objects have a null prototype, which assert.deepEqual would compare.
+  return structuredClone(resource);
+}
+
+/** Merges the manifests of the app and its npm dependencies. Gradle adds those of Maven packages. */
+async function listAndroidPermissions(): Promise<string[]> {
+  const libraryManifests = Object.keys(JSON.parse(readProjectFile('package.json')).dependencies)
+    .map((packageName) => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
+    .filter((filePath) => existsSync(path.join(projectDirectory, filePath)));
+
+  const permissions = new Set<string>();
+  for (const filePath of [...libraryManifests, APP_MANIFEST]) {
+    const { manifest } = await readManifest(filePath);
+    for (const { $: attributes } of manifest['uses-permission'] ?? []) {
+      if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
+      else permissions.add(attributes['android:name']);
+    }
+  }
+  return [...permissions].sort();
+}
+
+function resolveAppleModules(): AppleModule[] {
+  const args = ['resolve', '--platform', 'apple', '--json'];
+  return JSON.parse(runCommand('expo-modules-autolinking', args)).modules;
+}
+
+describe('expo prebuild', () => {
+  before(generateNativeProjects);
+  after(() => rmSync(projectDirectory, { recursive: true, force: true }));
+
+  it('iOS: grants CloudKit access to the default container', () => {
+    const { bundleIdentifier } = JSON.parse(readProjectFile('app.json')).expo.ios;
+    assertPlistValue(
+      'Nanitic.entitlements',
+      'com.apple.developer.icloud-services',
+      '<array><string>CloudKit</string></array>',
+    );
+    assertPlistValue(
+      'Nanitic.entitlements',
+      'com.apple.developer.icloud-container-identifiers',
+      `<array><string>iCloud.${bundleIdentifier}</string></array>`,
+    );
+  });
+
+  it('iOS: includes AsyncStorage in device backups', () => {
+    assertPlistValue('Info.plist', 'RCTAsyncStorageExcludeFromBackup', '<false/>');
+  });
+
+  it('iOS: declares no non-exempt encryption', () => {
+    assertPlistValue('Info.plist', 'ITSAppUsesNonExemptEncryption', '<false/>');
+  });
+
+  it('iOS: replaces the default camera and photo library permission texts', () => {
+    assert.match(readPlist('Info.plist'), /NSCameraUsageDescription<\/key><string>Nanitic /);
+    assert.match(readPlist('Info.plist'), /NSPhotoLibraryUsageDescription<\/key><string>Nanitic /);
+  });
+
+  it('iOS: declares no microphone permission', () => {
+    assert.doesNotMatch(readPlist('Info.plist'), /NSMicrophoneUsageDescription/);
+  });
+
+  for (const [packageName, podName, className] of [
+    ['cloud-store', 'NaniticCloudStore', 'CloudStoreModule'],
+    ['tip-store', 'NaniticTipStore', 'TipStoreModule'],
+  ]) {
+    it(`iOS: autolinks modules/${packageName}`, () => {
+      const linkedModule = resolveAppleModules().find((entry) => entry.packageName === packageName);
+      assert.equal(linkedModule?.pods[0].podName, podName);
+      assert.equal(linkedModule?.modules[0].class, className);
+      const source = readProjectFile(`modules/${packageName}/ios/${className}.swift`);
+      assert.match(source, new RegExp(`public final class ${className}: Module`));
+    });
+  }
+
+  it('Android: declares only the required permissions, and no microphone', async () => {
+    assert.deepEqual(await listAndroidPermissions(), [
+      'android.permission.CAMERA',
+      'android.permission.INTERNET',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it('Android: raises the AsyncStorage size limit to 100 MB', () => {
+    assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
+  });
+
+  it('Android: enables Auto Backup with both rule formats', async () => {
+    const application = AndroidConfig.Manifest.getMainApplication(await readManifest(APP_MANIFEST));
+    assert.equal(application?.$['android:allowBackup'], 'true');
+    assert.equal(application?.$['android:fullBackupContent'], '@xml/backup_rules');
+    assert.equal(application?.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  });
+
+  it('Android: the backup rules name the database that AsyncStorage opens', () => {
+    const source = readProjectFile(
+      'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+    );
+    assert.match(source, /DATABASE_NAME = "RKStorage"/);
+    // This property switches the library to a database with another name.
+    assert.doesNotMatch(readProjectFile('android/gradle.properties'), /useNextStorage/);
+  });
+
+  it('Android 7 and 8: backs up the database only', async () => {
+    assert.deepEqual(await readAndroidResource('xml/backup_rules.xml'), {
+      'full-backup-content': { include: DATABASE_RULES },
+    });
+  });
+
+  it('Android 9 to 11: adds photos to device transfer only', async () => {
+    const photoRule = { $: { ...PHOTO_RULE_ATTRIBUTES, requireFlags: 'deviceToDeviceTransfer' } };
+    assert.deepEqual(await readAndroidResource('xml-v28/backup_rules.xml'), {
+      'full-backup-content': { include: [...DATABASE_RULES, photoRule] },
+    });
+  });
+
+  it('Android 12 and later: adds photos to device transfer only', async () => {
+    assert.deepEqual(await readAndroidResource('xml/data_extraction_rules.xml'), {
+      'data-extraction-rules': {
+        'cloud-backup': [{ include: DATABASE_RULES }],
+        'device-transfer': [{ include: [...DATABASE_RULES, { $: PHOTO_RULE_ATTRIBUTES }] }],
+      },
+    });
+  });
+});
