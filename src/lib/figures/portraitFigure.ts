@@ -30,7 +30,7 @@ export const GENERIC_PORTRAIT: Portrait = {
 const MARGIN_RATIO = 0.035;
 
 // The rotations are candidates, in degrees clockwise from head-up.
-const LANDSCAPE_LAYOUT = { pose: WALKING_POSE, rotations: [70, 74, 78, 82, 86] };
+const LANDSCAPE_LAYOUT = { pose: WALKING_POSE, rotations: [62, 66, 70, 74, 78, 82, 86] };
 const DIAGONAL_LAYOUT = { pose: COMPACT_POSE, rotations: [41, 43, 45, 47, 49] };
 const MIN_LANDSCAPE_RATIO = 1.2;
 

@@ -56,7 +56,7 @@ export function deriveQueen(portrait: Portrait): Anatomy {
     subcaste: undefined,
     head: { ...head, size: Math.min(head.size * 1.04, 1.18), eyeSize: Math.max(head.eyeSize, 1) },
     mesosoma: { ...mesosoma, spines: hasReducedSpines ? 'short' : mesosoma.spines },
-    limbs: { ...limbs, length: Math.min(limbs.length * 1.05, 1.1) },
+    limbs: { ...limbs, length: Math.min(limbs.length * 1.22, 1.2) },
   };
   return queenColor ? applyBodyColor(queen, queenColor) : queen;
 }

@@ -3,12 +3,14 @@ import { SIDES, movePoint, scalePoint } from './geometry';
 import type { Point } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
 import { drawFill, drawPath, traceEllipse } from './markup';
-import { HIGHLIGHT_COLOR, getFlatPaint, isDarkColor, lightenColor } from './paint';
+import { HIGHLIGHT_COLOR, darkenColor, getFlatPaint, isDarkColor } from './paint';
 import { mapSurfacePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 
 const EYE_COLOR = '#211916';
-const EYE_SHEEN_COLOR = '#8A7D6E';
+/** Shows on a blackish head. */
+const PALE_EYE_COLOR = '#52463A';
+const EYE_SHEEN_COLOR = '#9A8C78';
 const OCELLUS_COLOR = '#E3C99A';
 
 /** Harpegnathos has its eyes next to the mandibles. */
@@ -41,8 +43,8 @@ export function drawEyes(anatomy: Anatomy, head: Sclerite): string {
   const ocelli = anatomy.caste === 'worker' ? [] : OCELLI;
   return [
     drawPath(traceLayer(1, 0), {
-      fill: EYE_COLOR,
-      stroke: lightenColor(color, isDarkColor(color) ? 0.8 : 0.15),
+      fill: isDarkColor(color) ? PALE_EYE_COLOR : EYE_COLOR,
+      stroke: darkenColor(color, 0.6),
     }),
     drawFill(traceLayer(0.78, 0.1), EYE_SHEEN_COLOR, 0.25),
     drawFill(traceLayer(0.5, 0.22), EYE_SHEEN_COLOR, 0.35),

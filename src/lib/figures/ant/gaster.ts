@@ -44,18 +44,19 @@ const REPLETE_SHAPE: GasterShape = {
   profile: [[0, 0], [0.7, 0.14], [1, 0.5], [0.7, 0.86], [0, 1]],
 };
 
-function getGasterScale({ caste, gaster }: Anatomy): number {
-  if (caste !== 'queen') {
-    return gaster.size;
-  }
-  const queenScales = { oval: 1.42, round: 1.62, heart: 1.35, constricted: 1.18, pointed: 1.22 };
-  return queenScales[gaster.shape];
-}
+const QUEEN_SCALES: Record<Anatomy['gaster']['shape'], number> = {
+  oval: 1.42,
+  round: 1.56,
+  heart: 1.35,
+  constricted: 1.14,
+  pointed: 1.22,
+};
 
 export function createGaster(anatomy: Anatomy, waistEnd: Point, rotation: number): Gaster {
   const isReplete = anatomy.subcaste === 'replete';
   const shape = isReplete ? REPLETE_SHAPE : GASTER_SHAPES[anatomy.gaster.shape];
-  const scale = getGasterScale(anatomy);
+  const scale =
+    anatomy.caste === 'queen' ? QUEEN_SCALES[anatomy.gaster.shape] : anatomy.gaster.size;
   const length = shape.length * scale;
   const widthScale = Math.sqrt(anatomy.build) * (anatomy.caste === 'worker' ? 1 : 0.92);
   const halfWidth = shape.halfWidth * scale * widthScale;

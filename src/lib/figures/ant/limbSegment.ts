@@ -21,7 +21,7 @@ type Taper = [position: number, width: number][];
 const TAPERS = {
   spindle: [[0, 0.62], [0.42, 1], [1, 0.56]],
   club: [[0, 0.55], [0.62, 0.96], [1, 0.74]],
-  cone: [[0, 0.7], [0.97, 1]],
+  cone: [[0, 0.7], [1, 1]],
 } satisfies Record<string, Taper>;
 
 function createOutline({ start, end, radius }: LimbSegment, taper: Taper): Point[] {

@@ -25,6 +25,8 @@ const PRONOTUM: Point[] = [[0, 0], [0.56, 0.12], [1, 0.56], [0.72, 0.92], [0, 1]
 // prettier-ignore
 const NOTUM: Point[] = [[0, 0], [0.92, 0.26], [0.72, 0.86], [0, 1]];
 // prettier-ignore
+const TAPERED_NOTUM: Point[] = [[0, 0], [0.94, 0.16], [0.82, 0.55], [0.62, 0.9], [0, 1]];
+// prettier-ignore
 const SCUTUM: Point[] = [[0, 0], [0.72, 0.16], [1, 0.62], [0.74, 0.95], [0, 1]];
 
 // prettier-ignore
@@ -32,7 +34,7 @@ const WORKER_SHAPES: Record<Anatomy['mesosoma']['shape'], MesosomaShape> = {
   tapered: {
     length: 315, halfWidth: 74,
     profile: [[0, 0], [0.36, 0.03], [0.98, 0.26], [0.8, 0.5], [0.64, 0.72], [0.5, 0.94], [0, 1]],
-    plates: [[PRONOTUM, 0.04, 0.5, 1], [NOTUM, 0.33, 0.99, 0.7]], sutures: [0.62],
+    plates: [[PRONOTUM, 0.04, 0.5, 1], [TAPERED_NOTUM, 0.38, 1, 0.78]], sutures: [0.64],
   },
   hourglass: {
     length: 295, halfWidth: 68,

@@ -49,7 +49,10 @@ const REPLETE_LEGS: SidePose['legs'] = [[58, 20, 38], [80, 126, 130], [108, 150,
 
 /** Trap jaws are latched wide open, with the antennae reaching over them. */
 const TRAP_JAW_OPENING = 70;
-const TRAP_JAW_ANTENNA: SidePose['antenna'] = [24, -14];
+const TRAP_JAW_ANTENNA: SidePose['antenna'] = [22, -12];
+
+/** The antennae stay clear of long mandibles. */
+const FORCEPS_ANTENNA: SidePose['antenna'] = [76, 14];
 
 // prettier-ignore
 const SPECIMEN_SIDE: SidePose = {
@@ -62,7 +65,7 @@ export const SPECIMEN_POSE: Pose = {
   headRotation: 0,
   gasterRotation: 0,
   mandibleOpening: 0,
-  limbElevation: 0,
+  limbElevation: 0.32,
   left: SPECIMEN_SIDE,
   right: SPECIMEN_SIDE,
 };
@@ -71,7 +74,7 @@ function overrideSides(pose: Pose, overrides: Partial<SidePose>): Pose {
   return { ...pose, left: { ...pose.left, ...overrides }, right: { ...pose.right, ...overrides } };
 }
 
-/** Adapts a portrait's pose to a replete or a trap-jaw ant. */
+/** Adapts a portrait's pose to a swollen gaster or to specialized mandibles. */
 export function adaptPose(pose: Pose, { subcaste, mandibles }: Portrait): Pose {
   if (subcaste === 'replete') {
     return overrideSides(pose, { legs: REPLETE_LEGS });
@@ -82,7 +85,7 @@ export function adaptPose(pose: Pose, { subcaste, mandibles }: Portrait): Pose {
       { antenna: TRAP_JAW_ANTENNA },
     );
   }
-  return pose;
+  return mandibles.shape === 'forceps' ? overrideSides(pose, { antenna: FORCEPS_ANTENNA }) : pose;
 }
 
 /** Returns the scale factor of limb length as seen from above. */

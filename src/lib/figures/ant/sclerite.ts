@@ -62,12 +62,12 @@ export function createSclerite(shape: ScleriteShape, origin: Point, rotation = 0
   const { profile, halfWidth, length } = shape;
   const frame = { halfWidth, length, origin, rotation };
   const unitOutline = mirrorProfile(profile);
-  const polygon = sampleSpline(unitOutline);
+  const rightHalf = sampleSpline(unitOutline).filter((point) => point[0] >= 0);
   return {
     ...frame,
     profile,
     outline: unitOutline.map((point) => mapProfilePoint(frame, point)),
-    widthTable: createRange(0, 1, WIDTH_TABLE_STEPS + 1).map((y) => measureHalfWidth(polygon, y)),
+    widthTable: createRange(0, 1, WIDTH_TABLE_STEPS + 1).map((y) => measureHalfWidth(rightHalf, y)),
   };
 }
 

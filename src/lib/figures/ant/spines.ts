@@ -22,7 +22,7 @@ const MESOSOMA_SPINES: Record<Anatomy['mesosoma']['spines'], SpineShape[]> = {
   long: [[[0.66, 0.86], 154, 92]],
   shoulder: [[[0.8, 0.18], 52, 50]],
   thorny: [[[0.66, 0.22], 52, 92], [[0.6, 0.42], 96, 78], [[0.6, 0.86], 152, 102]],
-  horned: [[[0.72, 0.22], 46, 128], [[0.6, 0.76], 110, 124]],
+  horned: [[[0.72, 0.2], 50, 146], [[0.6, 0.76], 108, 140]],
   lateral: [[[0.82, 0.22], 62, 66], [[0.8, 0.4], 104, 58], [[0.76, 0.84], 152, 122]],
 };
 
@@ -30,7 +30,7 @@ const OCCIPITAL_SPINE: SpineShape = [[0.94, 0.82], 116, 46];
 const APICAL_PETIOLE_SPINE: SpineShape = [[0, 0.55], 180, 66];
 const DORSAL_PETIOLE_SPINE: SpineShape = [[0.5, 0.7], 162, 52];
 const LATERAL_PETIOLE_SPINES: Partial<Record<Anatomy['mesosoma']['spines'], SpineShape>> = {
-  horned: [[0.7, 0.5], 122, 104],
+  horned: [[0.7, 0.5], 122, 118],
   lateral: [[0.7, 0.5], 112, 44],
 };
 
@@ -48,7 +48,7 @@ function createSpines(sclerite: Sclerite, shapes: SpineShape[]): Spine[] {
       const radius = 8 + length * 0.09;
       const base = mapSurfacePoint(sclerite, scalePoint(position, side, 1));
       const middle = movePoint(base, heading, length * 0.4);
-      const [tipX, tipY] = movePoint(base, heading + side * 4, length);
+      const [tipX, tipY] = movePoint(base, heading, length);
       const outline: Point[] = [
         movePoint(base, heading - 90, radius),
         movePoint(middle, heading - 90, radius * 0.52),
@@ -56,7 +56,7 @@ function createSpines(sclerite: Sclerite, shapes: SpineShape[]): Spine[] {
         movePoint(middle, heading + 90, radius * 0.52),
         movePoint(base, heading + 90, radius),
       ];
-      return { outline, ridge: [base, movePoint(base, heading + side, length * 0.66)] };
+      return { outline, ridge: [base, movePoint(base, heading, length * 0.66)] };
     }),
   );
 }

@@ -10,6 +10,7 @@ import { drawSclerite, mapProfilePoint, mapSurfacePoint } from './sclerite';
 type Pattern = NonNullable<Anatomy['marking']>['pattern'];
 
 const MARGIN_COLOR = '#E6C88E';
+const REPLETE_PLATE_TINT = '#7A4414';
 
 /** How far a margin bows to the rear at the midline, as a fraction of the gaster's length. */
 const MARGIN_CURVATURE = 0.055;
@@ -89,7 +90,7 @@ export function drawTergites(anatomy: Anatomy, gaster: Gaster): string {
   const margins = gaster.tergiteMargins;
   if (anatomy.subcaste === 'replete') {
     const plates = margins.map((position) => traceRepletePlate(gaster, position));
-    return drawPath(plates, getFlatPaint(darkenColor(color, 0.3)));
+    return drawPath(plates, getFlatPaint(mixColors(color, REPLETE_PLATE_TINT, 0.5)));
   }
   const edges = margins.map((position) => traceMargin(gaster, position, -0.026));
   const shadows = margins.map((position) => traceMargin(gaster, position, 0.02));

@@ -1,0 +1,69 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import type { Species } from '~/types/species';
+
+import type { Figure } from '../figure';
+import { getBounds } from './geometry';
+import type { Bounds, Point } from './geometry';
+
+const SPECIES_DIRECTORY = path.join(__dirname, '../../../../assets/data/species');
+
+/** The density at which sharp maps one viewBox unit to one pixel. */
+const BASE_DENSITY_DPI = 72;
+const MIN_VISIBLE_ALPHA = 16;
+const OPAQUE_ALPHA = 255;
+
+export const SPECIES_LIST: Species[] = readdirSync(SPECIES_DIRECTORY).flatMap((fileName) =>
+  JSON.parse(readFileSync(path.join(SPECIES_DIRECTORY, fileName), 'utf8')),
+);
+
+export function getSpecies(id: string): Species {
+  const species = SPECIES_LIST.find((candidate) => candidate.id === id);
+  if (!species) {
+    throw new Error(`species "${id}" is not in the catalog`);
+  }
+  return species;
+}
+
+/** Rasterizes `svg` and returns the bounds of its visible pixels in viewBox units. */
+export async function measureVisibleBounds(svg: string, pixelsPerUnit: number): Promise<Bounds> {
+  const { data, info } = await sharp(Buffer.from(svg), {
+    density: BASE_DENSITY_DPI * pixelsPerUnit,
+  })
+    .threshold(MIN_VISIBLE_ALPHA, { grayscale: false })
+    .extractChannel('alpha')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+
+  const corners: Point[] = [];
+  for (let y = 0; y < info.height; y += 1) {
+    const row = data.subarray(y * info.width, (y + 1) * info.width);
+    const left = row.indexOf(OPAQUE_ALPHA);
+    if (left >= 0) {
+      const right = row.lastIndexOf(OPAQUE_ALPHA) + 1;
+      corners.push([left, y], [right, y + 1]);
+    }
+  }
+  if (corners.length === 0) {
+    throw new Error('svg has no visible pixels');
+  }
+  return getBounds(corners.map(([x, y]) => [x / pixelsPerUnit, y / pixelsPerUnit]));
+}
+
+/** Returns the distance from the visible pixels to the nearest edge of the viewBox. */
+export async function measureMargin({ svg, width, height }: Figure): Promise<number> {
+  const bounds = await measureVisibleBounds(svg, 1);
+  return Math.min(
+    bounds.left,
+    bounds.top,
+    width - bounds.left - bounds.width,
+    height - bounds.top - bounds.height,
+  );
+}
+
+export function getElementIds(svg: string): string[] {
+  return Array.from(svg.matchAll(/ id="([^"]+)"/g), (match) => match[1]);
+}
