@@ -1,0 +1,56 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+import { createFigure } from '~/lib/figures/figure';
+import { buildPortraitFigure } from '~/lib/figures/portraitFigure';
+import { PALETTES } from '~/theme/colors';
+import { speciesSchema } from '~/types/species';
+import type { Species } from '~/types/species';
+
+const SPECIES_DIRECTORY = path.join(__dirname, '../assets/data/species');
+const COLUMN_COUNT = 10;
+const CELL_WIDTH = 358;
+const PORTRAIT_HEIGHT = 190;
+const CELL_HEIGHT = 226;
+
+function readSpeciesList(): Species[] {
+  return readdirSync(SPECIES_DIRECTORY).flatMap((fileName) => {
+    const json = readFileSync(path.join(SPECIES_DIRECTORY, fileName), 'utf8');
+    return speciesSchema.array().parse(JSON.parse(json));
+  });
+}
+
+function drawCell({ id, scientificName, portrait }: Species, index: number): string {
+  const x = (index % COLUMN_COUNT) * CELL_WIDTH;
+  const y = Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT;
+  const { svg } = buildPortraitFigure(portrait, {
+    width: CELL_WIDTH,
+    height: PORTRAIT_HEIGHT,
+    idPrefix: id,
+  });
+  return `<svg x="${x}" y="${y}" width="${CELL_WIDTH}" height="${PORTRAIT_HEIGHT}">${svg}</svg>
+    <text x="${x + CELL_WIDTH / 2}" y="${y + PORTRAIT_HEIGHT + 20}" text-anchor="middle"
+      font-family="serif" font-style="italic" font-size="20"
+      fill="${PALETTES.light.onIllustration}">${scientificName}</text>`;
+}
+
+/** Renders every species' portrait into one image for visual review. */
+async function renderContactSheet(outputFile: string): Promise<void> {
+  const cells = readSpeciesList().map(drawCell);
+  const background = `<rect width="100%" height="100%" fill="${PALETTES.light.illustrationBackground}"/>`;
+  const height = Math.ceil(cells.length / COLUMN_COUNT) * CELL_HEIGHT;
+  const { svg } = createFigure(COLUMN_COUNT * CELL_WIDTH, height, background + cells.join(''));
+  await sharp(Buffer.from(svg)).toFile(outputFile);
+}
+
+const [outputFile] = process.argv.slice(2);
+if (!outputFile) {
+  console.error('usage: tsx scripts/renderContactSheet.ts <outputFile>');
+  process.exit(2);
+}
+renderContactSheet(outputFile).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
