@@ -26,12 +26,14 @@ export async function generatePlateImages(
   const fileNames = (await readdir(sourceDirectory)).filter((name) => name.endsWith('.svg'));
   await mkdir(outputDirectory, { recursive: true });
 
-  for (const fileName of fileNames) {
-    const name = path.basename(fileName, '.svg');
-    await renderWebp(
-      path.join(sourceDirectory, fileName),
-      path.join(outputDirectory, `${name}.webp`),
-      name.startsWith(COMPARISON_NAME_PREFIX) ? COMPARISON_WIDTH_PX : PLATE_WIDTH_PX,
-    );
-  }
+  await Promise.all(
+    fileNames.map((fileName) => {
+      const name = path.basename(fileName, '.svg');
+      return renderWebp(
+        path.join(sourceDirectory, fileName),
+        path.join(outputDirectory, `${name}.webp`),
+        name.startsWith(COMPARISON_NAME_PREFIX) ? COMPARISON_WIDTH_PX : PLATE_WIDTH_PX,
+      );
+    }),
+  );
 }
