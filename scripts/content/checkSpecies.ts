@@ -1,0 +1,102 @@
+import { speciesSchema, type Species } from '~/types/species';
+
+import { findDuplicates, parseRecords } from './problems';
+import { PDF_FONT_CHARACTERS } from '../assets/pdfFontCharacters';
+
+const PARAGRAPH_FIELDS = ['behavior', 'defenses', 'foraging', 'feeding'] as const;
+const NUMBER_LIST_FIELDS = ['activeHours', 'diapauseMonths', 'nuptialFlightMonths'] as const;
+// The sheet converts temperatures and shifts months, which it cannot do inside a sentence.
+const UNCONVERTIBLE_TEXT_REGEX =
+  /°|\b(January|February|March|April|June|July|August|September|October|November|December)\b/;
+
+function* checkNames({ id, genus, scientificName }: Species): Generator<string> {
+  const expectedId = scientificName.toLowerCase().replace(' ', '-');
+  if (id !== expectedId) yield `id differs from the expected "${expectedId}"`;
+  if (!scientificName.startsWith(`${genus} `)) {
+    yield `genus (${genus}) differs from scientificName (${scientificName})`;
+  }
+}
+
+function* checkRanges(species: Species): Generator<string> {
+  const { diapauseTempC, workerSizeRangeMm, sizesMm } = species;
+  const ranges: [string, number, string, number][] = [
+    ['tempMinC', species.tempMinC, 'tempMaxC', species.tempMaxC],
+    ['humidityMinPct', species.humidityMinPct, 'humidityMaxPct', species.humidityMaxPct],
+    ['workerSizeRangeMm.min', workerSizeRangeMm.min, 'sizesMm.worker', sizesMm.worker],
+    ['sizesMm.worker', sizesMm.worker, 'workerSizeRangeMm.max', workerSizeRangeMm.max],
+    ['diapauseTempC.min', diapauseTempC?.min ?? 0, 'diapauseTempC.max', diapauseTempC?.max ?? 0],
+  ];
+  for (const [minField, min, maxField, max] of ranges) {
+    if (min > max) yield `${minField} (${min}) exceeds ${maxField} (${max})`;
+  }
+  for (const field of NUMBER_LIST_FIELDS) {
+    for (const value of findDuplicates(species[field])) yield `${field} repeats ${value}`;
+  }
+}
+
+function* checkHusbandry(species: Species): Generator<string> {
+  const { diapauseRequirement, diapauseMonths, diapauseTempC, queenLifespanYears } = species;
+  const hasDiapause = diapauseRequirement !== 'none';
+  if (hasDiapause !== diapauseMonths.length > 0 || hasDiapause !== (diapauseTempC !== null)) {
+    yield `diapauseRequirement (${diapauseRequirement}) contradicts diapauseMonths or diapauseTempC`;
+  }
+
+  const queenLifespan = species.casteLifespans.find(({ caste }) => caste === 'queen')?.value;
+  if (!queenLifespan?.includes(` ${queenLifespanYears} year`)) {
+    yield `casteLifespans (${queenLifespan}) contradicts queenLifespanYears (${queenLifespanYears})`;
+  }
+
+  const expertTraits = {
+    stingSeverity: species.stingSeverity === 'severe',
+    legalNote: species.legalNote !== null,
+    foundingType: species.foundingType === 'parasitic',
+    growsFungus: species.growsFungus,
+  };
+  for (const [field, isPresent] of Object.entries(expertTraits)) {
+    if (isPresent && species.difficulty === 1) yield `difficulty (1) contradicts ${field}`;
+  }
+}
+
+function* checkText(species: Species): Generator<string> {
+  for (const field of PARAGRAPH_FIELDS) {
+    const sentenceCount = species[field].split(/[.!?] /).length;
+    if (sentenceCount < 2 || sentenceCount > 4) {
+      yield `${field} has ${sentenceCount} sentences; expected 2 to 4`;
+    }
+  }
+  const text = JSON.stringify({ ...species, synonyms: [] });
+  const unconvertibleText = text.match(UNCONVERTIBLE_TEXT_REGEX);
+  if (unconvertibleText) yield `text contains a temperature or month ("${unconvertibleText[0]}")`;
+  for (const character of new Set(text)) {
+    if (!PDF_FONT_CHARACTERS.includes(character)) yield `"${character}" is not in the PDF fonts`;
+  }
+}
+
+function* checkSharedParagraphs(speciesList: readonly Species[]): Generator<string> {
+  const ownerIds = new Map<string, string>();
+  for (const species of speciesList) {
+    for (const field of [...PARAGRAPH_FIELDS, 'foundingSteps'] as const) {
+      for (const paragraph of [species[field]].flat()) {
+        const ownerId = ownerIds.get(paragraph) ?? species.id;
+        ownerIds.set(paragraph, ownerId);
+        if (ownerId !== species.id) {
+          yield `species "${species.id}": ${field} repeats a paragraph of "${ownerId}"`;
+        }
+      }
+    }
+  }
+}
+
+export function checkSpecies(values: readonly unknown[]): string[] {
+  const { records, problems } = parseRecords('species', speciesSchema, values);
+  return [
+    ...problems,
+    ...records.flatMap((species) =>
+      [checkNames, checkRanges, checkHusbandry, checkText]
+        .flatMap((check) => [...check(species)])
+        .map((problem) => `species "${species.id}": ${problem}`),
+    ),
+    ...findDuplicates(records.map(({ id }) => id)).map((id) => `species "${id}": id is not unique`),
+    ...checkSharedParagraphs(records),
+  ];
+}

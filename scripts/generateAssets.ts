@@ -1,0 +1,73 @@
+import { writeFile } from 'node:fs/promises';
+
+import { speciesSchema } from '~/types/species';
+
+import { buildContentModules } from './assets/contentModules';
+import { renderDrawings } from './assets/drawings';
+import { generateIdentityImages } from './assets/identity';
+import { buildLicensesJson } from './assets/licenses';
+import { buildPdfFontsModule } from './assets/pdfFonts';
+import { generateThumbnails } from './assets/thumbnails';
+import { readSpeciesRecords } from './content/readContent';
+import { resolveProjectPath } from './paths';
+
+/** A 358 pt plate at MAX_ZOOM_SCALE on a 3× screen. */
+const PLATE_WIDTH_PX = 3200;
+const WAIST_COMPARISON_WIDTH_PX = 900;
+const FIGURE_WIDTH_PX = 1200;
+const PICTURE_WIDTH_PX = 384;
+
+async function generateData(): Promise<void> {
+  const files = {
+    ...buildContentModules(),
+    'src/generated/pdfFonts.ts': await buildPdfFontsModule(),
+    'src/generated/licenses.json': buildLicensesJson(),
+  };
+  for (const [projectPath, text] of Object.entries(files)) {
+    await writeFile(resolveProjectPath(projectPath), text);
+  }
+}
+
+// `data` is last, because it lists the images that the other targets write.
+const TARGETS: Record<string, () => Promise<void>> = {
+  identity: () =>
+    generateIdentityImages(
+      resolveProjectPath('content/identity'),
+      resolveProjectPath('assets/images/identity'),
+    ),
+  thumbnails: () =>
+    generateThumbnails(
+      speciesSchema.array().parse(readSpeciesRecords()),
+      resolveProjectPath('assets/images/species'),
+    ),
+  plates: () =>
+    renderDrawings('content/plates', 'assets/images/plates', (name) =>
+      name.startsWith('waist-') ? WAIST_COMPARISON_WIDTH_PX : PLATE_WIDTH_PX,
+    ),
+  async pictures() {
+    await renderDrawings('content/guides/figures', 'assets/images/figures', () => FIGURE_WIDTH_PX);
+    await renderDrawings('content/guides/covers', 'assets/images/covers', () => PICTURE_WIDTH_PX);
+    await renderDrawings(
+      'content/illustrations',
+      'assets/images/illustrations',
+      () => PICTURE_WIDTH_PX,
+    );
+  },
+  data: generateData,
+};
+
+async function generateAssets(targetNames: string[]): Promise<void> {
+  for (const [name, generateTarget] of Object.entries(TARGETS)) {
+    if (targetNames.length > 0 && !targetNames.includes(name)) continue;
+    console.log(`Generating ${name}`);
+    await generateTarget();
+  }
+}
+
+const targetNames = process.argv.slice(2);
+if (targetNames.every((name) => name in TARGETS)) {
+  void generateAssets(targetNames);
+} else {
+  console.error(`usage: npm run generate:assets -- [${Object.keys(TARGETS).join(' | ')}] ...`);
+  process.exitCode = 2;
+}
