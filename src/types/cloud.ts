@@ -19,8 +19,7 @@ export class CloudError extends Error {
 }
 
 export type CloudAvailability =
-  | { available: true; accountId: string }
-  | { available: false; reason: CloudFailureReason };
+  { available: true; accountId: string } | { available: false; reason: CloudFailureReason };
 
 export interface CloudListing {
   /** The version that was written with each record and photo, by id. */

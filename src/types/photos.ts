@@ -4,16 +4,14 @@ export type PhotoSource = 'camera' | 'library';
 export type PhotoSelection = { kind: 'stored'; path: string } | { kind: 'picked'; uri: string };
 
 export type PhotoPickResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 /** Every `path` is relative to the document directory. Removing a missing file does nothing. */
 export interface PhotoService {
   requestPhoto(source: PhotoSource): Promise<PhotoPickResult>;
   /** The URI of a photo that was picked while Android had destroyed the activity. */
   getPendingPhoto(): Promise<string | null>;
-  discardPickedPhoto(uri: string): void;
+  discardPickedPhoto(uri: string): Promise<void>;
   /** Re-encodes the picked file and writes the result to `path`. */
   importPhoto(uri: string, path: string): Promise<void>;
   getPhotoUri(path: string): string;

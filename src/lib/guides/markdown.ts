@@ -1,0 +1,26 @@
+const WORDS_PER_MINUTE = 200;
+const LINK_TARGET_REGEX = /\]\(([^)]*)\)/g;
+
+/** A guide's links and images point inside the app, as in `species:lasius-niger`. */
+export interface GuideLink {
+  scheme: string;
+  id: string;
+}
+
+export function parseGuideLink(url: string): GuideLink {
+  const [scheme, ...idParts] = url.split(':');
+  return { scheme, id: idParts.join(':') };
+}
+
+export function listLinkUrls(markdown: string): string[] {
+  return [...markdown.matchAll(LINK_TARGET_REGEX)].map((match) => match[1]);
+}
+
+export function countWords(markdown: string): number {
+  const tokens = markdown.replace(LINK_TARGET_REGEX, '').split(/\s+/);
+  return tokens.filter((token) => /[a-z]/i.test(token)).length;
+}
+
+export function estimateReadingMinutes(markdown: string): number {
+  return Math.ceil(countWords(markdown) / WORDS_PER_MINUTE);
+}

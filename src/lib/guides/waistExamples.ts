@@ -1,0 +1,6 @@
+export const WAIST_EXAMPLES = [
+  { subfamily: 'Formicinae', speciesIds: ['lasius-niger', 'camponotus-pennsylvanicus'] },
+  { subfamily: 'Myrmicinae', speciesIds: ['messor-barbarus', 'myrmica-rubra'] },
+] as const;
+
+export type ComparedSubfamily = (typeof WAIST_EXAMPLES)[number]['subfamily'];

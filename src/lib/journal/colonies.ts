@@ -1,0 +1,28 @@
+import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
+import { sortByKey } from '~/lib/text/sortByKey';
+import type { Colony, ColonyRecord, Stage } from '~/types/records';
+
+/**
+ * Zero-padded numbers sort "Q2" before "Q10". Intl.Collator does the same, but on Android each
+ * comparison is a call into Java.
+ */
+function getSortKey({ stage, name, id }: Colony): string {
+  const paddedName = normalizeSearchText(name).replace(/\d+/g, (digits) =>
+    digits.padStart(12, '0'),
+  );
+  return `${stage === 'Archived' ? 1 : 0}${paddedName}\n${id}`;
+}
+
+/** The colonies that are not deleted, by name, with archived colonies last. */
+export function listColonies(records: readonly ColonyRecord[]): Colony[] {
+  return sortByKey(
+    records.filter((record) => !record.deleted),
+    getSortKey,
+  );
+}
+
+export function countColoniesByStage(colonies: readonly Colony[]): Record<Stage, number> {
+  const counts = { Founding: 0, Incipient: 0, Growing: 0, Mature: 0, Archived: 0 };
+  for (const { stage } of colonies) counts[stage] += 1;
+  return counts;
+}

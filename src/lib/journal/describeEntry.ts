@@ -1,0 +1,40 @@
+import { t } from '~/i18n';
+import type { JournalEntry } from '~/types/records';
+
+export const BROOD_FIELDS = ['eggs', 'larvae', 'pupae'] as const;
+
+export interface EntryDescription {
+  title: string;
+  detail: string | null;
+}
+
+function describeBrood(entry: JournalEntry): string | null {
+  const counts = BROOD_FIELDS.flatMap((field) => {
+    const count = entry[field];
+    return count === null ? [] : [t(`journal.${field}`, { count })];
+  });
+  return counts.length > 0 ? counts.join(' · ') : null;
+}
+
+function describeMove({ fromNest, toNest }: JournalEntry): string | null {
+  return fromNest === null ? toNest : `${fromNest} → ${toNest ?? ''}`;
+}
+
+export function describeEntry(entry: JournalEntry): EntryDescription {
+  const typeName = t(`journal.type.${entry.type}`);
+  switch (entry.type) {
+    case 'feeding':
+      return { title: entry.food ?? typeName, detail: entry.amount };
+    case 'count':
+      return {
+        title: entry.workers === null ? typeName : t('journal.workers', { count: entry.workers }),
+        detail: describeBrood(entry),
+      };
+    case 'photo':
+      return { title: typeName, detail: entry.caption };
+    case 'move':
+      return { title: t('journal.moved'), detail: describeMove(entry) };
+    case 'note':
+      return { title: typeName, detail: entry.text };
+  }
+}

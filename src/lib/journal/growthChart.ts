@@ -1,0 +1,122 @@
+import { scaleLinear, scaleTime, type ScaleTime } from 'd3-scale';
+import { area, line } from 'd3-shape';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { formatInteger } from '~/lib/text/formatInteger';
+import { TYPE_STYLES } from '~/theme/typography';
+
+import type { WorkerCount } from './workerCounts';
+
+/** The space around the plot, which keeps a dot at its edge whole. */
+const PLOT_PADDING = 8;
+const WORKER_TICK_COUNT = 3;
+// Upper bounds for axis labels, in points at font scale 1.
+const CHARACTER_WIDTH = 7.5;
+const TIME_LABEL_SPACING = 62;
+
+export interface ChartPoint {
+  x: number;
+  y: number;
+}
+
+export interface ChartTick {
+  /** Along the tick's axis. */
+  position: number;
+  label: string;
+  frame: { left: number; top: number; width: number };
+}
+
+export interface ChartLayout {
+  /** One for each count. */
+  points: ChartPoint[];
+  linePath: string;
+  areaPath: string;
+  timeTicks: ChartTick[];
+  workerTicks: ChartTick[];
+  plotLeft: number;
+  /** The plot and the time labels. */
+  totalHeight: number;
+}
+
+interface ChartSize {
+  width: number;
+  height: number;
+  fontScale: number;
+}
+
+/** Round dates where the span has at least two; otherwise the span's own days. */
+function selectTickDates(scale: ScaleTime<number, number>, maxTickCount: number): Date[] {
+  const [start, end] = scale.domain();
+  if (isSameDay(start, end)) return [new Date((start.getTime() + end.getTime()) / 2)];
+  const midnights = scale
+    .ticks(maxTickCount)
+    .filter((date) => date.getHours() === 0 && date.getMinutes() === 0);
+  const stride = Math.ceil(midnights.length / maxTickCount);
+  const dates = midnights.filter((_, index) => index % stride === 0);
+  return dates.length < 2 || isSameDay(dates[0], dates[1]) ? [start, end] : dates;
+}
+
+function getTickPattern(dates: Date[]): string {
+  const isMonthly = dates.length > 1 && dates.every((date) => date.getDate() === 1);
+  if (!isMonthly) return 'MMM d';
+  return dates.every((date) => date.getMonth() === 0) ? 'yyyy' : 'MMM ’yy';
+}
+
+function buildTimeTicks(scale: ScaleTime<number, number>, size: ChartSize): ChartTick[] {
+  const [rangeStart, rangeEnd] = scale.range();
+  const labelCapacity = (rangeEnd - rangeStart) / (TIME_LABEL_SPACING * size.fontScale);
+  const dates = selectTickDates(scale, Math.max(2, Math.floor(labelCapacity)));
+  const pattern = getTickPattern(dates);
+  return dates.map((date) => {
+    const label = format(date, pattern);
+    const width = label.length * CHARACTER_WIDTH * size.fontScale;
+    const left = Math.min(scale(date) - width / 2, size.width - width);
+    return { position: scale(date), label, frame: { left, top: size.height, width } };
+  });
+}
+
+/** `counts` is in ascending time order and is not empty. */
+export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize): ChartLayout {
+  const labelHeight = TYPE_STYLES.tick.lineHeight * size.fontScale;
+  const maxWorkers = counts.reduce((maximum, count) => Math.max(maximum, count.workers), 1);
+  const workerScale = scaleLinear()
+    .domain([0, maxWorkers])
+    .nice(WORKER_TICK_COUNT)
+    .range([size.height - PLOT_PADDING, PLOT_PADDING]);
+  const labelWidth =
+    formatInteger(workerScale.domain()[1]).length * CHARACTER_WIDTH * size.fontScale;
+  const plotLeft = labelWidth + PLOT_PADDING;
+  const timeScale = scaleTime()
+    .domain([counts[0].time, counts[counts.length - 1].time])
+    .range([plotLeft + PLOT_PADDING, size.width - PLOT_PADDING]);
+
+  const points = counts.map(({ time, workers }) => ({
+    x: timeScale(time),
+    y: workerScale(workers),
+  }));
+  const coordinates = points.map(({ x, y }): [number, number] => [x, y]);
+  const workerTicks = workerScale
+    .ticks(WORKER_TICK_COUNT)
+    .filter(Number.isInteger)
+    .map((workers) => ({
+      position: workerScale(workers),
+      label: formatInteger(workers),
+      frame: { left: 0, top: workerScale(workers) - labelHeight / 2, width: labelWidth },
+    }));
+
+  return {
+    points,
+    linePath: line()(coordinates) ?? '',
+    areaPath: area().y0(workerScale(0))(coordinates) ?? '',
+    timeTicks: buildTimeTicks(timeScale, size),
+    workerTicks,
+    plotLeft,
+    totalHeight: size.height + labelHeight,
+  };
+}
+
+export function findNearestIndex(points: readonly ChartPoint[], x: number): number {
+  const distances = points.map((point) => Math.abs(point.x - x));
+  return distances.lastIndexOf(distances.reduce((a, b) => Math.min(a, b)));
+}

@@ -1,0 +1,24 @@
+import { listEntries, sortJournal, type Journal } from './entries';
+
+const MAX_FOOD_COUNT = 8;
+/** How far back in the colony's own journal, and in each other journal, a food counts as recent. */
+const OWN_ENTRY_COUNT = 60;
+const OTHER_ENTRY_COUNT = 5;
+
+/** Distinct foods, ignoring letter case: the colony's own first, then those of other colonies. */
+export function listRecentFoods(
+  journals: Readonly<Record<string, Journal>>,
+  colonyId: string,
+): string[] {
+  const ownRecords = journals[colonyId]?.slice(0, OWN_ENTRY_COUNT) ?? [];
+  const otherRecords = sortJournal(
+    Object.values(journals).flatMap((journal) => journal.slice(0, OTHER_ENTRY_COUNT)),
+  );
+
+  const foodsByKey = new Map<string, string>();
+  for (const { food } of listEntries([...ownRecords, ...otherRecords], 'feeding')) {
+    if (food !== null && !foodsByKey.has(food.toLowerCase()))
+      foodsByKey.set(food.toLowerCase(), food);
+  }
+  return [...foodsByKey.values()].slice(0, MAX_FOOD_COUNT);
+}

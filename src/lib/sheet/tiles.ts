@@ -1,0 +1,87 @@
+import { t } from '~/i18n';
+import { buildRangeFigure, type NumberRange } from '~/lib/figures/rangeFigure';
+import { formatInteger } from '~/lib/text/formatInteger';
+import type { Species } from '~/types/species';
+
+import { formatRange, formatTemperatureRange, getCasteName, getOtherUnit } from './formatting';
+import type { SheetOptions, SheetTile } from './sheetModel';
+
+const TEMPERATURE_DOMAIN_C = { min: 10, max: 40 };
+const HUMIDITY_DOMAIN_PCT = { min: 0, max: 100 };
+const ONE_MILLION = 1_000_000;
+
+function getTickValues({ min, max }: NumberRange): number[] {
+  return [min, (min + max) / 2, max];
+}
+
+export function buildTemperatureTile(species: Species, options: SheetOptions): SheetTile {
+  const range = { min: species.tempMinC, max: species.tempMaxC };
+  const unit = options.temperatureUnit;
+  const otherUnit = getOtherUnit(unit);
+  const isExport = options.medium !== 'screen';
+  return {
+    title: t('sheet.temperature.title'),
+    value: formatTemperatureRange(range, unit),
+    caption: isExport
+      ? t('sheet.temperature.convertedCaption', { range: formatTemperatureRange(range, otherUnit) })
+      : t('sheet.temperature.caption'),
+    scale: {
+      figure: buildRangeFigure('temperature', range, TEMPERATURE_DOMAIN_C, options.palette),
+      tickRows: (isExport ? [unit, otherUnit] : [unit]).map((tickUnit) =>
+        getTickValues(TEMPERATURE_DOMAIN_C).map((celsius) =>
+          formatTemperatureRange({ min: celsius, max: celsius }, tickUnit),
+        ),
+      ),
+    },
+  };
+}
+
+function describeHumidity({ min, max }: NumberRange): string {
+  const midpoint = (min + max) / 2;
+  if (midpoint < 45) return t('sheet.humidity.dry');
+  if (midpoint <= 60) return t('sheet.humidity.moderate');
+  return t(midpoint < 80 ? 'sheet.humidity.humid' : 'sheet.humidity.wet');
+}
+
+export function buildHumidityTile(species: Species, { palette }: SheetOptions): SheetTile {
+  const range = { min: species.humidityMinPct, max: species.humidityMaxPct };
+  return {
+    title: t('sheet.humidity.title'),
+    value: `${formatRange(range)}%`,
+    caption: describeHumidity(range),
+    scale: {
+      figure: buildRangeFigure('humidity', range, HUMIDITY_DOMAIN_PCT, palette),
+      tickRows: [getTickValues(HUMIDITY_DOMAIN_PCT).map((percentage) => `${percentage}%`)],
+    },
+  };
+}
+
+export function buildColonySizeTile({ maxColonySize }: Species): SheetTile {
+  return {
+    title: t('sheet.colonySize.title'),
+    value:
+      maxColonySize < ONE_MILLION
+        ? formatInteger(maxColonySize)
+        : t('sheet.colonySize.millions', { millions: maxColonySize / ONE_MILLION }),
+    caption: t('sheet.colonySize.caption'),
+  };
+}
+
+export function buildQueenLifespanTile(species: Species): SheetTile {
+  return {
+    title: t('sheet.lifespan.title', { caste: getCasteName(species, 'queen') }),
+    value: t('sheet.lifespan.years', { count: species.queenLifespanYears }),
+    caption: t('sheet.lifespan.caption'),
+  };
+}
+
+export function buildFoundingTile({ foundingType, queenNumber, growsFungus }: Species): SheetTile {
+  const caption = t(
+    `sheet.founding.caption.${queenNumber === 'queenless' ? queenNumber : foundingType}`,
+  );
+  return {
+    title: t('sheet.founding.title'),
+    value: t(`sheet.founding.type.${foundingType}`),
+    caption: growsFungus ? `${caption} ${t('sheet.founding.fungus')}` : caption,
+  };
+}

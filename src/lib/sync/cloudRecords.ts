@@ -1,0 +1,43 @@
+import { z } from 'zod/v3';
+
+import {
+  colonyRecordSchema,
+  entryRecordSchema,
+  favoriteRecordSchema,
+  FORMAT_VERSION,
+} from '~/types/records';
+
+const syncItemSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('colony'), record: colonyRecordSchema }),
+  z.object({ kind: z.literal('entry'), record: entryRecordSchema }),
+  z.object({ kind: z.literal('favorite'), record: favoriteRecordSchema }),
+]);
+
+export type SyncItem = z.infer<typeof syncItemSchema>;
+
+/** In string order, colonies precede entries and the entries of one colony are adjacent. */
+export function getCloudId({ kind, record }: SyncItem): string {
+  switch (kind) {
+    case 'colony':
+      return `colony.${record.id}`;
+    case 'entry':
+      return `entry.${record.colonyId}.${record.id}`;
+    case 'favorite':
+      return `favorite.${record.speciesId}`;
+  }
+}
+
+export function serializeCloudRecord(item: SyncItem): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...item });
+}
+
+/** Returns null when `json` is invalid, has another formatVersion or belongs to another id. */
+export function parseCloudRecord(cloudId: string, json: string): SyncItem | null {
+  try {
+    const envelope = JSON.parse(json);
+    const item = syncItemSchema.parse(envelope);
+    return envelope.formatVersion === FORMAT_VERSION && getCloudId(item) === cloudId ? item : null;
+  } catch {
+    return null;
+  }
+}

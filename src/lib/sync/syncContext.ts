@@ -1,0 +1,24 @@
+import type { CloudStore } from '~/types/cloud';
+import type { PhotoService } from '~/types/photos';
+
+import type { SyncItem } from './cloudRecords';
+
+/** What the steps of one sync run share. */
+export interface SyncContext {
+  cloudStore: CloudStore;
+  photoService: PhotoService;
+  /** The cloud's listing at the start of the run. */
+  cloudVersions: ReadonlyMap<string, string>;
+  /** Versions, by cloud id, that this release cannot read. `downloadRecords` adds to the map. */
+  skippedVersions: Map<string, string>;
+  /** The current local records, by cloud id. */
+  getLocalItems(): ReadonlyMap<string, SyncItem>;
+  /** Stores each item that is newer than its local record. */
+  mergeItems(items: SyncItem[]): Promise<void>;
+  /** Whether a local record refers to the photo at `path` now. */
+  isPhotoReferenced(path: string): boolean;
+  /** Rejects when the phone's cloud account is not the one that the user backs up to. */
+  verifyAccount(): Promise<void>;
+  /** Whether another run is queued. Photos then wait for it, so that records go first. */
+  isNextRunQueued(): boolean;
+}

@@ -1,0 +1,63 @@
+import { settleAll } from '~/lib/async/settleAll';
+
+import { isCloudPhotoId } from './cloudPhotoIds';
+import { parseCloudRecord, serializeCloudRecord, type SyncItem } from './cloudRecords';
+import type { SyncContext } from './syncContext';
+import { serializeVersion } from './versions';
+
+/** The number of concurrent cloud calls, and of downloaded records in one local write. */
+const BATCH_SIZE = 20;
+
+function splitIntoBatches<T>(values: readonly T[]): T[][] {
+  return Array.from({ length: Math.ceil(values.length / BATCH_SIZE) }, (_, index) =>
+    values.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+}
+
+/**
+ * Includes records whose cloud version is the older one: a record must be read before it is
+ * overwritten, because it may be in a newer format.
+ */
+function findDifferingIds(context: SyncContext): string[] {
+  const localItems = context.getLocalItems();
+  const cloudIds: string[] = [];
+  context.cloudVersions.forEach((cloudVersion, cloudId) => {
+    const localItem = localItems.get(cloudId);
+    if (localItem && serializeVersion(localItem.record) === cloudVersion) return;
+    if (!isCloudPhotoId(cloudId) && !context.skippedVersions.has(cloudId)) cloudIds.push(cloudId);
+  });
+  return cloudIds.sort();
+}
+
+/** Stores each batch as it arrives, so an interrupted restore resumes where it stopped. */
+export async function downloadRecords(context: SyncContext): Promise<void> {
+  for (const batch of splitIntoBatches(findDifferingIds(context))) {
+    const items: SyncItem[] = [];
+    const downloads = batch.map(async (cloudId) => {
+      const json = await context.cloudStore.read(cloudId);
+      if (json === null) return;
+      const item = parseCloudRecord(cloudId, json);
+      if (item) items.push(item);
+      else context.skippedVersions.set(cloudId, context.cloudVersions.get(cloudId) ?? '');
+    });
+    await settleAll(downloads).finally(() => context.mergeItems(items));
+  }
+}
+
+export async function uploadRecords(context: SyncContext): Promise<void> {
+  const uploads: { cloudId: string; item: SyncItem; version: string }[] = [];
+  context.getLocalItems().forEach((item, cloudId) => {
+    const version = serializeVersion(item.record);
+    const isNewer = version > (context.cloudVersions.get(cloudId) ?? '');
+    if (isNewer && !context.skippedVersions.has(cloudId)) uploads.push({ cloudId, item, version });
+  });
+
+  for (const batch of splitIntoBatches(uploads)) {
+    await context.verifyAccount();
+    await settleAll(
+      batch.map(({ cloudId, item, version }) =>
+        context.cloudStore.write(cloudId, serializeCloudRecord(item), version),
+      ),
+    );
+  }
+}

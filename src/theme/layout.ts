@@ -1,0 +1,5 @@
+export const SCREEN_GUTTER = 16;
+/** The border and padding of a card. */
+export const CARD_INSET = 16;
+export const MIN_TOUCH_TARGET = 44;
+export const MIN_SCREEN_WIDTH = 320;

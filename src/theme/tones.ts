@@ -1,0 +1,14 @@
+import type { ColorToken } from './colors';
+
+/** The foreground and background tokens of buttons, badges and notices. */
+export const TONES = {
+  primary: { foreground: 'onAccent', background: 'accent' },
+  plain: { foreground: 'text', background: 'surfaceSecondary' },
+  neutral: { foreground: 'textSecondary', background: 'surfaceSecondary' },
+  accent: { foreground: 'accent', background: 'accentSoft' },
+  success: { foreground: 'success', background: 'successSoft' },
+  warning: { foreground: 'warning', background: 'warningSoft' },
+  danger: { foreground: 'danger', background: 'dangerSoft' },
+} as const satisfies Record<string, { foreground: ColorToken; background: ColorToken }>;
+
+export type Tone = keyof typeof TONES;
