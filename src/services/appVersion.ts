@@ -1,0 +1,3 @@
+import appJson from '../../app.json';
+
+export const APP_VERSION = appJson.expo.version;

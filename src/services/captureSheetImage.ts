@@ -1,0 +1,20 @@
+import { SaveFormat } from 'expo-image-manipulator';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+
+import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+
+import { encodeImage } from './encodeImage';
+import type { CaptureTarget } from './services';
+
+/** Resolves to the URI of a PNG at exactly IMAGE_SCALE, whatever the phone's pixel ratio. */
+export async function captureSheetImage({ view, height }: CaptureTarget): Promise<string> {
+  // Without useRenderInContext, iOS returns a blank image for a tall view. With it, width and height
+  // crop instead of scaling, so the capture is at device scale and is resized afterwards.
+  const captureUri = await captureRef(view, { format: 'png', useRenderInContext: true });
+  const size = { width: IMAGE_SCALE * IMAGE_WIDTH, height: Math.round(IMAGE_SCALE * height) };
+  try {
+    return await encodeImage(captureUri, size, { format: SaveFormat.PNG });
+  } finally {
+    releaseCapture(captureUri);
+  }
+}

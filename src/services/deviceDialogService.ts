@@ -1,0 +1,31 @@
+import { AccessibilityInfo, Alert, BackHandler } from 'react-native';
+
+import type { DialogService } from './services';
+
+export const deviceDialogService: DialogService = {
+  requestConfirmation: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+        ],
+        // Android's back button closes a cancelable alert.
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+
+  moveScreenReaderFocus(view) {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  },
+
+  interceptBackButton(onPress) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,67 @@
+import { File, Directory, Paths } from 'expo-file-system';
+import { SaveFormat } from 'expo-image-manipulator';
+
+import type { PhotoService } from '~/types/photos';
+
+import { encodeImage, runWithBitmap, type PixelSize } from './encodeImage';
+import { moveFile, removeIfExists } from './files';
+import { getPendingPhoto, requestPhoto } from './photoPicker';
+
+const MAX_PHOTO_DIMENSION = 2048;
+const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.85 };
+
+// The document directory's path can change between app updates, so it is resolved on each use.
+function getPhotoFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function limitPhotoSize({ width, height }: PixelSize): PixelSize {
+  const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/**
+ * Re-encoding converts HEIC and drops EXIF data such as the location. The size comes from the
+ * decoded bitmap, which already has the EXIF rotation applied.
+ */
+export function encodePhoto(uri: string): Promise<string> {
+  return runWithBitmap(uri, null, (bitmap) =>
+    encodeImage(bitmap, limitPhotoSize(bitmap), JPEG_OPTIONS),
+  );
+}
+
+export const devicePhotoService: PhotoService = {
+  requestPhoto,
+  getPendingPhoto,
+  getPhotoUri: (path) => getPhotoFile(path).uri,
+  hasPhoto: (path) => getPhotoFile(path).exists,
+  readPhoto: (path) => getPhotoFile(path).bytes(),
+
+  async importPhoto(uri, path) {
+    await moveFile(new File(await encodePhoto(uri)), getPhotoFile(path));
+  },
+
+  async writePhoto(path, bytes) {
+    // An interrupted write must not leave a partial file that counts as the photo.
+    const destination = getPhotoFile(path);
+    const temporaryFile = new File(Paths.cache, destination.name);
+    temporaryFile.write(bytes);
+    await moveFile(temporaryFile, destination);
+  },
+
+  async discardPickedPhoto(uri) {
+    // Only the picker's own copy is removed, never an original in the user's library.
+    if (uri.startsWith(Paths.cache.uri)) removeIfExists(new File(uri));
+  },
+
+  async removePhoto(path) {
+    removeIfExists(getPhotoFile(path));
+  },
+
+  async removePhotoDirectory(path) {
+    removeIfExists(new Directory(Paths.document, path));
+  },
+};

@@ -1,0 +1,31 @@
+import { ImageManipulator, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+/** Passes the decoded, optionally resized bitmap to `task`, then releases its native memory. */
+export async function runWithBitmap<T>(
+  source: string | ImageRef,
+  size: PixelSize | null,
+  task: (bitmap: ImageRef) => Promise<T>,
+): Promise<T> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (size) context.resize(size);
+    const bitmap = await context.renderAsync();
+    return await task(bitmap).finally(() => bitmap.release());
+  } finally {
+    context.release();
+  }
+}
+
+/** Writes `source` at `size` to a new cache file without metadata, and resolves to its URI. */
+export function encodeImage(
+  source: string | ImageRef,
+  size: PixelSize,
+  options: SaveOptions,
+): Promise<string> {
+  return runWithBitmap(source, size, async (bitmap) => (await bitmap.saveAsync(options)).uri);
+}

@@ -1,0 +1,78 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { CloudStore } from '~/types/cloud';
+import type { PhotoService } from '~/types/photos';
+import type { ExportFormat } from '~/types/settings';
+import type { TipStore } from '~/types/tips';
+
+/** A laid-out sheet view of IMAGE_WIDTH, and its height in points. */
+export interface CaptureTarget {
+  view: View;
+  height: number;
+}
+
+export interface ExportFile {
+  uri: string;
+  format: ExportFormat;
+  /** With its extension. */
+  name: string;
+}
+
+/** `baseName` has no extension. Creating a file rejects when the result is empty. */
+export interface ExportService {
+  canShare(): Promise<boolean>;
+  createImage(target: CaptureTarget, baseName: string): Promise<ExportFile>;
+  createPdf(html: string, baseName: string): Promise<ExportFile>;
+  /** Resolves in the same way whether the user shares or cancels. */
+  shareFile(file: ExportFile): Promise<void>;
+  removeExportFiles(): Promise<void>;
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface DialogService {
+  /** Resolves to true when the user confirms. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+  moveScreenReaderFocus(view: View): void;
+  /** Gives Android's back button to `onPress` until the returned function is called. */
+  interceptBackButton(onPress: () => void): () => void;
+}
+
+export type AnalyticsEvent =
+  | 'sheet_opened'
+  | 'sheet_exported_image'
+  | 'sheet_exported_pdf'
+  | 'colony_created'
+  | 'entry_created'
+  | 'guide_opened'
+  | 'tip_purchased';
+
+export interface Analytics {
+  track(name: AnalyticsEvent): void;
+}
+
+export interface DatePickerProps {
+  label: string;
+  mode: 'date' | 'datetime';
+  value: Date;
+  onChange(value: Date): void;
+}
+
+/** The device features that `App` receives from its entry point. */
+export interface Services {
+  photoService: PhotoService;
+  exportService: ExportService;
+  dialogService: DialogService;
+  /** Null where the operating system runs the backup. */
+  cloudStore: CloudStore | null;
+  /** Null where the app cannot sell tips. */
+  tipStore: TipStore | null;
+  analytics: Analytics;
+  DatePicker: ComponentType<DatePickerProps>;
+}

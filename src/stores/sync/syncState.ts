@@ -1,0 +1,25 @@
+import { SYNC_STATE_KEY } from '~/db/keys';
+import { enqueueWrite, readValue, writeValue } from '~/db/storage';
+
+export interface SyncState {
+  /** The cloud account that this phone backs up to; null before the first run. */
+  accountId: string | null;
+  /** The release that could not read `skippedVersions`. */
+  appVersion: string | null;
+  skippedVersions: Record<string, string>;
+}
+
+export function readSyncState(): Promise<SyncState> {
+  return readValue(SYNC_STATE_KEY, { accountId: null, appVersion: null, skippedVersions: {} });
+}
+
+/** Writes only when `changes` differ from the stored state. */
+export function updateSyncState(changes: Partial<SyncState>): Promise<void> {
+  return enqueueWrite(async () => {
+    const previousState = await readSyncState();
+    const state = { ...previousState, ...changes };
+    if (JSON.stringify(state) !== JSON.stringify(previousState)) {
+      await writeValue(SYNC_STATE_KEY, state);
+    }
+  });
+}
