@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '~/components/ui/Icon';
+import { TouchTarget } from '~/components/ui/TouchTarget';
+import { t } from '~/i18n';
+import { playLightHaptic, reportSaveError } from '~/services/feedback';
+import { selectFavoriteIds, toggleFavoriteSpecies, useFavoriteStore } from '~/stores/favoriteStore';
+import type { Species } from '~/types/species';
+
+interface FavoriteToggleProps {
+  species: Species;
+  /** Draws the disc of a header button. */
+  hasDisc?: boolean;
+}
+
+export function FavoriteToggle({ species, hasDisc = false }: FavoriteToggleProps): ReactNode {
+  const isFavorite = useFavoriteStore((state) => selectFavoriteIds(state).includes(species.id));
+
+  function toggleFavorite(): void {
+    playLightHaptic();
+    toggleFavoriteSpecies(species.id).catch(reportSaveError);
+  }
+
+  return (
+    <TouchTarget
+      label={t('catalog.favorite', { name: species.scientificName })}
+      isSelected={isFavorite}
+      onPress={toggleFavorite}
+      className="items-center justify-center"
+    >
+      <View className={`rounded-full p-2 ${hasDisc ? 'bg-surfaceSecondary' : ''}`}>
+        <Icon
+          name={isFavorite ? 'star' : 'star-outline'}
+          color={isFavorite ? 'warning' : 'textSecondary'}
+        />
+      </View>
+    </TouchTarget>
+  );
+}

@@ -1,0 +1,87 @@
+import { useRoute } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { Linking, View } from 'react-native';
+
+import { PhotoButton } from '~/components/journal/PhotoButton';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Notice } from '~/components/ui/Notice';
+import { RoundButton } from '~/components/ui/RoundButton';
+import { useServices } from '~/hooks/useServices';
+import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { t } from '~/i18n';
+import { announceMessage, showToast } from '~/services/feedback';
+import { runWithFormDraft } from '~/stores/formDraft';
+import type { PhotoPickResult, PhotoSelection, PhotoSource } from '~/types/photos';
+
+import { FieldFrame } from './FieldFrame';
+
+interface PhotoFormValues {
+  photo: PhotoSelection | null;
+}
+
+export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode {
+  const { photoService } = useServices();
+  const route = useRoute();
+  const { getValues } = useFormContext<PhotoFormValues>();
+  const { field, fieldState } = useController<PhotoFormValues, 'photo'>({ name: 'photo' });
+  const { value: photo, onChange } = field;
+  const storedUri = useStoredPhotoUri(photo?.kind === 'stored' ? photo.path : null);
+  const [isDenied, setIsDenied] = useState(false);
+  const isPickerOpenRef = useRef(false);
+
+  function applyPickResult(result: PhotoPickResult): void {
+    setIsDenied(result.status === 'denied');
+    if (result.status === 'denied') announceMessage(t('forms.photoDenied'));
+    if (result.status === 'picked') onChange({ kind: 'picked', uri: result.uri });
+  }
+
+  async function openPicker(source: PhotoSource): Promise<void> {
+    if (isPickerOpenRef.current) return;
+    isPickerOpenRef.current = true;
+    const draft = { name: route.name, params: { ...route.params, draftValues: getValues() } };
+    await runWithFormDraft(draft, () => photoService.requestPhoto(source)).then(
+      applyPickResult,
+      () => showToast('error', t('forms.photoFailed')),
+    );
+    isPickerOpenRef.current = false;
+  }
+
+  return (
+    <FieldFrame label={t('forms.photo')} isOptional={isOptional} error={fieldState.error?.message}>
+      {photo && (
+        <View className="mb-1">
+          <PhotoButton uri={photo.kind === 'picked' ? photo.uri : storedUri} caption="" />
+          <View className="absolute right-1 top-1">
+            <RoundButton
+              icon="close"
+              label={t('forms.removePhoto')}
+              onPress={() => onChange(null)}
+            />
+          </View>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-2.5">
+        <ActionButton
+          label={t('forms.takePhoto')}
+          icon="camera-outline"
+          tone="accent"
+          className="grow"
+          onPress={() => openPicker('camera')}
+        />
+        <ActionButton
+          label={t('forms.choosePhoto')}
+          icon="images-outline"
+          tone="accent"
+          className="grow"
+          onPress={() => openPicker('library')}
+        />
+      </View>
+      {isDenied && (
+        <Notice tone="warning" title={t('forms.photoDenied')}>
+          <ActionButton label={t('forms.openSettings')} onPress={() => Linking.openSettings()} />
+        </Notice>
+      )}
+    </FieldFrame>
+  );
+}

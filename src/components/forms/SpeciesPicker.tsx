@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CatalogList } from '~/components/catalog/CatalogList';
+import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
+import { AppText } from '~/components/ui/AppText';
+import { Divider } from '~/components/ui/Divider';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { ModalLayer } from '~/components/ui/ModalLayer';
+import { RoundButton } from '~/components/ui/RoundButton';
+import { SearchInput } from '~/components/ui/SearchInput';
+import { SecondaryText } from '~/components/ui/SecondaryText';
+import { TouchTarget } from '~/components/ui/TouchTarget';
+import { t } from '~/i18n';
+import { searchCatalog } from '~/lib/catalog/searchCatalog';
+
+interface SpeciesPickerProps {
+  /** Null is the unknown species. */
+  onSelect(speciesId: string | null): void;
+  onClose(): void;
+}
+
+function UnknownSpeciesRow({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <TouchTarget
+      label={t('forms.unknown')}
+      onPress={onPress}
+      className="flex-row items-center gap-3 border-b border-border bg-surface px-4 py-2.5"
+    >
+      <SpeciesThumbnail speciesId={null} size={68} />
+      <View className="flex-1">
+        <AppText variant="label">{t('forms.unknown')}</AppText>
+        <SecondaryText>{t('forms.unknownDetail')}</SecondaryText>
+      </View>
+    </TouchTarget>
+  );
+}
+
+export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const { top, bottom } = useSafeAreaInsets();
+  const selectUnknown = (): void => onSelect(null);
+
+  return (
+    <ModalLayer onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        className="flex-1 rounded-t-3xl bg-background"
+        style={{ marginTop: top + 12, paddingBottom: bottom }}
+      >
+        <View className="flex-row items-center py-2 pl-4 pr-3">
+          <AppText role="heading" variant="title" className="flex-1">
+            {t('forms.chooseSpecies')}
+          </AppText>
+          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <SearchInput
+          label={t('catalog.searchLabel')}
+          placeholder={t('catalog.searchPlaceholder')}
+          value={query}
+          onChange={setQuery}
+        />
+        <View className="h-1.5" />
+        <Divider />
+        <CatalogList
+          {...searchCatalog(query)}
+          scrollResetKey={query}
+          onSelect={onSelect}
+          header={query.trim() === '' && <UnknownSpeciesRow onPress={selectUnknown} />}
+          emptyState={
+            <EmptyState
+              illustration="no-results"
+              title={t('catalog.noMatch')}
+              actionLabel={t('forms.useUnknown')}
+              onAction={selectUnknown}
+            />
+          }
+        />
+      </View>
+    </ModalLayer>
+  );
+}

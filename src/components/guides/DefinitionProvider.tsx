@@ -1,0 +1,30 @@
+import { createContext, useState, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { AppText } from '~/components/ui/AppText';
+import { BottomPanel } from '~/components/ui/BottomPanel';
+import { ModalLayer } from '~/components/ui/ModalLayer';
+import { getGlossaryTerm } from '~/lib/guides/glossary';
+
+/** Opens a glossary definition. It is null where nothing can be tapped. */
+export const DefinitionContext = createContext<((glossaryId: string) => void) | null>(null);
+
+export function DefinitionProvider({ children }: { children: ReactNode }): ReactNode {
+  const [glossaryId, setGlossaryId] = useState<string | null>(null);
+  const entry = glossaryId === null ? null : getGlossaryTerm(glossaryId);
+  const closeDefinition = (): void => setGlossaryId(null);
+
+  return (
+    <DefinitionContext value={setGlossaryId}>
+      {children}
+      {entry && (
+        <ModalLayer onClose={closeDefinition}>
+          <Pressable aria-hidden accessible={false} className="flex-1" onPress={closeDefinition} />
+          <BottomPanel title={entry.term} onClose={closeDefinition}>
+            <AppText variant="article">{entry.definition}</AppText>
+          </BottomPanel>
+        </ModalLayer>
+      )}
+    </DefinitionContext>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { GroupRow } from '~/components/ui/GroupRow';
+import { RowGroup } from '~/components/ui/RowGroup';
+import { useSyncDependencies } from '~/hooks/useAutoSync';
+import { t } from '~/i18n';
+
+import { SyncActionRow } from './SyncActionRow';
+import { SyncStatusRow } from './SyncStatusRow';
+
+export function BackupGroup(): ReactNode {
+  const dependencies = useSyncDependencies();
+  return dependencies ? (
+    <RowGroup title={t('backup.title')} footer={t('backup.detail')}>
+      <SyncStatusRow />
+      <SyncActionRow dependencies={dependencies} />
+    </RowGroup>
+  ) : (
+    <RowGroup title={t('backup.title')}>
+      <GroupRow icon="cloud-outline" title={t('backup.system')} detail={t('backup.systemDetail')} />
+      <GroupRow
+        icon="images-outline"
+        tone="warning"
+        title={t('backup.systemPhotos')}
+        detail={t('backup.systemPhotosDetail')}
+      />
+    </RowGroup>
+  );
+}

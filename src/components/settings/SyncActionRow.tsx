@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '~/components/ui/ActionButton';
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/i18n';
+import { reportSaveError } from '~/services/feedback';
+import { confirmCloudAccount, requestSync } from '~/stores/sync/requestSync';
+import type { SyncDependencies } from '~/stores/sync/runSync';
+import { useSyncStore } from '~/stores/sync/syncStore';
+
+export function SyncActionRow({ dependencies }: { dependencies: SyncDependencies }): ReactNode {
+  const { dialogService } = useServices();
+  const { isSyncing, outcome } = useSyncStore();
+
+  async function confirmAccount(accountId: string): Promise<void> {
+    const isConfirmed = await dialogService.requestConfirmation({
+      title: t('backup.confirmTitle'),
+      message: t('backup.confirmDetail'),
+      confirmLabel: t('backup.confirmAction'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) await confirmCloudAccount(dependencies, accountId).catch(reportSaveError);
+  }
+
+  const action =
+    outcome?.status === 'accountChanged'
+      ? { label: t('backup.confirmAction'), run: () => confirmAccount(outcome.accountId) }
+      : { label: t('backup.action'), run: () => requestSync(dependencies) };
+
+  return (
+    <ActionButton
+      label={isSyncing ? t('backup.syncing') : action.label}
+      icon="cloud-upload-outline"
+      tone="accent"
+      isBusy={isSyncing}
+      className="mx-3.5 my-3"
+      onPress={action.run}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { GroupRow } from '~/components/ui/GroupRow';
+import { useIs24HourClock, useToday } from '~/hooks/useClock';
+import { t } from '~/i18n';
+import { formatRelativeDate, formatTime } from '~/lib/time/dates';
+import { useSettingsStore } from '~/stores/settingsStore';
+import { useSyncStore, type SyncOutcome } from '~/stores/sync/syncStore';
+
+function describeOutcome(
+  outcome: SyncOutcome | null,
+  hasBackup: boolean,
+): ComponentProps<typeof GroupRow> {
+  if (outcome?.status === 'failed') {
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'warning',
+      title: t(outcome.reason === 'localStorage' ? 'backup.incomplete' : 'backup.unavailable'),
+      detail: t(`backup.reason.${outcome.reason}`),
+    };
+  }
+  if (outcome?.status === 'accountChanged') {
+    const detail = t('backup.pausedDetail');
+    return { icon: 'pause', tone: 'warning', title: t('backup.paused'), detail };
+  }
+  if (!hasBackup) return { icon: 'cloud-outline', title: t('backup.never') };
+  return {
+    icon: 'cloud-done-outline',
+    tone: 'success',
+    title: t('backup.complete'),
+    detail: outcome?.skippedCount
+      ? t('backup.skipped', { count: outcome.skippedCount })
+      : undefined,
+  };
+}
+
+export function SyncStatusRow(): ReactNode {
+  const outcome = useSyncStore((state) => state.outcome);
+  const lastBackupAt = useSettingsStore((state) => state.lastBackupAt);
+  const today = useToday();
+  const uses24HourClock = useIs24HourClock();
+
+  const status = describeOutcome(outcome, lastBackupAt !== null);
+  const lastSync =
+    lastBackupAt &&
+    t('backup.lastSync', {
+      date: formatRelativeDate(new Date(lastBackupAt), today),
+      time: formatTime(new Date(lastBackupAt), uses24HourClock),
+    });
+  const detail = [status.detail, lastSync].filter(Boolean).join('\n');
+  return <GroupRow {...status} detail={detail || undefined} />;
+}

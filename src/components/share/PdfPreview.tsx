@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AppText, FontScalingContext } from '~/components/ui/AppText';
+import { Caption } from '~/components/ui/Caption';
+import { Divider } from '~/components/ui/Divider';
+import { FigureView } from '~/components/ui/FigureView';
+import { ThemeScope } from '~/components/ui/ThemeScope';
+import { t } from '~/i18n';
+import type { SheetModel } from '~/lib/sheet/sheetModel';
+
+/** In the proportions of A4. */
+const PAGE_SIZE = { width: 268, minHeight: 379 };
+
+function listPageSections(model: SheetModel): { title: string }[][] {
+  const { temperature, humidity, activity, calendar, size, lifespans } = model;
+  const { behavior, defenses, foraging, foundingSteps, feeding, notesTitle } = model;
+  return [
+    [temperature, humidity, activity, calendar, size, lifespans],
+    [behavior, defenses, foraging, foundingSteps, feeding, { title: notesTitle }],
+  ];
+}
+
+/** A page-shaped card that lists what the PDF holds. */
+export function PdfPreview({ model }: { model: SheetModel }): ReactNode {
+  return (
+    <ScrollView contentContainerClassName="grow items-center justify-center py-4">
+      <FontScalingContext value={false}>
+        <ThemeScope scheme="light">
+          <View className="absolute left-1.5 top-1.5 size-full rounded bg-background opacity-70" />
+          <View accessible className="gap-2.5 rounded bg-surface p-4" style={PAGE_SIZE}>
+            <View className="rounded-lg bg-illustrationBackground px-4">
+              <FigureView figure={model.heading.portrait} />
+            </View>
+            <AppText variant="species">{model.heading.scientificName}</AppText>
+            <Divider />
+            <View className="flex-row justify-between gap-2">
+              {listPageSections(model).map((sections, pageIndex) => (
+                <View key={pageIndex} className="gap-1">
+                  <Caption color="accent">{t('share.page', { number: pageIndex + 1 })}</Caption>
+                  {sections.map(({ title }) => (
+                    <AppText key={title} variant="tick" color="textSecondary">
+                      {title}
+                    </AppText>
+                  ))}
+                </View>
+              ))}
+            </View>
+          </View>
+        </ThemeScope>
+      </FontScalingContext>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AxisLabel } from '~/components/ui/AxisLabel';
+import { Card } from '~/components/ui/Card';
+import { FigureView } from '~/components/ui/FigureView';
+import type { ActivitySection, CalendarSection, SizeSection } from '~/lib/sheet/sheetModel';
+
+import { TermText } from './TermText';
+import { TickRow } from './TickRow';
+
+interface DescribedFigureProps {
+  sentence: string;
+  children: ReactNode;
+}
+
+/** A figure above the sentence that says the same, which is also its screen reader label. */
+function DescribedFigure({ sentence, children }: DescribedFigureProps): ReactNode {
+  return (
+    <View accessible role="img" aria-label={sentence} className="gap-1">
+      {children}
+      <TermText variant="secondary" className="mt-1" text={sentence} />
+    </View>
+  );
+}
+
+export function ActivityCard({ title, figure, ticks, sentence }: ActivitySection): ReactNode {
+  return (
+    <Card title={title}>
+      <DescribedFigure sentence={sentence}>
+        <FigureView figure={figure} />
+        <TickRow ticks={ticks} />
+      </DescribedFigure>
+    </Card>
+  );
+}
+
+export function CalendarCard(calendar: CalendarSection): ReactNode {
+  return (
+    <Card title={calendar.title}>
+      <DescribedFigure sentence={calendar.sentence}>
+        <FigureView figure={calendar.figure} />
+        <View className="flex-row">
+          {calendar.monthLabels.map((label, monthIndex) => (
+            <AxisLabel key={monthIndex} className="flex-1 text-center">
+              {label}
+            </AxisLabel>
+          ))}
+        </View>
+      </DescribedFigure>
+      {calendar.flightSentence !== null && (
+        <TermText variant="secondary" color="textSecondary" text={calendar.flightSentence} />
+      )}
+    </Card>
+  );
+}
+
+export function SizeCard({
+  title,
+  figure,
+  casteLabels,
+  barLabel,
+  sentence,
+}: SizeSection): ReactNode {
+  return (
+    <Card title={title}>
+      <DescribedFigure sentence={sentence}>
+        <View className="rounded-xl bg-illustrationBackground">
+          <FigureView figure={figure} />
+          <AxisLabel
+            color="onIllustration"
+            className="absolute bottom-0.5 ml-1.5"
+            style={{ left: `${100 * barLabel.left}%` }}
+          >
+            {barLabel.text}
+          </AxisLabel>
+        </View>
+        <View className="flex-row">
+          {casteLabels.map(({ name, length, center }, index) => (
+            // Each label is a third of the row, shifted from its own center to its ant's.
+            <View
+              key={name}
+              className="flex-1 items-center"
+              style={{ left: `${100 * (center - (index + 0.5) / casteLabels.length)}%` }}
+            >
+              <AxisLabel variant="badge" color="text">
+                {name}
+              </AxisLabel>
+              <AxisLabel>{length}</AxisLabel>
+            </View>
+          ))}
+        </View>
+      </DescribedFigure>
+    </Card>
+  );
+}

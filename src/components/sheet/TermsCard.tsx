@@ -1,0 +1,38 @@
+import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DefinitionContext } from '~/components/guides/DefinitionProvider';
+import { AppText } from '~/components/ui/AppText';
+import { Card } from '~/components/ui/Card';
+import { Chip, ChipGroup } from '~/components/ui/Chip';
+import { SecondaryText } from '~/components/ui/SecondaryText';
+import type { SheetModel } from '~/lib/sheet/sheetModel';
+
+/** Chips that open definitions; in an image, where nothing can be tapped, short explanations. */
+export function TermsCard({ title, items }: SheetModel['terms']): ReactNode {
+  const showDefinition = use(DefinitionContext);
+  return (
+    <Card title={title}>
+      {showDefinition ? (
+        <ChipGroup>
+          {items.map(({ glossaryId, name }) => (
+            <Chip
+              key={name}
+              label={name}
+              tone="accent"
+              onPress={() => showDefinition(glossaryId)}
+            />
+          ))}
+        </ChipGroup>
+      ) : (
+        <View className="gap-1">
+          {items.map(({ name, explanation }) => (
+            <SecondaryText key={name}>
+              <AppText variant="secondaryLabel">{name}:</AppText> {explanation}
+            </SecondaryText>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

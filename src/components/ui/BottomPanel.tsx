@@ -1,0 +1,74 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/i18n';
+
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+const MAX_HEIGHT_FRACTION = 0.46;
+// A screen reader ignores a focus request for a view that the platform has not yet laid out.
+const FOCUS_DELAY_MS = 300;
+
+interface BottomPanelProps {
+  title: string;
+  /** Shown before the title. */
+  badge?: ReactNode;
+  /** Shown before the close button. */
+  actions?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The surface of a bottom sheet. Each new `title` takes screen reader focus. */
+export function BottomPanel({
+  title,
+  badge,
+  actions,
+  onClose,
+  children,
+}: BottomPanelProps): ReactNode {
+  const { dialogService } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const titleRef = useRef<View>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (titleRef.current) dialogService.moveScreenReaderFocus(titleRef.current);
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dialogService, title]);
+
+  return (
+    <View
+      role="dialog"
+      onAccessibilityEscape={onClose}
+      className="-mx-px rounded-t-3xl border border-b-0 border-border bg-surface"
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+    >
+      <View className="flex-row flex-wrap items-center pl-4 pr-2 pt-2">
+        <View
+          ref={titleRef}
+          accessible
+          role="heading"
+          className="max-w-full flex-row items-center gap-2.5 py-1"
+        >
+          {badge}
+          <AppText variant="title" className="shrink">
+            {title}
+          </AppText>
+        </View>
+        <View className="ml-auto flex-row">
+          {actions}
+          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+      </View>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom: bottom }}>
+        <View className="gap-3 px-4 pb-5 pt-1">{children}</View>
+      </ScrollView>
+    </View>
+  );
+}

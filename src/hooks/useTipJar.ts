@@ -1,0 +1,46 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { t } from '~/i18n';
+import { showToast, type ToastType } from '~/services/feedback';
+import type { PurchaseResult, TipStore, TipTier, TipTierId } from '~/types/tips';
+
+import { useServices } from './useServices';
+
+const RESULT_TOAST_TYPES: Record<PurchaseResult, ToastType> = {
+  ok: 'success',
+  cancelled: 'info',
+  pending: 'info',
+  failed: 'error',
+};
+
+interface TipJar {
+  tiers: TipTier[] | 'loading' | 'failed';
+  purchasingTierId: TipTierId | null;
+  reloadTiers(): void;
+  purchaseTip(tierId: TipTierId): Promise<void>;
+}
+
+export function useTipJar(tipStore: TipStore): TipJar {
+  const { analytics } = useServices();
+  const [tiers, setTiers] = useState<TipJar['tiers']>('loading');
+  const [purchasingTierId, setPurchasingTierId] = useState<TipTierId | null>(null);
+  // A second tap can arrive before the state disables the rows.
+  const isPurchasingRef = useRef(false);
+
+  useEffect(() => {
+    if (tiers === 'loading') tipStore.getTiers().then(setTiers, () => setTiers('failed'));
+  }, [tiers, tipStore]);
+
+  async function purchaseTip(tierId: TipTierId): Promise<void> {
+    if (isPurchasingRef.current) return;
+    isPurchasingRef.current = true;
+    setPurchasingTierId(tierId);
+    const result = await tipStore.purchase(tierId);
+    isPurchasingRef.current = false;
+    setPurchasingTierId(null);
+    if (result === 'ok') analytics.track('tip_purchased');
+    showToast(RESULT_TOAST_TYPES[result], t(`tips.result.${result}`));
+  }
+
+  return { tiers, purchasingTierId, reloadTiers: () => setTiers('loading'), purchaseTip };
+}

@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ShareSheetScreen } from '~/screens/catalog/ShareSheetScreen';
+import { SpeciesSheetScreen } from '~/screens/catalog/SpeciesSheetScreen';
+import { ColonyDetailScreen } from '~/screens/colonies/ColonyDetailScreen';
+import { ColonyFormScreen } from '~/screens/colonies/ColonyFormScreen';
+import { EntryFormScreen } from '~/screens/colonies/EntryFormScreen';
+import { PhotoScreen } from '~/screens/colonies/PhotoScreen';
+import { AnatomyScreen } from '~/screens/guides/AnatomyScreen';
+import { ArticleScreen } from '~/screens/guides/ArticleScreen';
+import { GlossaryScreen } from '~/screens/guides/GlossaryScreen';
+import { WaistComparisonScreen } from '~/screens/guides/WaistComparisonScreen';
+import { AboutAppScreen } from '~/screens/settings/AboutAppScreen';
+import { LicensesScreen } from '~/screens/settings/LicensesScreen';
+
+import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootStack(): ReactNode {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="SpeciesSheet" component={SpeciesSheetScreen} />
+      <Stack.Screen name="ShareSheet" component={ShareSheetScreen} />
+      <Stack.Screen name="ColonyForm" component={ColonyFormScreen} />
+      <Stack.Screen name="ColonyDetail" component={ColonyDetailScreen} />
+      <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+      <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="Anatomy" component={AnatomyScreen} />
+      <Stack.Screen name="WaistComparison" component={WaistComparisonScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="About" component={AboutAppScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+    </Stack.Navigator>
+  );
+}

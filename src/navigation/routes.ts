@@ -1,0 +1,48 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { ColonyFormValues } from '~/lib/forms/colonyForm';
+import type { EntryFormValues } from '~/lib/forms/entryForm';
+import type { EntryType } from '~/types/records';
+
+export type TabRoutes = {
+  Colonies: undefined;
+  Catalog: undefined;
+  Guides: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SpeciesSheet: { speciesId: string };
+  ShareSheet: { speciesId: string };
+  /** Without `colonyId`, the form creates a colony. */
+  ColonyForm: { colonyId?: string; speciesId?: string; draftValues?: ColonyFormValues };
+  ColonyDetail: { colonyId: string };
+  /** Without `entryId`, the form creates an entry. */
+  EntryForm: {
+    colonyId: string;
+    entryId?: string;
+    type?: EntryType;
+    draftValues?: EntryFormValues;
+  };
+  Photo: { uri: string; caption: string };
+  Article: { articleId: string };
+  Anatomy: undefined;
+  WaistComparison: undefined;
+  Glossary: undefined;
+  About: undefined;
+  Licenses: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { CatalogList } from '~/components/catalog/CatalogList';
+import { FilterChips } from '~/components/catalog/FilterChips';
+import { Divider } from '~/components/ui/Divider';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { TabScreen } from '~/components/ui/Screen';
+import { SearchInput } from '~/components/ui/SearchInput';
+import { SecondaryText } from '~/components/ui/SecondaryText';
+import { SPECIES_LIST } from '~/generated/speciesList';
+import { t } from '~/i18n';
+import { EMPTY_FILTERS, matchesFilters } from '~/lib/catalog/filters';
+import { searchCatalog } from '~/lib/catalog/searchCatalog';
+import { useStackNavigation } from '~/navigation/routes';
+import { selectFavoriteIds, useFavoriteStore } from '~/stores/favoriteStore';
+
+export function CatalogScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  // Without the favorites filter, a new favorite must render only its own row.
+  const favoriteIds = useFavoriteStore(
+    useShallow((state) => (filters.favoritesOnly ? selectFavoriteIds(state) : [])),
+  );
+
+  const result = searchCatalog(query);
+  const matches = result.matches.filter(({ species }) =>
+    matchesFilters(species, filters, favoriteIds),
+  );
+  const counts = { shown: matches.length, total: SPECIES_LIST.length };
+  const hasNoFavorites = filters.favoritesOnly && favoriteIds.length === 0;
+
+  function clearFilters(): void {
+    setQuery('');
+    setFilters(EMPTY_FILTERS);
+  }
+
+  return (
+    <TabScreen
+      title={t('tabs.Catalog')}
+      accessory={
+        <SecondaryText aria-live="polite">
+          {t(
+            counts.shown < counts.total ? 'catalog.filteredCount' : 'catalog.speciesCount',
+            counts,
+          )}
+        </SecondaryText>
+      }
+    >
+      <SearchInput
+        label={t('catalog.searchLabel')}
+        placeholder={t('catalog.searchPlaceholder')}
+        value={query}
+        onChange={setQuery}
+      />
+      <FilterChips filters={filters} onChange={setFilters} />
+      <Divider />
+      <CatalogList
+        matches={matches}
+        isApproximate={result.isApproximate}
+        scrollResetKey={JSON.stringify([query, filters])}
+        onSelect={(speciesId) => navigation.navigate('SpeciesSheet', { speciesId })}
+        emptyState={
+          <EmptyState
+            illustration="no-results"
+            title={t('catalog.noMatch')}
+            detail={hasNoFavorites ? t('catalog.noFavorites') : undefined}
+            actionLabel={t('catalog.clearFilters')}
+            onAction={clearFilters}
+          />
+        }
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { FavoriteToggle } from '~/components/catalog/FavoriteToggle';
+import { DefinitionProvider } from '~/components/guides/DefinitionProvider';
+import { SheetView } from '~/components/sheet/SheetView';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { BottomBar } from '~/components/ui/BottomBar';
+import { StackScreen } from '~/components/ui/Screen';
+import { useSheetModel } from '~/hooks/useSheetModel';
+import { useTrackedVisit } from '~/hooks/useTrackedVisit';
+import { t } from '~/i18n';
+import { getSpecies } from '~/lib/catalog/catalog';
+import type { StackScreenProps } from '~/navigation/routes';
+
+export function SpeciesSheetScreen({
+  route,
+  navigation,
+}: StackScreenProps<'SpeciesSheet'>): ReactNode {
+  const { speciesId } = route.params;
+  const model = useSheetModel(speciesId, 'screen');
+  useTrackedVisit('sheet_opened');
+
+  return (
+    <DefinitionProvider>
+      <StackScreen accessory={<FavoriteToggle species={getSpecies(speciesId)} hasDisc />}>
+        <ScrollView contentContainerClassName="px-4 pb-4">
+          <SheetView model={model} layout="whole" />
+        </ScrollView>
+        <BottomBar>
+          <ActionButton
+            label={t('sheet.share')}
+            icon="share-outline"
+            tone="accent"
+            className="min-w-[45%] grow"
+            onPress={() => navigation.navigate('ShareSheet', { speciesId })}
+          />
+          <ActionButton
+            label={t('sheet.startColony')}
+            icon="add"
+            className="min-w-[45%] grow"
+            onPress={() => navigation.navigate('ColonyForm', { speciesId })}
+          />
+        </BottomBar>
+      </StackScreen>
+    </DefinitionProvider>
+  );
+}

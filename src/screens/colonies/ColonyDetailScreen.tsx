@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { ColonyHeader } from '~/components/colonies/ColonyHeader';
+import { DeleteColonyButton } from '~/components/colonies/DeleteColonyButton';
+import { StageSelector } from '~/components/colonies/StageSelector';
+import { EntryRow } from '~/components/journal/EntryRow';
+import { EntryTypeFilter } from '~/components/journal/EntryTypeFilter';
+import { GrowthCard } from '~/components/journal/GrowthCard';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { BottomBar } from '~/components/ui/BottomBar';
+import { EmptyState } from '~/components/ui/EmptyState';
+import { RoundButton } from '~/components/ui/RoundButton';
+import { StackScreen } from '~/components/ui/Screen';
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/i18n';
+import { listEntries } from '~/lib/journal/entries';
+import { listWorkerCounts } from '~/lib/journal/workerCounts';
+import type { StackScreenProps } from '~/navigation/routes';
+import { playLightHaptic, reportSaveError } from '~/services/feedback';
+import { selectColony, setColonyStage, useColonyStore } from '~/stores/colonyStore';
+import { selectJournal, useJournalStore } from '~/stores/journalStore';
+import type { EntryType, Stage } from '~/types/records';
+
+export function ColonyDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ColonyDetail'>): ReactNode {
+  const { colonyId } = route.params;
+  const { photoService } = useServices();
+  const colony = useColonyStore((state) => selectColony(state, colonyId));
+  const journal = useJournalStore((state) => selectJournal(state, colonyId));
+  const workerCounts = useMemo(() => listWorkerCounts(journal), [journal]);
+  const [typeFilter, setTypeFilter] = useState<EntryType | null>(null);
+  const isFocused = useIsFocused();
+
+  // The screen closes once its colony is deleted, here or on another device.
+  useEffect(() => {
+    if (!colony && isFocused) navigation.goBack();
+  }, [colony, isFocused, navigation]);
+
+  if (!colony) return null;
+
+  function changeStage(stage: Stage): void {
+    setColonyStage(photoService, colonyId, stage).then(playLightHaptic, reportSaveError);
+  }
+
+  function addEntry(type: EntryType | null): void {
+    navigation.navigate('EntryForm', { colonyId, type: type ?? undefined });
+  }
+
+  return (
+    <StackScreen
+      accessory={
+        <>
+          <RoundButton
+            icon="create-outline"
+            label={t('colonies.edit')}
+            onPress={() => navigation.navigate('ColonyForm', { colonyId })}
+          />
+          <DeleteColonyButton colony={colony} />
+        </>
+      }
+    >
+      <FlatList
+        data={listEntries(journal, typeFilter)}
+        renderItem={({ item }) => <EntryRow entry={item} />}
+        contentContainerClassName="gap-2 px-4 pb-4"
+        windowSize={7}
+        ListHeaderComponent={
+          <View className="gap-3.5">
+            <ColonyHeader colony={colony} />
+            <StageSelector value={colony.stage} onChange={changeStage} />
+            <GrowthCard counts={workerCounts} onAddCount={() => addEntry('count')} />
+            <EntryTypeFilter value={typeFilter} onChange={setTypeFilter} />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="empty-journal"
+            title={t(`journal.empty.${typeFilter ?? 'all'}`)}
+            actionLabel={t(`journal.addFirst.${typeFilter ?? 'note'}`)}
+            actionTone="accent"
+            onAction={() => addEntry(typeFilter ?? 'note')}
+          />
+        }
+      />
+      <BottomBar>
+        <ActionButton
+          label={t('journal.add')}
+          icon="add"
+          className="flex-1"
+          onPress={() => addEntry(typeFilter)}
+        />
+      </BottomBar>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Controller, FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { StageSelector } from '~/components/colonies/StageSelector';
+import { FoundingDateField } from '~/components/forms/DateFields';
+import { FieldFrame } from '~/components/forms/FieldFrame';
+import { FormLayout } from '~/components/forms/FormLayout';
+import { PhotoField } from '~/components/forms/PhotoField';
+import { SpeciesField } from '~/components/forms/SpeciesField';
+import { TextField } from '~/components/forms/TextField';
+import { StackScreen } from '~/components/ui/Screen';
+import { useFormExit } from '~/hooks/useFormExit';
+import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/i18n';
+import {
+  colonyFormSchema,
+  createColonyFormValues,
+  toColonyFormValues,
+  type ColonyFormValues,
+  type ColonyInput,
+} from '~/lib/forms/colonyForm';
+import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
+import { saveColony, selectColony, useColonyStore } from '~/stores/colonyStore';
+
+function getInitialValues(params: StackRoutes['ColonyForm']): ColonyFormValues {
+  if (params.draftValues) return params.draftValues;
+  const colony = selectColony(useColonyStore.getState(), params.colonyId);
+  return colony ? toColonyFormValues(colony) : createColonyFormValues(params.speciesId ?? null);
+}
+
+export function ColonyFormScreen({ route, navigation }: StackScreenProps<'ColonyForm'>): ReactNode {
+  const { params } = route;
+  const isNew = params.colonyId === undefined;
+  const { photoService, analytics } = useServices();
+  const [colonyId] = useState(() => params.colonyId ?? randomUUID());
+  const [defaultValues] = useState(() => getInitialValues(params));
+
+  const form = useForm<ColonyFormValues, unknown, ColonyInput>({
+    defaultValues,
+    resolver: standardSchemaResolver(colonyFormSchema),
+    mode: 'onChange',
+  });
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const commitForm = useFormExit(isDirty || params.draftValues !== undefined);
+  usePickedPhotoCleanup(useWatch({ control, name: 'photo' }));
+
+  function showColony(): void {
+    if (!isNew) return navigation.goBack();
+    analytics.track('colony_created');
+    navigation.replace('ColonyDetail', { colonyId });
+  }
+
+  function submitColony(input: ColonyInput): Promise<void> {
+    return commitForm(() => saveColony(photoService, colonyId, input), showColony);
+  }
+
+  return (
+    <StackScreen title={t(isNew ? 'forms.newColony' : 'colonies.edit')}>
+      <FormProvider {...form}>
+        <FormLayout isSaving={isSubmitting} onSave={form.handleSubmit(submitColony)}>
+          <TextField name="name" placeholder={t('forms.placeholder.name')} autoFocus={isNew} />
+          <SpeciesField />
+          <FoundingDateField />
+          <FieldFrame label={t('colonies.stageLabel')}>
+            <Controller
+              control={control}
+              name="stage"
+              render={({ field }) => (
+                <StageSelector value={field.value} onChange={field.onChange} />
+              )}
+            />
+          </FieldFrame>
+          <PhotoField isOptional />
+        </FormLayout>
+      </FormProvider>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { EntryDateField } from '~/components/forms/DateFields';
+import { EntryFields } from '~/components/forms/EntryFields';
+import { FormLayout } from '~/components/forms/FormLayout';
+import { RoundButton } from '~/components/ui/RoundButton';
+import { StackScreen } from '~/components/ui/Screen';
+import { SegmentedControl } from '~/components/ui/SegmentedControl';
+import { useFormExit } from '~/hooks/useFormExit';
+import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/i18n';
+import {
+  createEntryFormValues,
+  entryFormSchema,
+  toEntryFormValues,
+  type EntryFormValues,
+  type EntryInput,
+} from '~/lib/forms/entryForm';
+import { listEntries } from '~/lib/journal/entries';
+import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
+import { selectColony, useColonyStore } from '~/stores/colonyStore';
+import { deleteEntry, getJournal, saveEntry } from '~/stores/journalStore';
+import { ENTRY_TYPES } from '~/types/records';
+
+function getInitialValues(params: StackRoutes['EntryForm']): EntryFormValues {
+  if (params.draftValues) return params.draftValues;
+  const journal = getJournal(params.colonyId);
+  const entry = listEntries(journal).find(({ id }) => id === params.entryId);
+  return entry
+    ? toEntryFormValues(entry)
+    : createEntryFormValues(params.type ?? 'feeding', journal);
+}
+
+export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryForm'>): ReactNode {
+  const { params } = route;
+  const { colonyId } = params;
+  const isNew = params.entryId === undefined;
+  const { photoService, dialogService, analytics } = useServices();
+  const colonyName = useColonyStore((state) => selectColony(state, colonyId)?.name);
+  const [id] = useState(() => params.entryId ?? randomUUID());
+  const [defaultValues] = useState(() => getInitialValues(params));
+
+  const form = useForm<EntryFormValues, unknown, EntryInput>({
+    defaultValues,
+    resolver: standardSchemaResolver(entryFormSchema),
+    mode: 'onChange',
+  });
+  const { control } = form;
+  const { dirtyFields, isSubmitting } = useFormState({ control });
+  const [type, photo] = useWatch({ control, name: ['type', 'photo'] });
+  // A change of type alone is nothing that the user could lose.
+  const hasInput = Object.entries(dirtyFields).some(
+    ([name, isDirty]) => isDirty && name !== 'type',
+  );
+  const commitForm = useFormExit(hasInput || params.draftValues !== undefined);
+  usePickedPhotoCleanup(photo);
+
+  function submitEntry(input: EntryInput): Promise<void> {
+    return commitForm(async () => {
+      await saveEntry(photoService, { id, colonyId }, input);
+      if (isNew) analytics.track('entry_created');
+    }, navigation.goBack);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogService.requestConfirmation({
+      title: t('forms.deleteEntryTitle'),
+      message: t('forms.deleteEntryDetail'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+    });
+    if (isConfirmed) {
+      await commitForm(() => deleteEntry(photoService, { id, colonyId }), navigation.goBack);
+    }
+  }
+
+  return (
+    <StackScreen
+      title={t(isNew ? 'forms.newEntry' : 'forms.editEntry')}
+      subtitle={colonyName}
+      accessory={
+        !isNew && (
+          <RoundButton
+            icon="trash-outline"
+            label={t('forms.deleteEntry')}
+            onPress={confirmDeletion}
+          />
+        )
+      }
+    >
+      <FormProvider {...form}>
+        <FormLayout isSaving={isSubmitting} onSave={form.handleSubmit(submitEntry)}>
+          {isNew && (
+            <SegmentedControl
+              label={t('forms.entryType')}
+              options={ENTRY_TYPES}
+              value={type}
+              getOptionLabel={(option) => t(`journal.type.${option}`)}
+              onChange={(option) => form.setValue('type', option)}
+            />
+          )}
+          <EntryFields key={type} type={type} colonyId={colonyId} isNew={isNew} />
+          <EntryDateField />
+        </FormLayout>
+      </FormProvider>
+    </StackScreen>
+  );
+}

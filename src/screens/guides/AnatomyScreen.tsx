@@ -1,0 +1,86 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PartList } from '~/components/anatomy/PartList';
+import { PartPanel } from '~/components/anatomy/PartPanel';
+import { PlateViewer } from '~/components/anatomy/PlateViewer';
+import { Chip } from '~/components/ui/Chip';
+import { StackScreen } from '~/components/ui/Screen';
+import { SegmentedControl } from '~/components/ui/SegmentedControl';
+import { useIsLargeText } from '~/hooks/useIsLargeText';
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useTrackedVisit } from '~/hooks/useTrackedVisit';
+import { t } from '~/i18n';
+import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import type { StackScreenProps } from '~/navigation/routes';
+import { SCREEN_GUTTER } from '~/theme/layout';
+import { PLATE_IDS, type AnatomyPart, type PlateId } from '~/types/anatomy';
+
+export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): ReactNode {
+  const [plate, setPlate] = useState(ANATOMY_PLATES[0]);
+  const [selectedPart, setSelectedPart] = useState<AnatomyPart | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const viewport = useLayoutSize();
+  const picker = useLayoutSize();
+  const plateSize = useWindowDimensions().width - 2 * SCREEN_GUTTER;
+  const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
+  useTrackedVisit('guide_opened');
+
+  // The panel shrinks the viewport. Where the plate no longer fits, scrolling by the part's share of
+  // the overflow keeps the part in view.
+  useEffect(() => {
+    if (!selectedPart || viewport.height === 0) return;
+    const overflow = plateSize - viewport.height;
+    const y = picker.height + (overflow > 0 ? overflow * selectedPart.y : overflow);
+    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
+  }, [selectedPart, plateSize, viewport.height, picker.height, isMotionReduced]);
+
+  function selectPlate(plateId: PlateId): void {
+    setPlate(ANATOMY_PLATES[PLATE_IDS.indexOf(plateId)]);
+    setSelectedPart(null);
+  }
+
+  const comparisonLink = (
+    <Chip
+      label={t('anatomy.waist.title')}
+      tone="accent"
+      onPress={() => navigation.navigate('WaistComparison')}
+    />
+  );
+
+  return (
+    <StackScreen title={t('anatomy.title')} accessory={!isLargeText && comparisonLink}>
+      <ScrollView
+        ref={scrollRef}
+        onLayout={viewport.onLayout}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottom }}
+      >
+        <View className="pb-2.5" onLayout={picker.onLayout}>
+          {isLargeText && comparisonLink}
+          <SegmentedControl
+            label={t('anatomy.plateLabel')}
+            options={PLATE_IDS}
+            value={plate.id}
+            getOptionLabel={(plateId) => t(`anatomy.plate.${plateId}`)}
+            onChange={selectPlate}
+          />
+        </View>
+        <PlateViewer
+          key={plate.id}
+          plate={plate}
+          size={plateSize}
+          selectedPart={selectedPart}
+          onSelectPart={setSelectedPart}
+        />
+        <PartList plate={plate} onSelectPart={setSelectedPart} />
+      </ScrollView>
+      {selectedPart && (
+        <PartPanel parts={plate.parts} part={selectedPart} onChange={setSelectedPart} />
+      )}
+    </StackScreen>
+  );
+}
