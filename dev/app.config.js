@@ -1,0 +1,2 @@
+// Config plugins affect only native builds, which use the project root.
+module.exports = require('../app.json').expo;

@@ -1,0 +1,41 @@
+import { toPng } from 'html-to-image';
+import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+import type { ExportFile, ExportService } from '~/services/services';
+
+function downloadFile({ uri, name }: ExportFile): void {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
+
+/** Opens the browser's print dialog, whose "Save as PDF" writes the file. */
+function printDocument({ uri, name }: ExportFile): void {
+  const frame = Object.assign(document.createElement('iframe'), { src: uri, title: name });
+  frame.style.cssText = 'position: fixed; visibility: hidden';
+  frame.onload = () => frame.contentWindow?.print();
+  document.body.append(frame);
+}
+
+export const browserExportService: ExportService = {
+  canShare: async () => true,
+
+  async createImage({ view, height }, baseName) {
+    const uri = await toPng(view as unknown as HTMLElement, {
+      width: IMAGE_WIDTH,
+      height: Math.floor(height),
+      pixelRatio: IMAGE_SCALE,
+      style: { position: 'static' },
+    });
+    return { uri, format: 'image', name: `${baseName}.png` };
+  },
+
+  async createPdf(html, baseName) {
+    const uri = URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+    return { uri, format: 'pdf', name: `${baseName}.pdf` };
+  },
+
+  async shareFile(file) {
+    if (file.format === 'image') downloadFile(file);
+    else printDocument(file);
+  },
+
+  async removeExportFiles() {},
+};

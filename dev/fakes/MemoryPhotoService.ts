@@ -1,0 +1,46 @@
+import type { PhotoPickResult, PhotoService, PhotoSource } from '~/types/photos';
+
+/** Keeps photo files in memory. A file's bytes are its source URI, which also displays it. */
+export class MemoryPhotoService implements PhotoService {
+  constructor(readonly urisByPath = new Map<string, string>()) {}
+
+  async requestPhoto(_source: PhotoSource): Promise<PhotoPickResult> {
+    return { status: 'cancelled' };
+  }
+
+  async getPendingPhoto(): Promise<string | null> {
+    return null;
+  }
+
+  async discardPickedPhoto(): Promise<void> {}
+
+  async importPhoto(uri: string, path: string): Promise<void> {
+    this.urisByPath.set(path, uri);
+  }
+
+  getPhotoUri(path: string): string {
+    return this.urisByPath.get(path) ?? '';
+  }
+
+  hasPhoto(path: string): boolean {
+    return this.urisByPath.has(path);
+  }
+
+  async readPhoto(path: string): Promise<Uint8Array> {
+    return new TextEncoder().encode(this.getPhotoUri(path));
+  }
+
+  writePhoto(path: string, bytes: Uint8Array): Promise<void> {
+    return this.importPhoto(new TextDecoder().decode(bytes), path);
+  }
+
+  async removePhoto(path: string): Promise<void> {
+    this.urisByPath.delete(path);
+  }
+
+  async removePhotoDirectory(directory: string): Promise<void> {
+    for (const path of [...this.urisByPath.keys()]) {
+      if (path.startsWith(`${directory}/`)) await this.removePhoto(path);
+    }
+  }
+}
