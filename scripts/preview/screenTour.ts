@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { resolveProjectPath } from '../paths';
+import { fillField, goBack, openSpeciesSheet, pressControl } from './actions';
+
+export type VisitScreen = (screenName: string) => Promise<void>;
+
+async function tourColonies(page: Page, visitScreen: VisitScreen): Promise<void> {
+  await visitScreen('colonies');
+  await pressControl(page, /^Growing, /);
+  await visitScreen('colonies-filtered');
+  await pressControl(page, 'Add colony');
+  await visitScreen('colony-form');
+  await pressControl(page, /^Species, /);
+  await visitScreen('species-picker');
+  await pressControl(page, /^Acromyrmex octospinosus, /);
+  await fillField(page, 'Name', 'The leafcutters on the living room shelf');
+  await pressControl(page, 'Save');
+  await visitScreen('colony-new');
+  await goBack(page);
+}
+
+async function tourJournal(page: Page, visitScreen: VisitScreen): Promise<void> {
+  await pressControl(page, /^Amber, /);
+  await visitScreen('colony');
+  await pressControl(page, 'Add entry');
+  for (const type of ['Feeding', 'Count', 'Move', 'Note']) {
+    await pressControl(page, type, 'radio');
+    await visitScreen(`entry-${type.toLowerCase()}`);
+  }
+  await pressControl(page, 'Photo', 'radio');
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, 'Choose photo'),
+  ]);
+  await fileChooser.setFiles(resolveProjectPath('assets/images/identity/icon.png'));
+  await fillField(page, 'Caption', 'A nanitic with an egg');
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await visitScreen('entry-photo');
+  await pressControl(page, 'Save');
+  await page
+    .getByRole('heading', { name: 'Journal' })
+    .evaluate((heading) => heading.scrollIntoView());
+  await visitScreen('journal');
+  await pressControl(page, 'View photo');
+  await visitScreen('photo');
+  await goBack(page, 2);
+}
+
+async function tourCatalog(page: Page, visitScreen: VisitScreen): Promise<void> {
+  await pressControl(page, 'Catalog', 'tab');
+  await visitScreen('catalog');
+  await fillField(page, 'Search species', 'zzzz');
+  await visitScreen('catalog-empty');
+  await openSpeciesSheet(page, 'Messor barbarus');
+  await visitScreen('sheet');
+  await pressControl(page, 'Claustral');
+  await visitScreen('definition');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Share');
+  await visitScreen('share-image');
+  await pressControl(page, 'PDF', 'radio');
+  await visitScreen('share-pdf');
+  await goBack(page, 2);
+}
+
+async function tourGuides(page: Page, visitScreen: VisitScreen): Promise<void> {
+  await pressControl(page, 'Guides', 'tab');
+  await visitScreen('guides');
+  await pressControl(page, /^Anatomy, /);
+  await visitScreen('anatomy');
+  await pressControl(page, 'Part 7, mandible');
+  await visitScreen('anatomy-part');
+  await pressControl(page, 'Waist comparison');
+  await visitScreen('waist-comparison');
+  await goBack(page, 2);
+  await pressControl(page, /^Founding, .* min read$/);
+  await visitScreen('article');
+  await goBack(page);
+  await pressControl(page, /^Glossary, /);
+  await visitScreen('glossary');
+  await goBack(page);
+}
+
+async function tourSettings(page: Page, visitScreen: VisitScreen): Promise<void> {
+  await pressControl(page, 'Settings', 'tab');
+  await visitScreen('settings');
+  await pressControl(page, 'About Nanitic');
+  await visitScreen('about');
+  await goBack(page);
+  await pressControl(page, 'Licenses');
+  await visitScreen('licenses');
+}
+
+/** Opens every screen of a preview that holds the sample colonies. */
+export async function tourScreens(page: Page, visitScreen: VisitScreen): Promise<void> {
+  for (const tour of [tourColonies, tourJournal, tourCatalog, tourGuides, tourSettings]) {
+    await tour(page, visitScreen);
+  }
+}
