@@ -1,7 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
 
-import { buildSampleValues } from '../dev/sampleColonies';
 import { resolveProjectPath } from './paths';
+import { buildSampleValues } from '../dev/sampleColonies';
 import { getChromiumOptions } from './preview/chromium';
 import { buildPreview, openPreview, type PreviewOptions } from './preview/preview';
 import { tourScreens } from './preview/screenTour';

@@ -1,26 +1,15 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import sharp from 'sharp';
 
+import { SPECIES_LIST } from '~/generated/speciesList';
 import { createFigure } from '~/lib/figures/figure';
 import { buildPortraitFigure } from '~/lib/figures/portraitFigure';
 import { PALETTES } from '~/theme/colors';
-import { speciesSchema } from '~/types/species';
 import type { Species } from '~/types/species';
 
-const SPECIES_DIRECTORY = path.join(__dirname, '../assets/data/species');
 const COLUMN_COUNT = 10;
 const CELL_WIDTH = 358;
 const PORTRAIT_HEIGHT = 190;
 const CELL_HEIGHT = 226;
-
-function readSpeciesList(): Species[] {
-  return readdirSync(SPECIES_DIRECTORY).flatMap((fileName) => {
-    const json = readFileSync(path.join(SPECIES_DIRECTORY, fileName), 'utf8');
-    return speciesSchema.array().parse(JSON.parse(json));
-  });
-}
 
 function drawCell({ id, scientificName, portrait }: Species, index: number): string {
   const x = (index % COLUMN_COUNT) * CELL_WIDTH;
@@ -38,7 +27,7 @@ function drawCell({ id, scientificName, portrait }: Species, index: number): str
 
 /** Renders every species' portrait into one image for visual review. */
 async function renderContactSheet(outputFile: string): Promise<void> {
-  const cells = readSpeciesList().map(drawCell);
+  const cells = SPECIES_LIST.map(drawCell);
   const background = `<rect width="100%" height="100%" fill="${PALETTES.light.illustrationBackground}"/>`;
   const height = Math.ceil(cells.length / COLUMN_COUNT) * CELL_HEIGHT;
   const { svg } = createFigure(COLUMN_COUNT * CELL_WIDTH, height, background + cells.join(''));
@@ -47,7 +36,7 @@ async function renderContactSheet(outputFile: string): Promise<void> {
 
 const [outputFile] = process.argv.slice(2);
 if (!outputFile) {
-  console.error('usage: tsx scripts/renderContactSheet.ts <outputFile>');
+  console.error('usage: npm run export:portraits -- <outputFile>');
   process.exit(2);
 }
 renderContactSheet(outputFile).catch((error: unknown) => {

@@ -1,5 +1,5 @@
 import { toPng } from 'html-to-image';
-import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 import type { ExportFile, ExportService } from '~/services/services';
 
 function downloadFile({ uri, name }: ExportFile): void {

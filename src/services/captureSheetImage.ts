@@ -1,7 +1,7 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
-import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 
 import { encodeImage } from './encodeImage';
 import type { CaptureTarget } from './services';

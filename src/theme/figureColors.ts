@@ -23,5 +23,5 @@ export const ACTIVITY_COLORS = {
   sun: '#FFD650',
   sunHalo: '#FFF4C2',
   moon: '#FDF3D3',
-  highlight: '#FFFFFF',
+  highlight: '#D6FBFF',
 };

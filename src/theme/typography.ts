@@ -33,7 +33,7 @@ export const TYPE_STYLES = {
     fontFamily: semibold,
     fontSize: 11,
     lineHeight: 15,
-    letterSpacing: 0.4,
+    letterSpacing: 0.2,
     textTransform: 'uppercase',
   },
   speciesTitle: { fontFamily: serif, fontSize: 30, lineHeight: 36 },

@@ -8,7 +8,8 @@ import type { AnatomyPart } from '~/types/anatomy';
 
 import { PinnedView } from './PinnedView';
 
-const DOT_SIZE = 7;
+const DOT_SIZE = 5;
+const RING_SIZE = 16;
 
 export interface PartOverlayProps {
   part: AnatomyPart;
@@ -26,7 +27,7 @@ export function LeaderLine({
 }: PartOverlayProps): ReactNode {
   const palette = usePalette();
   const color = isSelected ? palette.accent : palette.onIllustration;
-  const thickness = isSelected ? 2.5 : 1;
+  const thickness = isSelected ? 2 : 1;
   const length = plateSize * Math.hypot(part.markerX - part.x, part.markerY - part.y);
   const rotate = `${Math.atan2(part.markerY - part.y, part.markerX - part.x)}rad`;
 
@@ -47,11 +48,14 @@ export function LeaderLine({
       <PinnedView
         x={part.x * plateSize}
         y={part.y * plateSize}
-        size={isSelected ? 2 * DOT_SIZE : DOT_SIZE}
+        size={isSelected ? RING_SIZE : DOT_SIZE}
         transform={transform}
         style={[
           styles.dot,
-          { backgroundColor: palette.surface, borderColor: color, borderWidth: thickness },
+          // A ring leaves the selected part visible.
+          isSelected
+            ? { borderColor: palette.surface, borderWidth: 2 }
+            : { borderColor: color, borderWidth: 0.5, backgroundColor: palette.surface },
         ]}
       />
     </>
@@ -60,5 +64,5 @@ export function LeaderLine({
 
 const styles = StyleSheet.create({
   line: { position: 'absolute', pointerEvents: 'none' },
-  dot: { borderRadius: DOT_SIZE, pointerEvents: 'none' },
+  dot: { borderRadius: RING_SIZE / 2, pointerEvents: 'none' },
 });

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { t } from '~/i18n';
 import { STAGES, type Stage } from '~/types/records';
+
+/** The screen width at which the five stage names fit one row at their regular size. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface StageSelectorProps {
   value: Stage;
@@ -12,12 +15,14 @@ interface StageSelectorProps {
 }
 
 export function StageSelector({ value, onChange }: StageSelectorProps): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <View className="gap-1.5">
       <SegmentedControl
         label={t('colonies.stageLabel')}
         options={STAGES}
         value={value}
+        isCompact={width < MIN_REGULAR_WIDTH}
         getOptionLabel={(stage) => t(`colonies.stage.${stage}`)}
         onChange={onChange}
       />

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Chip, ChipGroup } from '~/components/ui/Chip';
+import { Chip } from '~/components/ui/Chip';
+import { ChipScroller } from '~/components/ui/ChipScroller';
 import { t } from '~/i18n';
 import { ENTRY_TYPES, type EntryType } from '~/types/records';
 
@@ -13,22 +14,21 @@ interface EntryTypeFilterProps {
 }
 
 export function EntryTypeFilter({ value, onChange }: EntryTypeFilterProps): ReactNode {
+  const chips = [null, ...ENTRY_TYPES].map((type) => (
+    <Chip
+      key={type}
+      role="radio"
+      label={type === null ? t('journal.all') : t(`journal.type.${type}`)}
+      isSelected={type === value}
+      onPress={() => onChange(type)}
+    />
+  ));
   return (
-    <View className="gap-0.5">
-      <AppText role="heading" variant="title">
+    <View className="-mx-4 gap-0.5">
+      <AppText role="heading" variant="title" className="px-4">
         {t('journal.title')}
       </AppText>
-      <ChipGroup>
-        {[null, ...ENTRY_TYPES].map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={type === null ? t('journal.all') : t(`journal.type.${type}`)}
-            isSelected={type === value}
-            onPress={() => onChange(type)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipScroller rows={[chips]} />
     </View>
   );
 }

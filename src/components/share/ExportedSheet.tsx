@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { SheetView, type SheetViewProps } from '~/components/sheet/SheetView';
 import { FontScalingContext } from '~/components/ui/AppText';
-import { IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+import { IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 
 /** The sheet as the image shows it: opaque, at a fixed width and text size. */
 export function ExportedSheet({ model, layout }: SheetViewProps): ReactNode {

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { SheetViewProps } from '~/components/sheet/SheetView';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { t } from '~/i18n';
-import { IMAGE_WIDTH } from '~/lib/sheet/figureSizes';
+import { IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 
 import { ExportedSheet } from './ExportedSheet';
 

@@ -29,7 +29,7 @@ export function PdfPreview({ model }: { model: SheetModel }): ReactNode {
         <ThemeScope scheme="light">
           <View className="absolute left-1.5 top-1.5 size-full rounded bg-background opacity-70" />
           <View accessible className="gap-2.5 rounded bg-surface p-4" style={PAGE_SIZE}>
-            <View className="rounded-lg bg-illustrationBackground px-4">
+            <View className="rounded-lg bg-illustrationBackground py-2">
               <FigureView figure={model.heading.portrait} />
             </View>
             <AppText variant="species">{model.heading.scientificName}</AppText>

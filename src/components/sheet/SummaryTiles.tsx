@@ -14,7 +14,7 @@ import { TickRow } from './TickRow';
 function Tile({ tile, className = '' }: { tile: SheetTile; className?: string }): ReactNode {
   return (
     <View accessible className={`gap-0.5 py-3 pl-[15px] pr-2 ${CARD_CLASSES} ${className}`}>
-      <Caption className="mb-0.5">{tile.title}</Caption>
+      <Caption className="-mr-2 mb-0.5">{tile.title}</Caption>
       <AppText variant="value">{tile.value}</AppText>
       <TermText variant="secondary" color="textSecondary" text={tile.caption} />
       {tile.scale && (

@@ -9,6 +9,8 @@ interface SegmentedControlProps<T extends string> {
   label: string;
   options: readonly T[];
   value: T;
+  /** Smaller labels, for options that would otherwise not fit one row. */
+  isCompact?: boolean;
   getOptionLabel(option: T): string;
   onChange(option: T): void;
 }
@@ -17,6 +19,7 @@ export function SegmentedControl<T extends string>({
   label,
   options,
   value,
+  isCompact = false,
   getOptionLabel,
   onChange,
 }: SegmentedControlProps<T>): ReactNode {
@@ -40,7 +43,10 @@ export function SegmentedControl<T extends string>({
             <View
               className={`grow items-center justify-center rounded-3xl px-1 py-2 ${isSelected ? 'bg-accent' : 'bg-surfaceSecondary'}`}
             >
-              <AppText variant="secondaryLabel" color={isSelected ? 'onAccent' : 'text'}>
+              <AppText
+                variant={isCompact ? 'badge' : 'secondaryLabel'}
+                color={isSelected ? 'onAccent' : 'text'}
+              >
                 {getOptionLabel(option)}
               </AppText>
             </View>

@@ -14,7 +14,7 @@ export const sheet = {
   caste: { queen: 'Queen', gamergate: 'Gamergate', worker: 'Worker', male: 'Male' },
   temperature: {
     title: 'Nest temperature',
-    caption: 'in the active season',
+    caption: 'in active season',
     convertedCaption: '{{range}}, active season',
   },
   humidity: {

@@ -2,18 +2,18 @@ import { groupConsecutiveValues } from '~/lib/time/cyclicRanges';
 import type { Palette } from '~/theme/colors';
 import { ACTIVITY_COLORS, DAY_SKY_STOPS } from '~/theme/figureColors';
 
-import { createFigure, roundCoordinate, type Figure } from './figure';
+import { DORSAL_WORKER, renderAnts, repeatAnt } from './antSilhouettes';
+import { createFigure, roundCoordinate, type Figure, type FigureStyle } from './figure';
 import { renderHorizontalGradient } from './horizontalGradient';
-import { DORSAL_WORKER, renderAnts, repeatAnt } from './nest/ants';
-import { buildEllipsePath, type Transform } from './nest/pathData';
-import { renderFill } from './nest/svgElements';
+import { buildEllipsePath, type Transform } from './pathData';
+import { renderFill } from './svgElements';
 
 const SKY_HEIGHT = 48;
-const TRAIL_HEIGHT = 16;
+const TRAIL_HEIGHT = 18;
 const HEIGHT = SKY_HEIGHT + TRAIL_HEIGHT;
 const ANT_SPACING = 26;
 const SOLAR_NOON_HOUR = 13;
-const MOON_HOUR = 1.6;
+const MOON_HOUR = 1.1;
 const STARS: readonly (readonly [hour: number, y: number, radius: number])[] = [
   [0.6, 34, 0.8],
   [1.9, 39, 0.6],
@@ -47,7 +47,7 @@ function renderActivePeriod(x: number, width: number, palette: Palette): string 
     HEIGHT - TRAIL_HEIGHT / 2,
   ]);
   return (
-    `<rect x="${x}" y="-1" width="${width}" height="${SKY_HEIGHT + 1}" fill="${ACTIVITY_COLORS.highlight}" fill-opacity="0.3" stroke="${ACTIVITY_COLORS.highlight}" stroke-width="0.8"/>` +
+    `<rect x="${x}" y="-1" width="${width}" height="${SKY_HEIGHT + 1}" fill="${ACTIVITY_COLORS.highlight}" fill-opacity="0.2" stroke="${ACTIVITY_COLORS.highlight}" stroke-width="0.8"/>` +
     `<rect x="${x}" y="${SKY_HEIGHT}" width="${width}" height="${TRAIL_HEIGHT}" fill="${palette.accent}"/>` +
     (antCount > 0 ? renderAnts([repeatAnt(DORSAL_WORKER, antTransforms)], palette.onAccent) : '')
   );
@@ -57,7 +57,7 @@ function renderActivePeriod(x: number, width: number, palette: Palette): string 
 export function buildActivityFigure(
   activeHours: readonly number[],
   width: number,
-  palette: Palette,
+  { palette, idPrefix }: FigureStyle,
 ): Figure {
   const hourWidth = width / 24;
   const skyStops = DAY_SKY_STOPS.map(([hour, color]) => [hour / 24, color] as const);
@@ -69,10 +69,10 @@ export function buildActivityFigure(
     ),
   );
   const layers = [
-    `<defs>${renderHorizontalGradient('activity-sky', width, skyStops)}`,
-    `<clipPath id="activity-frame"><rect width="${width}" height="${HEIGHT}" rx="10"/></clipPath></defs>`,
-    '<g clip-path="url(#activity-frame)">',
-    `<rect width="${width}" height="${SKY_HEIGHT}" fill="url(#activity-sky)"/>`,
+    `<defs>${renderHorizontalGradient(`${idPrefix}-sky`, width, skyStops)}`,
+    `<clipPath id="${idPrefix}-frame"><rect width="${width}" height="${HEIGHT}" rx="10"/></clipPath></defs>`,
+    `<g clip-path="url(#${idPrefix}-frame)">`,
+    `<rect width="${width}" height="${SKY_HEIGHT}" fill="url(#${idPrefix}-sky)"/>`,
     `<rect y="${SKY_HEIGHT}" width="${width}" height="${TRAIL_HEIGHT}" fill="${palette.border}"/>`,
     ...periods,
     renderSunMoonAndStars(hourWidth),

@@ -1,9 +1,9 @@
 import type { Palette } from '~/theme/colors';
 
-import { mixColors } from './ant/paint';
+import { mixColors } from './colorMath';
 import { createFigure, roundCoordinate, type Figure } from './figure';
-import { buildEllipsePath, repeatPath, type Transform } from './nest/pathData';
-import { renderStroke } from './nest/svgElements';
+import { buildEllipsePath, repeatPath, type Transform } from './pathData';
+import { renderStroke } from './svgElements';
 
 const HEIGHT = 32;
 const CELL_GAP = 3;

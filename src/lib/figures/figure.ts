@@ -1,8 +1,16 @@
+import type { Palette } from '~/theme/colors';
+
 /** SVG markup without text, and the size of its viewBox. Renderers set labels as real text. */
 export interface Figure {
   svg: string;
   width: number;
   height: number;
+}
+
+export interface FigureStyle {
+  palette: Palette;
+  /** Starts every SVG id; it must be unique in the document. */
+  idPrefix: string;
 }
 
 export function createFigure(width: number, height: number, content: string): Figure {

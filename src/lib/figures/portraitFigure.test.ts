@@ -1,8 +1,11 @@
 /** @jest-environment node */
+
+import { SPECIES_LIST } from '~/generated/speciesList';
+import { getSpecies } from '~/lib/catalog/catalog';
 import { portraitSchema } from '~/types/portrait';
 
-import { SPECIES_LIST, getElementIds, getSpecies, measureMargin } from './ant/testSupport';
 import { GENERIC_PORTRAIT, buildPortraitFigure } from './portraitFigure';
+import { getElementIds, measureMargin } from '../../../test/support/rasterizeFigure';
 
 const SHEET_OPTIONS = { width: 358, height: 190, idPrefix: 'sheet' };
 const ENTRIES = [...SPECIES_LIST, { id: 'unknown', portrait: GENERIC_PORTRAIT }];

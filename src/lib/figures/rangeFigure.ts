@@ -1,8 +1,7 @@
-import type { Palette } from '~/theme/colors';
 import { SCALE_COLORS } from '~/theme/figureColors';
 
-import { mixColors } from './ant/paint';
-import { createFigure, roundCoordinate, type Figure } from './figure';
+import { mixColors } from './colorMath';
+import { createFigure, roundCoordinate, type Figure, type FigureStyle } from './figure';
 import { renderHorizontalGradient } from './horizontalGradient';
 
 export interface NumberRange {
@@ -22,7 +21,7 @@ export function buildRangeFigure(
   scaleName: keyof typeof SCALE_COLORS,
   range: NumberRange,
   domain: NumberRange,
-  palette: Palette,
+  { palette, idPrefix }: FigureStyle,
 ): Figure {
   const toX = (value: number): number => {
     const x = ((value - domain.min) / (domain.max - domain.min)) * WIDTH;
@@ -41,9 +40,9 @@ export function buildRangeFigure(
   const markerX = roundCoordinate(toX(range.min));
   const markerWidth = roundCoordinate(Math.max(toX(range.max) - markerX, MIN_MARKER_WIDTH));
   const layers = [
-    `<defs>${renderGradient(`${scaleName}-track`, TRACK_TINT)}${renderGradient(`${scaleName}-marker`, 0)}</defs>`,
-    `<rect y="3.5" width="${WIDTH}" height="7" rx="3.5" fill="url(#${scaleName}-track)"/>`,
-    `<rect x="${markerX}" y="1" width="${markerWidth}" height="12" rx="4" fill="url(#${scaleName}-marker)" stroke="${palette.text}" stroke-width="${MARKER_STROKE_WIDTH}"/>`,
+    `<defs>${renderGradient(`${idPrefix}-track`, TRACK_TINT)}${renderGradient(`${idPrefix}-marker`, 0)}</defs>`,
+    `<rect y="3.5" width="${WIDTH}" height="7" rx="3.5" fill="url(#${idPrefix}-track)"/>`,
+    `<rect x="${markerX}" y="1" width="${markerWidth}" height="12" rx="4" fill="url(#${idPrefix}-marker)" stroke="${palette.text}" stroke-width="${MARKER_STROKE_WIDTH}"/>`,
   ];
   return createFigure(WIDTH, HEIGHT, layers.join(''));
 }

@@ -1,17 +1,18 @@
 /** @jest-environment node */
-import { CASTES } from '~/types/species';
-import type { Caste, Species } from '~/types/species';
 
-import {
-  SPECIES_LIST,
-  getElementIds,
-  getSpecies,
-  measureMargin,
-  measureVisibleBounds,
-} from './ant/testSupport';
+import { SPECIES_LIST } from '~/generated/speciesList';
+import { getSpecies } from '~/lib/catalog/catalog';
+import type { Caste, Species } from '~/types/species';
+import { CASTES } from '~/types/species';
+
 import { createFigure } from './figure';
 import { buildSizeFigure } from './sizeFigure';
 import type { SizeFigure, SizeFigureOptions } from './sizeFigure';
+import {
+  getElementIds,
+  measureMargin,
+  measureVisibleBounds,
+} from '../../../test/support/rasterizeFigure';
 
 const SCREEN_OPTIONS: SizeFigureOptions = { width: 326, idPrefix: 'size', barColor: '#123456' };
 const PDF_OPTIONS: SizeFigureOptions = { ...SCREEN_OPTIONS, width: 420, unitsPerMm: 96 / 25.4 };

@@ -3,8 +3,8 @@ import { getDifficultyBadge, getSpeciesWarnings } from '~/lib/catalog/badges';
 import { buildPortraitFigure } from '~/lib/figures/portraitFigure';
 import type { Species } from '~/types/species';
 
+import { getFigureSizes, getFigureStyle } from './figureOptions';
 import { buildActivitySection, buildCalendarSection, buildSizeSection } from './figureSections';
-import { getFigureSizes } from './figureSizes';
 import { formatList, getCasteName } from './formatting';
 import type { SheetHeading, SheetModel, SheetOptions } from './sheetModel';
 import { findSheetTerms } from './terms';
@@ -23,7 +23,7 @@ function buildHeading(species: Species, options: SheetOptions): SheetHeading {
     subtitle: `${species.commonName} · ${species.subfamily}`,
     portrait: buildPortraitFigure(species.portrait, {
       ...getFigureSizes(options).portrait,
-      idPrefix: 'portrait',
+      ...getFigureStyle(options, 'portrait'),
     }),
     portraitLabel: t('sheet.portrait', { name: species.scientificName }),
     warnings: getSpeciesWarnings(species),

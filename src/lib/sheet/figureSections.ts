@@ -6,7 +6,7 @@ import { groupCyclicValues } from '~/lib/time/cyclicRanges';
 import { shiftMonth } from '~/lib/time/seasons';
 import { CASTES, type Species } from '~/types/species';
 
-import { getFigureSizes } from './figureSizes';
+import { getFigureSizes, getFigureStyle } from './figureOptions';
 import {
   formatHour,
   formatList,
@@ -31,7 +31,11 @@ export function buildActivitySection(species: Species, options: SheetOptions): A
   const { stripWidth } = getFigureSizes(options);
   return {
     title: t('sheet.activity.title'),
-    figure: buildActivityFigure(species.activeHours, stripWidth, options.palette),
+    figure: buildActivityFigure(
+      species.activeHours,
+      stripWidth,
+      getFigureStyle(options, 'activity'),
+    ),
     ticks: [0, 6, 12, 18, 24].map(formatHour),
     sentence: describeActivity(species.activeHours),
   };
@@ -79,7 +83,7 @@ export function buildCalendarSection(species: Species, options: SheetOptions): C
 export function buildSizeSection(species: Species, options: SheetOptions): SizeSection {
   const { casteCenters, scaleBar, ...figure } = buildSizeFigure(species, {
     ...getFigureSizes(options).size,
-    idPrefix: 'size',
+    ...getFigureStyle(options, 'size'),
     barColor: options.palette.onIllustration,
   });
   return {

@@ -3,6 +3,7 @@ import { buildRangeFigure, type NumberRange } from '~/lib/figures/rangeFigure';
 import { formatInteger } from '~/lib/text/formatInteger';
 import type { Species } from '~/types/species';
 
+import { getFigureStyle } from './figureOptions';
 import { formatRange, formatTemperatureRange, getCasteName, getOtherUnit } from './formatting';
 import type { SheetOptions, SheetTile } from './sheetModel';
 
@@ -26,7 +27,12 @@ export function buildTemperatureTile(species: Species, options: SheetOptions): S
       ? t('sheet.temperature.convertedCaption', { range: formatTemperatureRange(range, otherUnit) })
       : t('sheet.temperature.caption'),
     scale: {
-      figure: buildRangeFigure('temperature', range, TEMPERATURE_DOMAIN_C, options.palette),
+      figure: buildRangeFigure(
+        'temperature',
+        range,
+        TEMPERATURE_DOMAIN_C,
+        getFigureStyle(options, 'temperature'),
+      ),
       tickRows: (isExport ? [unit, otherUnit] : [unit]).map((tickUnit) =>
         getTickValues(TEMPERATURE_DOMAIN_C).map((celsius) =>
           formatTemperatureRange({ min: celsius, max: celsius }, tickUnit),
@@ -43,14 +49,19 @@ function describeHumidity({ min, max }: NumberRange): string {
   return t(midpoint < 80 ? 'sheet.humidity.humid' : 'sheet.humidity.wet');
 }
 
-export function buildHumidityTile(species: Species, { palette }: SheetOptions): SheetTile {
+export function buildHumidityTile(species: Species, options: SheetOptions): SheetTile {
   const range = { min: species.humidityMinPct, max: species.humidityMaxPct };
   return {
     title: t('sheet.humidity.title'),
     value: `${formatRange(range)}%`,
     caption: describeHumidity(range),
     scale: {
-      figure: buildRangeFigure('humidity', range, HUMIDITY_DOMAIN_PCT, palette),
+      figure: buildRangeFigure(
+        'humidity',
+        range,
+        HUMIDITY_DOMAIN_PCT,
+        getFigureStyle(options, 'humidity'),
+      ),
       tickRows: [getTickValues(HUMIDITY_DOMAIN_PCT).map((percentage) => `${percentage}%`)],
     },
   };

@@ -1,9 +1,11 @@
 /** @jest-environment node */
+import { SPECIES_LIST } from '~/generated/speciesList';
+import { getSpecies } from '~/lib/catalog/catalog';
+
 import { deriveGamergate, deriveMale, deriveQueen, deriveWorker } from './anatomy';
 import { createBody } from './body';
 import { createLegs } from './legs';
 import { SPECIMEN_POSE } from './pose';
-import { SPECIES_LIST, getSpecies } from './testSupport';
 
 const TWO_SEGMENT_SUBFAMILIES = ['Myrmicinae', 'Pseudomyrmecinae'];
 const { portrait } = getSpecies('lasius-niger');

@@ -1,6 +1,6 @@
 import type { Portrait } from '~/types/portrait';
 
-import { mixColors } from './paint';
+import { mixColors } from '../colorMath';
 
 /** The parameters of one individual. */
 export interface Anatomy extends Portrait {

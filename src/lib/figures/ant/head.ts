@@ -3,7 +3,8 @@ import { SIDES, rotatePoint, scalePoint } from './geometry';
 import type { Point } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
 import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
-import { darkenColor, getFlatPaint, mixColors } from './paint';
+import { darkenColor, getFlatPaint } from './paint';
+import { mixColors } from '../colorMath';
 import { createSclerite, mapProfilePoint } from './sclerite';
 import type { Sclerite } from './sclerite';
 

@@ -3,7 +3,8 @@ import { SIDES, createRange, getHeading, interpolatePoint, movePoint } from './g
 import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } from './limbSegment';
 import type { LimbSegment } from './limbSegment';
 import { drawFill, drawPath, drawStroke, tracePolyline } from './markup';
-import { darkenColor, getFlatPaint, lightenColor, mixColors } from './paint';
+import { darkenColor, getFlatPaint, lightenColor } from './paint';
+import { mixColors } from '../colorMath';
 import { foreshortenLimb } from './pose';
 import type { Pose } from './pose';
 import { mapSurfacePoint } from './sclerite';

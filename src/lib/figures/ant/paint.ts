@@ -1,4 +1,4 @@
-import { interpolate } from './geometry';
+import { getChannel, mapChannels, mixColors } from '../colorMath';
 import type { Attributes } from './markup';
 
 export const INK_COLOR = '#140A06';
@@ -6,42 +6,23 @@ export const HIGHLIGHT_COLOR = '#FFFBF2';
 
 const REFLECTED_LIGHT_COLOR = '#C9A878';
 
-function parseColor(color: string): number[] {
-  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
-}
-
-function formatColor(channels: number[]): string {
-  const digits = channels.map((channel) =>
-    Math.min(255, Math.round(channel)).toString(16).padStart(2, '0'),
-  );
-  return `#${digits.join('').toUpperCase()}`;
-}
-
 export function isDarkColor(color: string): boolean {
-  return Math.max(...parseColor(color)) < 70;
-}
-
-export function mixColors(start: string, end: string, fraction: number): string {
-  const endChannels = parseColor(end);
-  return formatColor(
-    parseColor(start).map((channel, index) => interpolate(channel, endChannels[index], fraction)),
-  );
+  return [0, 1, 2].every((channelIndex) => getChannel(color, channelIndex) < 70);
 }
 
 /** Adds warm light, which keeps the saturation that a mix with white would lose. */
 export function lightenColor(color: string, amount: number): string {
   const offsets = [84, 84, 76];
-  return formatColor(
-    parseColor(color).map((channel, index) => channel + amount * (0.08 * channel + offsets[index])),
+  return mapChannels(
+    color,
+    (channel, index) => channel + amount * (0.08 * channel + offsets[index]),
   );
 }
 
 /** Darkens green and blue faster than red, like light that passes through cuticle. */
 export function darkenColor(color: string, amount: number): string {
   const exponents = [1, 1.25, 1.3];
-  return formatColor(
-    parseColor(color).map((channel, index) => channel * (1 - amount) ** exponents[index]),
-  );
+  return mapChannels(color, (channel, index) => channel * (1 - amount) ** exponents[index]);
 }
 
 export function getFlatPaint(color: string): Attributes {

@@ -4,7 +4,8 @@ import { SIDES } from './geometry';
 import type { Point } from './geometry';
 import { drawFill, drawPath, traceEllipse, traceShape } from './markup';
 import type { Attributes } from './markup';
-import { darkenColor, getFlatPaint, mixColors } from './paint';
+import { darkenColor, getFlatPaint } from './paint';
+import { mixColors } from '../colorMath';
 import { drawSclerite, mapProfilePoint, mapSurfacePoint } from './sclerite';
 
 type Pattern = NonNullable<Anatomy['marking']>['pattern'];

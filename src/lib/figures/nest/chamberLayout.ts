@@ -1,11 +1,11 @@
-import { LATERAL_QUEEN, LATERAL_WORKER, repeatAnt, type AntPaths } from './ants';
+import { LATERAL_QUEEN, LATERAL_WORKER, repeatAnt, type AntPaths } from '../antSilhouettes';
 import {
   buildEllipsePath,
   repeatPath,
   transformPath,
   type Frame,
   type Transform,
-} from './pathData';
+} from '../pathData';
 
 export const ITEM_KINDS = ['brood', 'cocoon', 'seed', 'wing', 'leaf'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];

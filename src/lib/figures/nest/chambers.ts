@@ -1,9 +1,9 @@
 import type { ChamberColors } from '~/theme/nestColors';
 
-import { renderAnts, repeatAnt } from './ants';
+import { renderAnts, repeatAnt } from '../antSilhouettes';
 import { CHAMBERS, ITEM_KINDS, type Chamber } from './chamberLayout';
-import { transformPath } from './pathData';
-import { renderFill, renderOutlinedFill, renderStroke } from './svgElements';
+import { transformPath } from '../pathData';
+import { renderFill, renderOutlinedFill, renderStroke } from '../svgElements';
 
 const ITEM_STROKE_WIDTH = 0.45;
 const FLOOR =

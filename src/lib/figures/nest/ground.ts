@@ -1,9 +1,9 @@
 import type { SoilColors } from '~/theme/nestColors';
 
 import type { LandscapeColors } from './lighting';
-import { repeatPath, scatterTransforms, transformPath, UNIT_CIRCLE } from './pathData';
+import { repeatPath, scatterTransforms, transformPath, UNIT_CIRCLE } from '../pathData';
 import { GRASS_TUFT } from './plantShapes';
-import { renderFill, renderVerticalGradient } from './svgElements';
+import { renderFill, renderVerticalGradient } from '../svgElements';
 
 const TOPSOIL = 'M0,101H360V113H0Z';
 const MOUND =

@@ -1,6 +1,6 @@
 import type { LandscapeColors } from './lighting';
-import { repeatPath } from './pathData';
-import { renderFill } from './svgElements';
+import { repeatPath } from '../pathData';
+import { renderFill } from '../svgElements';
 
 const MOUNTAINS =
   'M0,74L20,67Q24,65.5 28,67L56,77L76,73L94,65Q98,63.5 102,65L126,75L138,73L172,82L200,80L222,76L238,72L256,61Q260,58.5 264,61L292,75L330,62L360,70V102H0Z';

@@ -10,27 +10,9 @@ import {
 } from '~/theme/nestColors';
 import type { Season, SkyPhase } from '~/types/time';
 
+import { getChannel, mapChannels, mixColors } from '../colorMath';
+
 export type LandscapeColors = SeasonColors & typeof TREE_COLORS;
-
-const CHANNEL_OFFSETS = [1, 3, 5];
-
-/** Combines two #RRGGBB colors channel by channel. */
-function blendColors(
-  firstColor: string,
-  secondColor: string,
-  blendChannel: (first: number, second: number) => number,
-): string {
-  const channels = CHANNEL_OFFSETS.map((offset) => {
-    const first = parseInt(firstColor.slice(offset, offset + 2), 16);
-    const second = parseInt(secondColor.slice(offset, offset + 2), 16);
-    return Math.round(blendChannel(first, second)).toString(16).padStart(2, '0');
-  });
-  return `#${channels.join('')}`;
-}
-
-function mixColors(firstColor: string, secondColor: string, ratio: number): string {
-  return blendColors(firstColor, secondColor, (first, second) => first + (second - first) * ratio);
-}
 
 function applyLight<Colors extends Record<string, string>>(
   colors: Colors,
@@ -38,7 +20,7 @@ function applyLight<Colors extends Record<string, string>>(
 ): Colors {
   const entries = Object.entries(colors).map(([name, color]) => [
     name,
-    blendColors(color, lightColor, (channel, light) => (channel * light) / 255),
+    mapChannels(color, (value, index) => (value * getChannel(lightColor, index)) / 255),
   ]);
   return Object.fromEntries(entries) as Colors;
 }

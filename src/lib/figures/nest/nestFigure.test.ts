@@ -6,7 +6,7 @@ import {
   buildSurfaceFigure,
   CHAMBER_FRAMES,
 } from './nestFigure';
-import type { Frame } from './pathData';
+import type { Frame } from '../pathData';
 
 const panelMarkups = SKY_PHASES.flatMap((skyPhase) =>
   SEASONS.map(

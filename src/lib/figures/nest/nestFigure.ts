@@ -7,7 +7,7 @@ import { renderChamberInteriors, renderChamberWalls, renderSelectedChamber } fro
 import { renderMound, renderMoundGradient, renderTurf } from './ground';
 import { renderHills } from './hills';
 import { getChamberColors, getLandscapeColors, getSoilColors } from './lighting';
-import type { Frame } from './pathData';
+import type { Frame } from '../pathData';
 import { renderSeasonDetails } from './seasonDetails';
 import { renderSky, renderSkyGradients } from './sky';
 import { renderRootsAndFrost, renderSoil } from './soil';

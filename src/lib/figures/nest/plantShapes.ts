@@ -1,4 +1,4 @@
-import { repeatPath } from './pathData';
+import { repeatPath } from '../pathData';
 
 const PETAL = 'M0,0C-3.2,-4 3.2,-4 0,0Z';
 

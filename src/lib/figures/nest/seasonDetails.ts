@@ -8,9 +8,9 @@ import {
   transformPath,
   UNIT_CIRCLE,
   type Transform,
-} from './pathData';
+} from '../pathData';
 import { FLOWER, LEAF } from './plantShapes';
-import { renderFill, renderOutlinedFill, renderStroke } from './svgElements';
+import { renderFill, renderOutlinedFill, renderStroke } from '../svgElements';
 
 const FLOWER_STEM =
   'M0,0L0,-9M0,-2Q1,-5.5 3.6,-5.5Q3,-2.5 0,-2M0,-1Q-1,-4.5 -3.4,-4.5Q-3,-1.5 0,-1';

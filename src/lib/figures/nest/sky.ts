@@ -1,13 +1,13 @@
 import { SKY_COLORS } from '~/theme/nestColors';
 import type { SkyPhase } from '~/types/time';
 
-import { repeatPath, scatterTransforms, transformPath, UNIT_CIRCLE } from './pathData';
+import { repeatPath, scatterTransforms, transformPath, UNIT_CIRCLE } from '../pathData';
 import {
   renderFill,
   renderRadialGradient,
   renderStroke,
   renderVerticalGradient,
-} from './svgElements';
+} from '../svgElements';
 
 const CRESCENT =
   'M-.1,-1C-.65,-.92 -1,-.5 -1,0C-1,.55 -.55,1 0,1C.42,1 .78,.74 .93,.37C.1,.8 -.72,-.2 -.1,-1Z';

@@ -1,8 +1,8 @@
 import type { SoilColors } from '~/theme/nestColors';
 import type { Season } from '~/types/time';
 
-import { repeatPath, scatterTransforms, transformPath, type Transform } from './pathData';
-import { renderFill, renderStroke } from './svgElements';
+import { repeatPath, scatterTransforms, transformPath, type Transform } from '../pathData';
+import { renderFill, renderStroke } from '../svgElements';
 
 const TOPSOIL = 'M0,-1H360V160H0Z';
 const SUBSOIL = 'M0,34C40,24 80,44 124,40S200,28 240,38S320,40 360,28V160H0Z';

@@ -1,9 +1,9 @@
 import type { Season } from '~/types/time';
 
 import type { LandscapeColors } from './lighting';
-import { repeatPath, scatterTransforms, transformPath } from './pathData';
+import { repeatPath, scatterTransforms, transformPath } from '../pathData';
 import { FLOWER, LEAF } from './plantShapes';
-import { renderFill, renderStroke } from './svgElements';
+import { renderFill, renderStroke } from '../svgElements';
 
 const TRUNK =
   'M297,102C303,97 304,88 303,79C300,72 290,68 281,59C291,65 299,68 304,72C305,60 303,48 306,33C307,48 309,58 309,69C316,65 324,60 331,52C326,62 316,69 311,77C310,88 311,97 318,102Z';

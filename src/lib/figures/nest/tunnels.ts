@@ -1,9 +1,9 @@
 import type { ChamberColors } from '~/theme/nestColors';
 import type { Season } from '~/types/time';
 
-import { DORSAL_WORKER, LATERAL_WORKER, renderAnts, repeatAnt } from './ants';
-import { buildEllipsePath } from './pathData';
-import { renderFill, renderOutlinedFill, renderStroke } from './svgElements';
+import { DORSAL_WORKER, LATERAL_WORKER, renderAnts, repeatAnt } from '../antSilhouettes';
+import { buildEllipsePath } from '../pathData';
+import { renderFill, renderOutlinedFill, renderStroke } from '../svgElements';
 
 const WALL_WIDTH = 13;
 const TUNNEL_WIDTH = 10;

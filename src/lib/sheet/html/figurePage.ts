@@ -39,15 +39,13 @@ function renderHeading(heading: SheetHeading): Markup {
   const badges = heading.badges.map(
     ({ label, tone }) => html`<span class="badge tone-${tone}">${label}</span>`,
   );
-  return html`<header class="heading">
-    <div class="portrait">${renderFigure(heading.portrait)}</div>
-    <div class="titles">
+  return html`<div class="portrait">${trustMarkup(heading.portrait.svg)}</div>
+    <header class="heading">
       <h1 class="name">${heading.scientificName}</h1>
       <p class="subtitle secondary">${heading.subtitle}</p>
       ${warnings}
       <div class="badges">${badges}</div>
-    </div>
-  </header>`;
+    </header>`;
 }
 
 function renderTile({ title, value, caption, scale }: SheetTile): Markup {

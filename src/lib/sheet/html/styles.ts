@@ -1,8 +1,11 @@
 import { PDF_FONTS } from '~/generated/pdfFonts';
+import { mixColors } from '~/lib/figures/colorMath';
 import { PALETTES } from '~/theme/colors';
 import { TONES } from '~/theme/tones';
 
 const colors = PALETTES.light;
+/** The border token is too pale for a printer. */
+const RULE_COLOR = mixColors(colors.border, colors.textSecondary, 0.18);
 
 const FONT_FACES = [
   { family: 'Sheet Sans', weight: 400, style: 'normal', base64: PDF_FONTS.regular },
@@ -35,27 +38,29 @@ b { font-weight: 600 }
 .name { font: italic 600 34px/38px 'Sheet Serif', Georgia, serif }
 .secondary { color: ${colors.textSecondary} }
 .row { display: flex; gap: 10px }
-footer { display: flex; align-items: baseline; gap: 8px; margin-top: auto; padding-top: 8px; border-top: 1px solid ${colors.border}; color: ${colors.textSecondary}; font-size: 11px }
+footer { display: flex; align-items: baseline; gap: 8px; margin-top: auto; padding-top: 8px; border-top: 1px solid ${RULE_COLOR}; color: ${colors.textSecondary}; font-size: 11px }
 footer b { color: ${colors.accent}; font-size: 14px; font-weight: 700 }
 footer .notice { margin-left: auto }`;
 
+// Poppler paints a gradient with the opacity of the previous stroke; `paint-order` resets that.
 const FIGURE_PAGE_RULES = `
-.page > .heading { display: flex; flex: 1 0 auto; gap: 24px; margin-bottom: 2px }
-.portrait { display: flex; flex: none; align-items: center; border-radius: 16px; background: ${colors.illustrationBackground} }
-.titles { display: flex; flex: 1; flex-direction: column; justify-content: center; gap: 6px }
+path[fill^='url'] { paint-order: stroke }
+.page > .portrait { position: relative; flex: 1 1 0; min-height: 110px; border-radius: 14px; background: ${colors.illustrationBackground} }
+.portrait svg { position: absolute; top: 0; left: 0 }
+.heading { margin: 2px 0 3px }
 .subtitle { font-size: 15px; line-height: 20px }
-.warning { padding: 5px 10px; border-left: 3px solid; border-radius: 3px 8px 8px 3px; font-size: 11.5px; line-height: 15px }
+.warning { margin-top: 6px; padding: 5px 12px; border-radius: 8px; font-size: 12px; line-height: 16px }
 .warning span { color: ${colors.text} }
-.badges { display: flex; flex-wrap: wrap; gap: 5px; margin-top: 3px }
+.badges { display: flex; flex-wrap: wrap; gap: 5px; margin-top: 8px }
 .badge { padding: 2px 10px; border-radius: 11px; font-size: 11.5px; font-weight: 600 }
-.card { padding: 10px 14px; border: 1px solid ${colors.border}; border-radius: 14px }
+.card { padding: 10px 14px; border: 1px solid ${RULE_COLOR}; border-radius: 14px }
 .row > .card { flex: 1 1 0; min-width: 0 }
 .card h2 { color: ${colors.textSecondary}; font-size: 10px; line-height: 14px; font-weight: 600; letter-spacing: 0.4px; text-transform: uppercase }
 .card > .figure, .specimens { margin: 6px 0 3px }
 .value { font-size: 21px; line-height: 28px; font-weight: 700; white-space: nowrap }
 .tile .secondary { font-size: 11.5px; line-height: 16px }
-.tile .figure { width: auto !important }
-.tile + .tile { margin-top: 5px; padding-top: 6px; border-top: 1px solid ${colors.border} }
+.tile .figure { max-width: 100%; margin: 8px 0 3px }
+.tile + .tile { margin-top: 5px; padding-top: 6px; border-top: 1px solid ${RULE_COLOR} }
 .compact .value { font-size: 16px; line-height: 21px }
 .labels { position: relative; display: flex; justify-content: space-between; color: ${colors.textSecondary}; font-size: 10px; line-height: 14px }
 .labels .centered { position: absolute; width: 120px; margin-left: -60px; text-align: center }
@@ -69,7 +74,7 @@ const FIGURE_PAGE_RULES = `
 .size > p { width: 0; min-width: 100%; font-size: 12px }
 .lifespans { display: flex; flex-direction: column }
 .lifespans p { display: flex; flex: 1; align-items: center; justify-content: space-between; gap: 8px; font-size: 12.5px }
-.lifespans p + p { border-top: 1px solid ${colors.border} }
+.lifespans p + p { border-top: 1px solid ${RULE_COLOR} }
 .lifespans b { text-align: right }`;
 
 const CARE_PAGE_RULES = `
@@ -84,7 +89,7 @@ const CARE_PAGE_RULES = `
 .care .terms h2 { margin: 0 0 2px; color: inherit; font-size: 12.5px }
 .terms div { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px }
 .page > .notes { display: flex; flex: 1 1 0; flex-direction: column; min-height: 120px; margin-bottom: 12px; overflow: hidden }
-.notes div { flex: none; height: 28px; border-bottom: 1px dotted ${colors.textSecondary} }`;
+.notes div { flex: none; height: 28px; border-bottom: 1px solid ${RULE_COLOR} }`;
 
 export const SHEET_CSS = [
   ...FONT_FACES,

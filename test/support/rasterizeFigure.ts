@@ -1,32 +1,12 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import sharp from 'sharp';
 
-import type { Species } from '~/types/species';
-
-import type { Figure } from '../figure';
-import { getBounds } from './geometry';
-import type { Bounds, Point } from './geometry';
-
-const SPECIES_DIRECTORY = path.join(__dirname, '../../../../assets/data/species');
+import { getBounds, type Bounds, type Point } from '~/lib/figures/ant/geometry';
+import type { Figure } from '~/lib/figures/figure';
 
 /** The density at which sharp maps one viewBox unit to one pixel. */
 const BASE_DENSITY_DPI = 72;
 const MIN_VISIBLE_ALPHA = 16;
 const OPAQUE_ALPHA = 255;
-
-export const SPECIES_LIST: Species[] = readdirSync(SPECIES_DIRECTORY).flatMap((fileName) =>
-  JSON.parse(readFileSync(path.join(SPECIES_DIRECTORY, fileName), 'utf8')),
-);
-
-export function getSpecies(id: string): Species {
-  const species = SPECIES_LIST.find((candidate) => candidate.id === id);
-  if (!species) {
-    throw new Error(`species "${id}" is not in the catalog`);
-  }
-  return species;
-}
 
 /** Rasterizes `svg` and returns the bounds of its visible pixels in viewBox units. */
 export async function measureVisibleBounds(svg: string, pixelsPerUnit: number): Promise<Bounds> {

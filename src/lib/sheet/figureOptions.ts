@@ -1,3 +1,5 @@
+import type { FigureStyle } from '~/lib/figures/figure';
+
 import type { SheetOptions } from './sheetModel';
 
 /** The width of the shared image, in points. Its pixel width is IMAGE_SCALE times that. */
@@ -22,11 +24,16 @@ const VIEW_SIZES: FigureSizes = {
 
 /** In CSS pixels. The PDF draws the size figure unscaled, which makes it life size. */
 const PDF_SIZES: FigureSizes = {
-  portrait: { width: 300, height: 236 },
+  portrait: { width: 480, height: 280 },
   stripWidth: 660,
   size: { width: 420, unitsPerMm: CSS_PIXELS_PER_MM },
 };
 
 export function getFigureSizes({ medium }: SheetOptions): FigureSizes {
   return medium === 'pdf' ? PDF_SIZES : VIEW_SIZES;
+}
+
+/** The medium is part of the id prefix, because a sheet and its export are mounted together. */
+export function getFigureStyle({ medium, palette }: SheetOptions, figureName: string): FigureStyle {
+  return { palette, idPrefix: `${medium}-${figureName}` };
 }
