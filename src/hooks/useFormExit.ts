@@ -42,6 +42,8 @@ export function useFormExit(hasChanges: boolean): CommitForm {
     }
     phaseRef.current = 'written';
     playLightHaptic();
+    // During a slow save, the user may have opened the form's photo on top of it.
     if (navigation.isFocused()) leaveScreen();
+    else navigation.addListener('focus', () => leaveScreen());
   };
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
   useAnimatedReaction,
@@ -20,6 +21,7 @@ import {
 /** Two presses of a zoom button cover the whole range. */
 const BUTTON_ZOOM_FACTOR = 1.75;
 const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
+const IS_ANDROID = Platform.OS === 'android';
 
 type ZoomLevel = 'min' | 'between' | 'max';
 
@@ -58,6 +60,11 @@ export function useZoom(width: number, height: number, selectedPoint: Point | nu
 
   const pinch = Gesture.Pinch()
     .withTestId('zoom-pinch')
+    .onTouchesMove(({ numberOfTouches }, stateManager) => {
+      'worklet';
+      // Android's ScrollView would take a vertical pinch before the pinch activates by itself.
+      if (IS_ANDROID && numberOfTouches > 1) stateManager.activate();
+    })
     .onChange(({ scaleChange, focalX, focalY }) => {
       'worklet';
       transform.set(zoomTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, size));

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
 import { Icon } from '~/components/ui/Icon';
@@ -16,6 +16,9 @@ const TAB_ICONS = {
   Guides: 'book',
   Settings: 'settings',
 } as const;
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   function selectTab(index: number): void {
@@ -40,7 +43,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         return (
           <TouchTarget
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={t(`tabs.${name}`)}
             isSelected={isSelected}
             onPress={() => selectTab(index)}

@@ -20,6 +20,9 @@ import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// On iOS 26 the back swipe starts anywhere, and would take over a drag on a chart or picture.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
@@ -28,11 +31,15 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="SpeciesSheet" component={SpeciesSheetScreen} />
       <Stack.Screen name="ShareSheet" component={ShareSheetScreen} />
       <Stack.Screen name="ColonyForm" component={ColonyFormScreen} />
-      <Stack.Screen name="ColonyDetail" component={ColonyDetailScreen} />
+      <Stack.Screen name="ColonyDetail" component={ColonyDetailScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="EntryForm" component={EntryFormScreen} />
-      <Stack.Screen name="Photo" component={PhotoScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="Photo"
+        component={PhotoScreen}
+        options={{ ...EDGE_SWIPE_ONLY, animation: 'fade' }}
+      />
       <Stack.Screen name="Article" component={ArticleScreen} />
-      <Stack.Screen name="Anatomy" component={AnatomyScreen} />
+      <Stack.Screen name="Anatomy" component={AnatomyScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="WaistComparison" component={WaistComparisonScreen} />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen name="About" component={AboutAppScreen} />

@@ -56,7 +56,8 @@ export function saveColony(
     const currentColony = isNew ? undefined : getColony(colonyId);
     const version = createVersion(currentColony);
     const createdAt = currentColony?.createdAt ?? version.updatedAt;
-    await commitWithPhoto(photoService, colonyId, photo, (coverPhotoPath) =>
+    const currentPath = currentColony?.coverPhotoPath ?? null;
+    await commitWithPhoto(photoService, { colonyId, photo, currentPath }, (coverPhotoPath) =>
       commitColonies(photoService, [
         { id: colonyId, ...fields, coverPhotoPath, createdAt, ...version, deleted: false },
       ]),

@@ -1,3 +1,4 @@
+import { getJournalKey } from '~/db/keys';
 import { enqueueWrite } from '~/db/storage';
 import { listEntries } from '~/lib/journal/entries';
 import { getPhotoDirectory } from '~/lib/journal/photoPaths';
@@ -6,8 +7,10 @@ import type { PhotoService } from '~/types/photos';
 
 import { commitColonies, getColony, useColonyStore } from './colonyStore';
 import { commitEntries, createEntryTombstone, getJournal } from './journalStore';
+import { assertWritable } from './persistence';
 
 async function purgeColony(photoService: PhotoService, colonyId: string): Promise<void> {
+  assertWritable(getJournalKey(colonyId));
   const tombstones = listEntries(getJournal(colonyId)).map(createEntryTombstone);
   if (tombstones.length > 0) await commitEntries(photoService, colonyId, tombstones);
   await photoService.removePhotoDirectory(getPhotoDirectory(colonyId));
@@ -28,6 +31,7 @@ export async function purgeDeletedColonies(
 
 export function deleteColony(photoService: PhotoService, colonyId: string): Promise<void> {
   return enqueueWrite(async () => {
+    assertWritable(getJournalKey(colonyId));
     const version = createVersion(getColony(colonyId));
     await commitColonies(photoService, [{ id: colonyId, ...version, deleted: true }]);
     await purgeDeletedColonies(photoService, new Set([colonyId]));

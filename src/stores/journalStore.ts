@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { getJournalKey, JOURNAL_KEY_PREFIX } from '~/db/keys';
 import { enqueueWrite, listKeys } from '~/db/storage';
+import { StorageError } from '~/db/storageError';
 import type { EntryInput } from '~/lib/forms/entryForm';
 import { sortJournal, type Journal } from '~/lib/journal/entries';
 import { createVersion, mergeByUpdatedAt } from '~/lib/sync/versions';
@@ -78,10 +79,13 @@ export function saveEntry(
 ): Promise<void> {
   const { photo, ...fields } = { ...EMPTY_ENTRY_FIELDS, ...input };
   return enqueueWrite(async () => {
-    const colony = getColony(colonyId);
-    const version = createVersion(getJournal(colony.id).find((record) => record.id === id));
-    await commitWithPhoto(photoService, colony.id, photo, (photoPath) =>
-      commitEntries(photoService, colony.id, [
+    const currentEntry = getJournal(getColony(colonyId).id).find((record) => record.id === id);
+    if (currentEntry?.deleted)
+      throw new StorageError('recordDeleted', `entry id "${id}" is deleted`);
+    const version = createVersion(currentEntry);
+    const currentPath = currentEntry?.photoPath ?? null;
+    await commitWithPhoto(photoService, { colonyId, photo, currentPath }, (photoPath) =>
+      commitEntries(photoService, colonyId, [
         { id, colonyId, ...fields, photoPath, ...version, deleted: false },
       ]),
     );

@@ -28,10 +28,14 @@ export async function loadValue<T extends object>(key: string, defaultData: T): 
   return data ?? defaultData;
 }
 
-/** Writes a store's value. Call it inside `enqueueWrite`, and change the store afterwards. */
-export async function persistValue(key: string, data: object): Promise<void> {
+export function assertWritable(key: string): void {
   if (isKeyUnreadable(usePersistenceStore.getState(), key)) {
     throw new StorageError('unreadable', `key "${key}" failed to load and is write-protected`);
   }
+}
+
+/** Writes a store's value. Call it inside `enqueueWrite`, and change the store afterwards. */
+export async function persistValue(key: string, data: object): Promise<void> {
+  assertWritable(key);
   await writeValue(key, data);
 }

@@ -4,14 +4,20 @@ import { getPhotoDirectory, listPhotoPaths } from '~/lib/journal/photoPaths';
 import type { PhotoSelection, PhotoService } from '~/types/photos';
 import type { ColonyRecord, EntryRecord } from '~/types/records';
 
+interface PhotoChange {
+  colonyId: string;
+  photo: PhotoSelection | null;
+  /** A `stored` photo keeps this path, since a sync may have replaced the one that the form saw. */
+  currentPath: string | null;
+}
+
 /** Imports a picked photo and passes its path to `commit`. If that fails, the file is removed. */
 export async function commitWithPhoto(
   photoService: PhotoService,
-  colonyId: string,
-  photo: PhotoSelection | null,
+  { colonyId, photo, currentPath }: PhotoChange,
   commit: (photoPath: string | null) => Promise<void>,
 ): Promise<void> {
-  if (photo?.kind !== 'picked') return commit(photo?.path ?? null);
+  if (photo?.kind !== 'picked') return commit(photo ? currentPath : null);
 
   const photoPath = `${getPhotoDirectory(colonyId)}/${randomUUID()}.jpg`;
   try {

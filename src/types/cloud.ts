@@ -18,6 +18,10 @@ export class CloudError extends Error {
   }
 }
 
+export function isQuotaError(error: unknown): boolean {
+  return error instanceof CloudError && error.reason === 'quota';
+}
+
 export type CloudAvailability =
   { available: true; accountId: string } | { available: false; reason: CloudFailureReason };
 

@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { FADE_IN } from '~/components/ui/animations';
 import { AppText } from '~/components/ui/AppText';
 import { Icon, type IconName } from '~/components/ui/Icon';
+import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import type { ToastType } from '~/services/feedback';
 
 /** Clears a bottom bar or the tab bar. */
@@ -34,12 +35,13 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 
 export function ToastLayer(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
       animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />
   );

@@ -3,8 +3,10 @@ import { FlatList } from 'react-native';
 
 import { Divider } from '~/components/ui/Divider';
 import { SecondaryText } from '~/components/ui/SecondaryText';
+import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import { t } from '~/i18n';
-import type { CatalogMatch, CatalogResult } from '~/lib/catalog/queryCatalog';
+import type { CatalogResult } from '~/lib/catalog/queryCatalog';
+import type { CatalogMatch } from '~/lib/catalog/ranking';
 
 import { CatalogRow } from './CatalogRow';
 
@@ -25,6 +27,7 @@ export function CatalogList({
   onSelect,
 }: CatalogListProps): ReactNode {
   const listRef = useRef<FlatList<CatalogMatch>>(null);
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -33,6 +36,7 @@ export function CatalogList({
   return (
     <FlatList
       ref={listRef}
+      testID="catalog-list"
       data={matches}
       keyExtractor={({ species }) => species.id}
       renderItem={({ item }) => (
@@ -53,6 +57,7 @@ export function CatalogList({
       }
       ListFooterComponent={matches.length > 0 ? Divider : null}
       ListEmptyComponent={emptyState}
+      contentContainerStyle={{ paddingBottom: keyboardHeight }}
       windowSize={7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { getDifficultyBadge, getSpeciesWarnings } from '~/lib/catalog/badges';
-import type { CatalogMatch } from '~/lib/catalog/queryCatalog';
+import type { CatalogMatch } from '~/lib/catalog/ranking';
 
 import { FavoriteToggle } from './FavoriteToggle';
 import { SpeciesThumbnail } from './SpeciesThumbnail';

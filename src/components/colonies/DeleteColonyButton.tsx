@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '~/components/ui/RoundButton';
+import { getJournalKey } from '~/db/keys';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import { listEntries } from '~/lib/journal/entries';
 import { listPhotoPaths } from '~/lib/journal/photoPaths';
-import { reportSaveError } from '~/services/feedback';
+import { reportSaveError, showToast } from '~/services/feedback';
 import { deleteColony } from '~/stores/deleteColony';
 import { getJournal } from '~/stores/journalStore';
+import { isKeyUnreadable, usePersistenceStore } from '~/stores/persistence';
 import type { Colony } from '~/types/records';
 
 export function DeleteColonyButton({ colony }: { colony: Colony }): ReactNode {
   const { dialogService, photoService } = useServices();
 
   async function confirmDeletion(): Promise<void> {
+    if (isKeyUnreadable(usePersistenceStore.getState(), getJournalKey(colony.id))) {
+      return showToast('error', t('colonies.deleteUnreadable'));
+    }
     const entries = listEntries(getJournal(colony.id));
     const isConfirmed = await dialogService.requestConfirmation({
       title: t('colonies.deleteTitle', { name: colony.name }),

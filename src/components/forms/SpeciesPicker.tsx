@@ -40,11 +40,14 @@ function UnknownSpeciesRow({ onPress }: { onPress(): void }): ReactNode {
 export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactNode {
   const [query, setQuery] = useState('');
   const { top, bottom } = useSafeAreaInsets();
+  const result = searchCatalog(query);
+  const hasUnknownRow = query.trim() === '' || (result.isApproximate && result.matches.length > 0);
   const selectUnknown = (): void => onSelect(null);
 
   return (
     <ModalLayer onClose={onClose}>
       <View
+        collapsable={false}
         onAccessibilityEscape={onClose}
         className="flex-1 rounded-t-3xl bg-background"
         style={{ marginTop: top + 12, paddingBottom: bottom }}
@@ -64,10 +67,10 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
         <View className="h-1.5" />
         <Divider />
         <CatalogList
-          {...searchCatalog(query)}
+          {...result}
           scrollResetKey={query}
           onSelect={onSelect}
-          header={query.trim() === '' && <UnknownSpeciesRow onPress={selectUnknown} />}
+          header={hasUnknownRow && <UnknownSpeciesRow onPress={selectUnknown} />}
           emptyState={
             <EmptyState
               illustration="no-results"

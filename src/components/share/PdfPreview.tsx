@@ -27,7 +27,7 @@ export function PdfPreview({ model }: { model: SheetModel }): ReactNode {
     <ScrollView contentContainerClassName="grow items-center justify-center py-4">
       <FontScalingContext value={false}>
         <ThemeScope scheme="light">
-          <View className="absolute left-1.5 top-1.5 size-full rounded bg-background opacity-70" />
+          <View className="absolute -bottom-1.5 -right-1.5 left-1.5 top-1.5 rounded bg-background opacity-70" />
           <View accessible className="gap-2.5 rounded bg-surface p-4" style={PAGE_SIZE}>
             <View className="rounded-lg bg-illustrationBackground py-2">
               <FigureView figure={model.heading.portrait} />

@@ -45,6 +45,7 @@ export function BottomPanel({
   return (
     <View
       role="dialog"
+      collapsable={false}
       onAccessibilityEscape={onClose}
       className="-mx-px rounded-t-3xl border border-b-0 border-border bg-surface"
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}

@@ -6,7 +6,7 @@ export const catalog = {
   favorites: 'Favorites',
   favorite: 'Favorite {{name}}',
   synonymMatch: 'Also called {{synonym}}',
-  approximate: 'No exact match. Showing close spellings.',
+  approximate: 'No exact match. Showing the closest names.',
   noMatch: 'No species match',
   noFavorites: 'Tap the star on a species to keep it here.',
   clearFilters: 'Clear filters',

@@ -27,6 +27,8 @@ export const colonies = {
   deleteTitle: 'Delete {{name}}?',
   deleteDetail:
     'Its {{entries}} and {{photos}} will be deleted with it. To keep them, set the stage to Archived instead.',
+  deleteUnreadable:
+    'A colony cannot be deleted while its journal cannot be read. You can archive it.',
   entryCount_one: '{{count, number}} entry',
   entryCount_other: '{{count, number}} entries',
   photoCount_one: '{{count, number}} photo',

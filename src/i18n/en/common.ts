@@ -29,6 +29,6 @@ export const errors = {
     writeFailed: 'Could not save. Check that your phone has free space, then try again.',
     unreadable: 'Not saved, because it would replace saved data that could not be read.',
     tooLarge: 'Not saved: this journal is full. Delete some entries, or continue in a new colony.',
-    recordDeleted: 'Not saved: this colony was deleted on another device.',
+    recordDeleted: 'Not saved: this was deleted on another device.',
   },
 };

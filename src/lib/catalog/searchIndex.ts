@@ -6,19 +6,23 @@ export interface IndexedSpecies {
   species: Species;
   scientificText: string;
   commonText: string;
-  /** The scientific and the common name. */
-  primaryText: string;
   /** One text for each item of `species.synonyms`. */
   synonymTexts: string[];
   /** Every name. */
   fullText: string;
+  words: string[];
 }
 
 export interface SearchIndex {
   items: IndexedSpecies[];
   vocabulary: string[];
-  /** The words of `vocabulary` as one padded text. */
-  vocabularyText: string;
+}
+
+const MIN_INFIX_LENGTH = 3;
+
+/** A shorter word matches only the start of a word, as in "L. niger". */
+export function toSearchPattern(word: string): string {
+  return word.length < MIN_INFIX_LENGTH ? ` ${word}` : word;
 }
 
 function toPaddedText(name: string): string {
@@ -28,14 +32,23 @@ function toPaddedText(name: string): string {
 function indexSpecies(species: Species): IndexedSpecies {
   const scientificText = toPaddedText(species.scientificName);
   const commonText = toPaddedText(species.commonName);
-  const primaryText = scientificText + commonText;
   const synonymTexts = species.synonyms.map(toPaddedText);
-  const fullText = primaryText + synonymTexts.join('');
-  return { species, scientificText, commonText, primaryText, synonymTexts, fullText };
+  const fullText = scientificText + commonText + synonymTexts.join('');
+  return {
+    species,
+    scientificText,
+    commonText,
+    synonymTexts,
+    fullText,
+    words: fullText.trim().split(/ +/),
+  };
+}
+
+export function listWords(items: readonly IndexedSpecies[]): string[] {
+  return [...new Set(items.flatMap((item) => item.words))];
 }
 
 export function buildSearchIndex(speciesList: readonly Species[]): SearchIndex {
   const items = speciesList.map(indexSpecies);
-  const vocabulary = [...new Set(items.flatMap((item) => item.fullText.trim().split(/ +/)))];
-  return { items, vocabulary, vocabularyText: ` ${vocabulary.join(' ')} ` };
+  return { items, vocabulary: listWords(items) };
 }

@@ -1,7 +1,9 @@
 import { scaleLinear, scaleTime, type ScaleTime } from 'd3-scale';
 import { area, line } from 'd3-shape';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { formatInteger } from '~/lib/text/formatInteger';
 import { TYPE_STYLES } from '~/theme/typography';
@@ -11,9 +13,12 @@ import type { WorkerCount } from './workerCounts';
 /** The space around the plot, which keeps a dot at its edge whole. */
 const PLOT_PADDING = 8;
 const WORKER_TICK_COUNT = 3;
+const TIME_TICK_COUNT = 5;
+/** In days. Over a longer span, labels name the year instead of the day. */
+const MAX_DAY_LABEL_SPAN = 120;
 // Upper bounds for axis labels, in points at font scale 1.
 const CHARACTER_WIDTH = 7.5;
-const TIME_LABEL_SPACING = 62;
+const TIME_LABEL_SPACING = 72;
 
 export interface ChartPoint {
   x: number;
@@ -46,27 +51,29 @@ interface ChartSize {
 }
 
 /** Round dates where the span has at least two; otherwise the span's own days. */
-function selectTickDates(scale: ScaleTime<number, number>, maxTickCount: number): Date[] {
+function selectTickDates(scale: ScaleTime<number, number>, minSpacing: number): Date[] {
   const [start, end] = scale.domain();
   if (isSameDay(start, end)) return [new Date((start.getTime() + end.getTime()) / 2)];
-  const midnights = scale
-    .ticks(maxTickCount)
-    .filter((date) => date.getHours() === 0 && date.getMinutes() === 0);
-  const stride = Math.ceil(midnights.length / maxTickCount);
-  const dates = midnights.filter((_, index) => index % stride === 0);
-  return dates.length < 2 || isSameDay(dates[0], dates[1]) ? [start, end] : dates;
+
+  const dates: Date[] = [];
+  for (const date of scale.ticks(TIME_TICK_COUNT)) {
+    const previousDate = dates.at(-1);
+    const isClear = !previousDate || scale(date) - scale(previousDate) >= minSpacing;
+    if (isClear && date.getTime() === startOfDay(date).getTime()) dates.push(date);
+  }
+  return dates.length < 2 ? [start, end] : dates;
 }
 
 function getTickPattern(dates: Date[]): string {
   const isMonthly = dates.length > 1 && dates.every((date) => date.getDate() === 1);
-  if (!isMonthly) return 'MMM d';
-  return dates.every((date) => date.getMonth() === 0) ? 'yyyy' : 'MMM ’yy';
+  if (isMonthly && dates.every((date) => date.getMonth() === 0)) return 'yyyy';
+  const isLongSpan =
+    differenceInCalendarDays(dates[dates.length - 1], dates[0]) > MAX_DAY_LABEL_SPAN;
+  return isMonthly || isLongSpan ? 'MMM ’yy' : 'MMM d';
 }
 
 function buildTimeTicks(scale: ScaleTime<number, number>, size: ChartSize): ChartTick[] {
-  const [rangeStart, rangeEnd] = scale.range();
-  const labelCapacity = (rangeEnd - rangeStart) / (TIME_LABEL_SPACING * size.fontScale);
-  const dates = selectTickDates(scale, Math.max(2, Math.floor(labelCapacity)));
+  const dates = selectTickDates(scale, TIME_LABEL_SPACING * size.fontScale);
   const pattern = getTickPattern(dates);
   return dates.map((date) => {
     const label = format(date, pattern);

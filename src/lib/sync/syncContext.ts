@@ -15,8 +15,8 @@ export interface SyncContext {
   getLocalItems(): ReadonlyMap<string, SyncItem>;
   /** Stores each item that is newer than its local record. */
   mergeItems(items: SyncItem[]): Promise<void>;
-  /** Whether a local record refers to the photo at `path` now. */
-  isPhotoReferenced(path: string): boolean;
+  /** Stores a downloaded photo, unless its record was deleted in the meantime. */
+  storePhoto(path: string, bytes: Uint8Array): Promise<void>;
   /** Rejects when the phone's cloud account is not the one that the user backs up to. */
   verifyAccount(): Promise<void>;
   /** Whether another run is queued. Photos then wait for it, so that records go first. */

@@ -1,72 +1,91 @@
 import pLimit from 'p-limit';
 
-import { settleAll } from '~/lib/async/settleAll';
+import { applyTimeout, TimeoutError } from '~/lib/async/applyTimeout';
 import { getPhotoPath } from '~/lib/journal/photoPaths';
+import { isQuotaError } from '~/types/cloud';
 
 import { getCloudPhotoId, getPhotoOwnerId, isCloudPhotoId } from './cloudPhotoIds';
-import type { SyncItem } from './cloudRecords';
 import type { SyncContext } from './syncContext';
+import { SYNC_TIMEOUT_MS } from './timeoutCloudStore';
 import { serializeVersion } from './versions';
 
 const PHOTO_CONCURRENCY = 3;
 
-interface PhotoReference {
-  path: string;
-  /** The version of the record that refers to the photo. */
-  ownerVersion: string;
+type PhotoTask = () => Promise<void>;
+
+export interface PhotoTasks {
+  removals: PhotoTask[];
+  downloads: PhotoTask[];
+  uploads: PhotoTask[];
 }
 
-function findPhotoReferences(items: ReadonlyMap<string, SyncItem>): Map<string, PhotoReference> {
-  const references = new Map<string, PhotoReference>();
-  items.forEach(({ kind, record }, ownerId) => {
+async function downloadPhoto(context: SyncContext, photoId: string, path: string): Promise<void> {
+  const bytes = await context.cloudStore.readPhoto(photoId);
+  if (bytes) await context.storePhoto(path, bytes);
+}
+
+/** A photo carries the version that its record had when the photo was uploaded. */
+async function uploadPhoto(
+  context: SyncContext,
+  photoId: string,
+  path: string,
+  ownerVersion: string,
+): Promise<void> {
+  // The user may have deleted the photo since the task was planned.
+  if (!context.photoService.hasPhoto(path)) return;
+  const bytes = await context.photoService.readPhoto(path);
+  await context.verifyAccount();
+  await context.cloudStore.writePhoto(photoId, bytes, ownerVersion);
+}
+
+/** A cloud photo is removed only once a newer version of its own record has dropped it. */
+export function planPhotoTasks(context: SyncContext): PhotoTasks {
+  const { cloudStore, cloudVersions, skippedVersions, photoService } = context;
+  const localItems = context.getLocalItems();
+  const tasks: PhotoTasks = { removals: [], downloads: [], uploads: [] };
+  const referencedIds = new Set<string>();
+
+  localItems.forEach(({ kind, record }, ownerId) => {
     const path = kind === 'favorite' ? null : getPhotoPath(record);
     if (path === null) return;
-    references.set(getCloudPhotoId(ownerId, path), {
-      path,
-      ownerVersion: serializeVersion(record),
-    });
-  });
-  return references;
-}
-
-async function transferPhoto(
-  { cloudStore, cloudVersions, photoService, verifyAccount, isPhotoReferenced }: SyncContext,
-  photoId: string,
-  { path, ownerVersion }: PhotoReference,
-): Promise<void> {
-  const isLocal = photoService.hasPhoto(path);
-  if (isLocal && !cloudVersions.has(photoId)) {
-    const bytes = await photoService.readPhoto(path);
-    await verifyAccount();
-    await cloudStore.writePhoto(photoId, bytes, ownerVersion);
-  } else if (!isLocal && cloudVersions.has(photoId)) {
-    const bytes = await cloudStore.readPhoto(photoId);
-    if (bytes) await photoService.writePhoto(path, bytes);
-    // The user may have deleted the record during the download.
-    if (!isPhotoReferenced(path)) await photoService.removePhoto(path);
-  }
-}
-
-/** Transfers missing photos, and removes a cloud photo once a newer record has dropped it. */
-export async function syncPhotos(context: SyncContext): Promise<void> {
-  const localItems = context.getLocalItems();
-  const references = findPhotoReferences(localItems);
-  const tasks: (() => Promise<void>)[] = [];
-
-  context.cloudVersions.forEach((ownerVersionAtUpload, cloudId) => {
-    if (!isCloudPhotoId(cloudId) || references.has(cloudId)) return;
-    const ownerId = getPhotoOwnerId(cloudId);
-    const owner = context.skippedVersions.has(ownerId) ? undefined : localItems.get(ownerId);
-    if (owner && serializeVersion(owner.record) > ownerVersionAtUpload) {
-      tasks.push(() => context.cloudStore.remove(cloudId));
+    const photoId = getCloudPhotoId(ownerId, path);
+    referencedIds.add(photoId);
+    const isLocal = photoService.hasPhoto(path);
+    if (isLocal && !cloudVersions.has(photoId)) {
+      tasks.uploads.push(() => uploadPhoto(context, photoId, path, serializeVersion(record)));
+    } else if (!isLocal && cloudVersions.has(photoId)) {
+      // The timeout wraps the write too, so a photo that arrives late is still stored.
+      tasks.downloads.push(() =>
+        applyTimeout(downloadPhoto(context, photoId, path), SYNC_TIMEOUT_MS),
+      );
     }
   });
-  references.forEach((reference, photoId) => {
-    tasks.push(() => transferPhoto(context, photoId, reference));
-  });
 
-  const limitConcurrency = pLimit(PHOTO_CONCURRENCY);
-  await settleAll(
-    tasks.map((task) => limitConcurrency(() => (context.isNextRunQueued() ? undefined : task()))),
-  );
+  cloudVersions.forEach((photoVersion, cloudId) => {
+    if (!isCloudPhotoId(cloudId) || referencedIds.has(cloudId)) return;
+    const ownerId = getPhotoOwnerId(cloudId);
+    const owner = skippedVersions.has(ownerId) ? undefined : localItems.get(ownerId);
+    if (owner && serializeVersion(owner.record) > photoVersion) {
+      tasks.removals.push(() => cloudStore.remove(cloudId));
+    }
+  });
+  return tasks;
+}
+
+/** One failed photo holds up no other. Rejects with the first error once every task has ended. */
+export async function runPhotoTasks(context: SyncContext, tasks: PhotoTask[]): Promise<void> {
+  const errors: unknown[] = [];
+  // A call that timed out still uses the connection, and a full cloud refuses every upload.
+  let blockedSlotCount = 0;
+
+  await pLimit(PHOTO_CONCURRENCY).map(tasks, async (task) => {
+    if (blockedSlotCount >= PHOTO_CONCURRENCY || context.isNextRunQueued()) return;
+    try {
+      await task();
+    } catch (error) {
+      errors.push(error);
+      if (error instanceof TimeoutError || isQuotaError(error)) blockedSlotCount += 1;
+    }
+  });
+  if (errors.length > 0) throw errors[0];
 }

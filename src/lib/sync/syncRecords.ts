@@ -3,10 +3,10 @@ import { settleAll } from '~/lib/async/settleAll';
 import { isCloudPhotoId } from './cloudPhotoIds';
 import { parseCloudRecord, serializeCloudRecord, type SyncItem } from './cloudRecords';
 import type { SyncContext } from './syncContext';
-import { serializeVersion } from './versions';
+import { isNewerVersion, serializeVersion } from './versions';
 
 /** The number of concurrent cloud calls, and of downloaded records in one local write. */
-const BATCH_SIZE = 20;
+const BATCH_SIZE = 100;
 
 function splitIntoBatches<T>(values: readonly T[]): T[][] {
   return Array.from({ length: Math.ceil(values.length / BATCH_SIZE) }, (_, index) =>
@@ -18,8 +18,10 @@ function splitIntoBatches<T>(values: readonly T[]): T[][] {
  * Includes records whose cloud version is the older one: a record must be read before it is
  * overwritten, because it may be in a newer format.
  */
-function findDifferingIds(context: SyncContext): string[] {
-  const localItems = context.getLocalItems();
+function findDifferingIds(
+  context: SyncContext,
+  localItems: ReadonlyMap<string, SyncItem>,
+): string[] {
   const cloudIds: string[] = [];
   context.cloudVersions.forEach((cloudVersion, cloudId) => {
     const localItem = localItems.get(cloudId);
@@ -29,18 +31,26 @@ function findDifferingIds(context: SyncContext): string[] {
   return cloudIds.sort();
 }
 
-/** Stores each batch as it arrives, so an interrupted restore resumes where it stopped. */
+/**
+ * Stores each batch once it is complete, so an interrupted restore resumes at that batch, and an
+ * entry is never stored ahead of a newer version of its colony.
+ */
 export async function downloadRecords(context: SyncContext): Promise<void> {
-  for (const batch of splitIntoBatches(findDifferingIds(context))) {
-    const items: SyncItem[] = [];
-    const downloads = batch.map(async (cloudId) => {
-      const json = await context.cloudStore.read(cloudId);
-      if (json === null) return;
-      const item = parseCloudRecord(cloudId, json);
-      if (item) items.push(item);
-      else context.skippedVersions.set(cloudId, context.cloudVersions.get(cloudId) ?? '');
-    });
-    await settleAll(downloads).finally(() => context.mergeItems(items));
+  const localItems = context.getLocalItems();
+  for (const batch of splitIntoBatches(findDifferingIds(context, localItems))) {
+    const newerItems: SyncItem[] = [];
+    await settleAll(
+      batch.map(async (cloudId) => {
+        const json = await context.cloudStore.read(cloudId);
+        if (json === null) return;
+        const item = parseCloudRecord(cloudId, json);
+        if (!item) context.skippedVersions.set(cloudId, context.cloudVersions.get(cloudId) ?? '');
+        else if (isNewerVersion(item.record, localItems.get(cloudId)?.record))
+          newerItems.push(item);
+      }),
+    );
+    await context.verifyAccount();
+    await context.mergeItems(newerItems);
   }
 }
 

@@ -11,7 +11,8 @@ export function createTimeoutCloudStore(cloudStore: CloudStore): CloudStore {
     list: () => limitDuration(cloudStore.list()),
     read: (id) => limitDuration(cloudStore.read(id)),
     write: (id, json, version) => limitDuration(cloudStore.write(id, json, version)),
-    readPhoto: (id) => limitDuration(cloudStore.readPhoto(id)),
+    // planPhotoTasks applies this call's timeout, because it keeps a late result.
+    readPhoto: (id) => cloudStore.readPhoto(id),
     writePhoto: (id, bytes, version) => limitDuration(cloudStore.writePhoto(id, bytes, version)),
     remove: (id) => limitDuration(cloudStore.remove(id)),
   };

@@ -14,6 +14,10 @@ export function serializeVersion({ updatedAt, revision }: RecordVersion): string
   return `${updatedAt}/${revision}`;
 }
 
+export function isNewerVersion(version: RecordVersion, otherVersion?: RecordVersion): boolean {
+  return !otherVersion || serializeVersion(version) > serializeVersion(otherVersion);
+}
+
 /** Last write wins: keeps the newest version of each key. */
 export function mergeByUpdatedAt<T extends RecordVersion>(
   currentRecords: readonly T[],
@@ -22,10 +26,9 @@ export function mergeByUpdatedAt<T extends RecordVersion>(
 ): T[] {
   const recordsByKey = new Map(currentRecords.map((record) => [getKey(record), record]));
   for (const incomingRecord of incomingRecords) {
-    const currentRecord = recordsByKey.get(getKey(incomingRecord));
-    if (!currentRecord || serializeVersion(incomingRecord) > serializeVersion(currentRecord)) {
-      recordsByKey.set(getKey(incomingRecord), incomingRecord);
-    }
+    const key = getKey(incomingRecord);
+    if (isNewerVersion(incomingRecord, recordsByKey.get(key)))
+      recordsByKey.set(key, incomingRecord);
   }
   return [...recordsByKey.values()];
 }

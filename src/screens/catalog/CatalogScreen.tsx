@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { CatalogList } from '~/components/catalog/CatalogList';
@@ -40,12 +41,14 @@ export function CatalogScreen(): ReactNode {
     <TabScreen
       title={t('tabs.Catalog')}
       accessory={
-        <SecondaryText aria-live="polite">
-          {t(
-            counts.shown < counts.total ? 'catalog.filteredCount' : 'catalog.speciesCount',
-            counts,
-          )}
-        </SecondaryText>
+        <View aria-live="polite">
+          <SecondaryText>
+            {t(
+              counts.shown < counts.total ? 'catalog.filteredCount' : 'catalog.speciesCount',
+              counts,
+            )}
+          </SecondaryText>
+        </View>
       }
     >
       <SearchInput

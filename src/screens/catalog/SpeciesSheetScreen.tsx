@@ -32,13 +32,13 @@ export function SpeciesSheetScreen({
             label={t('sheet.share')}
             icon="share-outline"
             tone="accent"
-            className="min-w-[45%] grow"
+            className="grow"
             onPress={() => navigation.navigate('ShareSheet', { speciesId })}
           />
           <ActionButton
             label={t('sheet.startColony')}
             icon="add"
-            className="min-w-[45%] grow"
+            className="grow"
             onPress={() => navigation.navigate('ColonyForm', { speciesId })}
           />
         </BottomBar>

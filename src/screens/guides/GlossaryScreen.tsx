@@ -7,6 +7,7 @@ import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { StackScreen } from '~/components/ui/Screen';
 import { SearchInput } from '~/components/ui/SearchInput';
+import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
 import { groupByLetter, searchGlossary } from '~/lib/guides/glossary';
@@ -14,6 +15,7 @@ import { groupByLetter, searchGlossary } from '~/lib/guides/glossary';
 export function GlossaryScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   useTrackedVisit('guide_opened');
 
   return (
@@ -50,7 +52,7 @@ export function GlossaryScreen(): ReactNode {
             onAction={() => setQuery('')}
           />
         }
-        contentContainerStyle={{ paddingBottom: bottom }}
+        contentContainerStyle={{ paddingBottom: Math.max(bottom, keyboardHeight) }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

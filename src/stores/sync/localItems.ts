@@ -1,4 +1,5 @@
 import { enqueueWrite } from '~/db/storage';
+import { StorageError } from '~/db/storageError';
 import { settleAll } from '~/lib/async/settleAll';
 import { getPhotoColonyId, getPhotoPath } from '~/lib/journal/photoPaths';
 import { getCloudId, type SyncItem } from '~/lib/sync/cloudRecords';
@@ -21,9 +22,23 @@ export function getLocalItems(): Map<string, SyncItem> {
   return itemsById;
 }
 
-export function isPhotoReferenced(path: string): boolean {
+function isPhotoReferenced(path: string): boolean {
   const records = [...useColonyStore.getState().records, ...getJournal(getPhotoColonyId(path))];
   return records.some((record) => getPhotoPath(record) === path);
+}
+
+export async function storeCloudPhoto(
+  photoService: PhotoService,
+  path: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  try {
+    await enqueueWrite(async () => {
+      if (isPhotoReferenced(path)) await photoService.writePhoto(path, bytes);
+    });
+  } catch (cause) {
+    throw new StorageError('writeFailed', `cannot write photo "${path}"`, { cause });
+  }
 }
 
 /** Attempts the write of every storage key, then rejects with the first error. */

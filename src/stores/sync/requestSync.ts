@@ -1,14 +1,13 @@
 import { updateSettings } from '../settingsStore';
 import { runSync, type SyncDependencies } from './runSync';
-import { updateSyncState } from './syncState';
+import { resetSyncState } from './syncState';
 import { useSyncStore, type SyncOutcome } from './syncStore';
 
 let activeRuns: Promise<void> | null = null;
 let isNextRunQueued = false;
 
 async function recordBackupTime(outcome: SyncOutcome): Promise<SyncOutcome> {
-  // With a run queued, this run may have left its photos to that one.
-  if (outcome.status !== 'complete' || isNextRunQueued) return outcome;
+  if (outcome.status !== 'complete') return outcome;
   try {
     await updateSettings({ lastBackupAt: new Date().toISOString() });
     return outcome;
@@ -22,7 +21,8 @@ async function runQueuedSyncs(dependencies: SyncDependencies): Promise<void> {
   while (isNextRunQueued) {
     isNextRunQueued = false;
     const outcome = await runSync(dependencies, () => isNextRunQueued);
-    useSyncStore.setState({ outcome: await recordBackupTime(outcome) });
+    // With a run queued, this run may have left its photos to that one.
+    if (!isNextRunQueued) useSyncStore.setState({ outcome: await recordBackupTime(outcome) });
   }
   activeRuns = null;
   useSyncStore.setState({ isSyncing: false });
@@ -40,6 +40,6 @@ export async function confirmCloudAccount(
   accountId: string,
 ): Promise<void> {
   await updateSettings({ lastBackupAt: null });
-  await updateSyncState({ accountId, skippedVersions: {} });
+  await resetSyncState(accountId);
   await requestSync(dependencies);
 }

@@ -1,14 +1,14 @@
 import { StorageError } from '~/db/storageError';
 import { TimeoutError } from '~/lib/async/applyTimeout';
 import type { SyncContext } from '~/lib/sync/syncContext';
-import { syncPhotos } from '~/lib/sync/syncPhotos';
+import { planPhotoTasks, runPhotoTasks } from '~/lib/sync/syncPhotos';
 import { downloadRecords, uploadRecords } from '~/lib/sync/syncRecords';
 import { createTimeoutCloudStore } from '~/lib/sync/timeoutCloudStore';
-import { CloudError, type CloudStore } from '~/types/cloud';
+import { CloudError, isQuotaError, type CloudStore } from '~/types/cloud';
 import type { PhotoService } from '~/types/photos';
 
 import { usePersistenceStore } from '../persistence';
-import { getLocalItems, isPhotoReferenced, mergeCloudItems } from './localItems';
+import { getLocalItems, mergeCloudItems, storeCloudPhoto } from './localItems';
 import { readSyncState, updateSyncState } from './syncState';
 import type { SyncOutcome } from './syncStore';
 import { AccountChangedError, verifyAccount } from './verifyAccount';
@@ -65,19 +65,25 @@ export async function runSync(
       cloudVersions,
       skippedVersions,
       getLocalItems,
-      isPhotoReferenced,
       isNextRunQueued,
       mergeItems: (items) => mergeCloudItems(photoService, items).catch(deferError),
+      storePhoto: (path, bytes) => storeCloudPhoto(photoService, path, bytes),
       verifyAccount: () => verifyAccount(cloudStore),
     };
 
     await downloadRecords(context);
     await updateSyncState({ appVersion, skippedVersions: Object.fromEntries(skippedVersions) });
     await uploadRecords(context).catch((error: unknown) => {
-      if (error instanceof CloudError && error.reason === 'quota') deferError(error);
+      if (isQuotaError(error)) deferError(error);
       else throw error;
     });
-    await syncPhotos(context);
+    // The cloud's photos change only when the cloud has the records that explain the change.
+    const { removals, downloads, uploads } = planPhotoTasks(context);
+    await runPhotoTasks(
+      context,
+      deferredErrors.some(isQuotaError) ? downloads : [...removals, ...downloads, ...uploads],
+    );
+    await verifyAccount(cloudStore);
 
     if (deferredErrors.length > 0) return toSyncOutcome(deferredErrors[0]);
     if (usePersistenceStore.getState().unreadableKeys.length > 0) {

@@ -1,7 +1,7 @@
 import { SYNC_STATE_KEY } from '~/db/keys';
 import { enqueueWrite, readValue, writeValue } from '~/db/storage';
 
-export interface SyncState {
+interface SyncState {
   /** The cloud account that this phone backs up to; null before the first run. */
   accountId: string | null;
   /** The release that could not read `skippedVersions`. */
@@ -9,8 +9,10 @@ export interface SyncState {
   skippedVersions: Record<string, string>;
 }
 
+const INITIAL_STATE: SyncState = { accountId: null, appVersion: null, skippedVersions: {} };
+
 export function readSyncState(): Promise<SyncState> {
-  return readValue(SYNC_STATE_KEY, { accountId: null, appVersion: null, skippedVersions: {} });
+  return readValue(SYNC_STATE_KEY, INITIAL_STATE);
 }
 
 /** Writes only when `changes` differ from the stored state. */
@@ -22,4 +24,8 @@ export function updateSyncState(changes: Partial<SyncState>): Promise<void> {
       await writeValue(SYNC_STATE_KEY, state);
     }
   });
+}
+
+export function resetSyncState(accountId: string): Promise<void> {
+  return enqueueWrite(() => writeValue(SYNC_STATE_KEY, { ...INITIAL_STATE, accountId }));
 }

@@ -13,9 +13,9 @@ export async function verifyAccount(cloudStore: CloudStore): Promise<void> {
   const availability = await cloudStore.isAvailable();
   if (!availability.available) throw new CloudError(availability.reason);
 
-  const { accountId } = await readSyncState();
-  if (accountId === null) await updateSyncState({ accountId: availability.accountId });
-  else if (accountId !== availability.accountId) {
-    throw new AccountChangedError(availability.accountId);
-  }
+  // An unreadable state counts as another account, which the user can then confirm.
+  const state = await readSyncState().catch(() => null);
+  const { accountId } = availability;
+  if (state?.accountId === null) await updateSyncState({ accountId });
+  else if (state?.accountId !== accountId) throw new AccountChangedError(accountId);
 }
