@@ -8,12 +8,14 @@ const TRANSFORMED_PACKAGES = [
   'nativewind',
   'd3-',
   'internmap',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
-    roots: ['src', 'test', 'scripts', 'plugins'].map((directory) => `<rootDir>/${directory}`),
+    roots: ['src', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),
     transform: {
       '\\.[jt]sx?$': [
@@ -27,6 +29,8 @@ function createProject(platform, testMatch) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
+    clearMocks: true,
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.js',
       '^~/(.*)$': '<rootDir>/src/$1',
@@ -39,6 +43,10 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createProject('ios', ['**/*.test.{js,ts,tsx}']),
-    createProject('android', ['test/acceptance/*.test.tsx', 'src/services/**/*.test.{ts,tsx}']),
+    createProject('android', [
+      'test/acceptance/*.test.tsx',
+      'src/services/**/*.test.ts',
+      'src/components/forms/*.test.tsx',
+    ]),
   ],
 };

@@ -16,7 +16,7 @@ export function isKeyUnreadable({ unreadableKeys }: PersistenceState, key: strin
 
 export function setKeyReadable(key: string, isReadable: boolean): void {
   usePersistenceStore.setState(({ unreadableKeys }) => {
-    const otherKeys = unreadableKeys.filter((unreadableKey) => unreadableKey !== key);
+    const otherKeys = unreadableKeys.filter((unreadableKey) => !unreadableKey.startsWith(key));
     return { unreadableKeys: isReadable ? otherKeys : [...otherKeys, key] };
   });
 }

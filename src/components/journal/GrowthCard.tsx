@@ -38,7 +38,7 @@ export function GrowthCard({ counts, onAddCount }: GrowthCardProps): ReactNode {
         <View className="flex-1 gap-1">
           <Caption>{t('chart.title')}</Caption>
           {shownCount ? (
-            <View accessible>
+            <View accessible testID="shown-count">
               <AppText variant="value">
                 {t('journal.workers', { count: shownCount.workers })}
               </AppText>

@@ -1,0 +1,43 @@
+import { getSpecies } from '~/lib/catalog/catalog';
+
+import { checkSpecies } from './checkSpecies';
+
+const species = getSpecies('lasius-niger');
+
+test('accepts a valid species', () => {
+  expect(checkSpecies([species])).toEqual([]);
+});
+
+test.each([
+  [{ tempMinC: 28, tempMaxC: 24 }, 'tempMinC (28) exceeds tempMaxC (24)'],
+  [{ humidityMinPct: 80, humidityMaxPct: 50 }, 'humidityMinPct (80) exceeds humidityMaxPct (50)'],
+  [{ activeHours: [24] }, 'activeHours.0 (24): Number must be less than or equal to 23'],
+  [{ diapauseMonths: [0] }, 'diapauseMonths.0 (0): Number must be greater than or equal to 1'],
+  [
+    { nuptialFlightMonths: [13] },
+    'nuptialFlightMonths.0 (13): Number must be less than or equal to 12',
+  ],
+  [
+    { diapauseMonths: [] },
+    'diapauseRequirement (required) contradicts diapauseMonths or diapauseTempC',
+  ],
+  [{ stingSeverity: 'severe' }, 'difficulty (1) contradicts stingSeverity'],
+  [{ commonName: 'July ant' }, 'text contains a temperature or month ("July")'],
+  [{ commonName: 'Mrówka czarnā' }, '"ā" is not in the PDF fonts'],
+])('rejects %j', (overrides, expectedProblem) => {
+  expect(checkSpecies([{ ...species, ...overrides }])).toEqual([
+    `species "lasius-niger": ${expectedProblem}`,
+  ]);
+});
+
+test('rejects a duplicate id', () => {
+  expect(checkSpecies([species, species])).toEqual(['species "lasius-niger": id is not unique']);
+});
+
+test('rejects a paragraph that two species use', () => {
+  const otherSpecies = { ...getSpecies('lasius-flavus'), feeding: species.feeding };
+
+  expect(checkSpecies([species, otherSpecies])).toEqual([
+    'species "lasius-flavus": feeding repeats a paragraph of "lasius-niger"',
+  ]);
+});

@@ -1,0 +1,12 @@
+import { getSpecies } from './catalog';
+import { EMPTY_FILTERS, matchesFilters } from './filters';
+
+const species = { ...getSpecies('lasius-niger'), regions: ['Europe'], difficulty: 1 };
+
+test.each([
+  ['regions combine with OR', { regions: ['Asia', 'Europe'] }, true],
+  ['filters combine with AND', { regions: ['Europe'], difficulties: [3] }, false],
+  ['favoritesOnly excludes a species that is no favorite', { favoritesOnly: true }, false],
+])('%s', (_, filters, expectedResult) => {
+  expect(matchesFilters(species, { ...EMPTY_FILTERS, ...filters }, [])).toBe(expectedResult);
+});

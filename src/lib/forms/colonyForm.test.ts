@@ -1,0 +1,25 @@
+import { colonyFormSchema, createColonyFormValues } from './colonyForm';
+
+function parseColony(values) {
+  return colonyFormSchema.safeParse({ ...createColonyFormValues(null), name: 'Q1', ...values });
+}
+
+test.each(['é', 'e\u0301', '🐜', '👩🏽‍🔬'])('a name of 40 × "%s" is kept whole', (character) => {
+  expect(parseColony({ name: character.repeat(40) }).data.name).toBe(character.repeat(40));
+});
+
+test.each([
+  ['spaces', '   '],
+  ['a zero-width space', '\u200b'],
+  ['41 emoji', '🐜'.repeat(41)],
+])('a name of %s is refused', (_, name) => {
+  expect(parseColony({ name }).success).toBe(false);
+});
+
+test('a name is trimmed', () => {
+  expect(parseColony({ name: ' Q1 ' }).data.name).toBe('Q1');
+});
+
+test('a founding date in the future is refused', () => {
+  expect(parseColony({ foundedOn: '2999-01-01' }).success).toBe(false);
+});

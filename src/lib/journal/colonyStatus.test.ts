@@ -1,0 +1,44 @@
+import { describeColonyStatus } from './colonyStatus';
+import { createColony, createEntry } from '../../../dev/recordFactories';
+import { runInTimeZone } from '../../../test/support/timeZone';
+
+function describeStatus(colonyFields, entryFields, now = '2026-06-01T13:00:00Z') {
+  const colony = createColony(colonyFields);
+  const journal = entryFields.map((fields) => createEntry(colony.id, fields));
+  return runInTimeZone('Europe/Berlin', () => describeColonyStatus(colony, journal, new Date(now)));
+}
+
+test.each([
+  [
+    '20 minutes across midnight',
+    '2026-06-01T23:50+02:00',
+    '2026-06-02T00:10+02:00',
+    'Fed yesterday',
+  ],
+  ['a 23-hour day', '2026-03-29T00:30+01:00', '2026-03-30T00:10+02:00', 'Fed yesterday'],
+  ['a 25-hour day', '2026-10-25T00:10+02:00', '2026-10-25T23:50+01:00', 'Fed today'],
+  ['three days', '2026-06-01T12:00+02:00', '2026-06-04T08:00+02:00', 'Fed 3 days ago'],
+  ['a clock that is behind', '2026-06-02T00:02+02:00', '2026-06-01T23:59+02:00', 'Fed today'],
+])('days since feeding are calendar days: %s', (_, fedAt, now, expectedText) => {
+  const feeding = { type: 'feeding', at: new Date(fedAt).toISOString() };
+
+  expect(describeStatus({}, [feeding], now)).toBe(expectedText);
+});
+
+describe('at Founding', () => {
+  test.each([
+    ['a claustral queen', 'lasius-niger', [], 'No food needed until first workers'],
+    [
+      'a count of 0 workers',
+      'lasius-niger',
+      [{ type: 'count', workers: 0 }],
+      '0 workers · No food needed until first workers',
+    ],
+    ['a counted worker', 'lasius-niger', [{ type: 'count', workers: 1 }], '1 worker · Not fed yet'],
+    ['a feeding', 'lasius-niger', [{ type: 'feeding' }], 'Fed today'],
+    ['a semi-claustral queen', 'harpegnathos-venator', [], 'Not fed yet'],
+    ['an unknown species', null, [], 'Not fed yet'],
+  ])('the status with %s', (_, speciesId, entries, expectedText) => {
+    expect(describeStatus({ stage: 'Founding', speciesId }, entries)).toBe(expectedText);
+  });
+});

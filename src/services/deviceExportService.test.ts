@@ -1,0 +1,74 @@
+import { Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { PixelRatio } from 'react-native';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+
+import { deviceExportService } from './deviceExportService';
+import { readImage, resetDevice, writeCacheFile } from '../../test/support/mockDevice';
+
+const TARGET = { view: { name: 'sheet view' }, height: 3000.4 };
+
+beforeEach(resetDevice);
+
+describe.each([2, 2.625, 3])('createImage at pixel ratio %d', (pixelRatio) => {
+  let captureUri;
+  let file;
+  let context;
+
+  beforeEach(async () => {
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
+    captureUri = writeCacheFile({
+      width: Math.round(390 * pixelRatio),
+      height: Math.round(TARGET.height * pixelRatio),
+    });
+    captureRef.mockResolvedValue(captureUri);
+    file = await deviceExportService.createImage(TARGET, 'sheet');
+    context = ImageManipulator.manipulate.mock.results[0].value;
+  });
+
+  test('captures without a size', () => {
+    expect(captureRef.mock.calls).toEqual([
+      [TARGET.view, { format: 'png', useRenderInContext: true }],
+    ]);
+  });
+
+  test('resizes the capture to a PNG of exactly 2×', () => {
+    expect(ImageManipulator.manipulate.mock.calls).toEqual([[captureUri]]);
+    expect(context.resize.mock.calls).toEqual([[{ width: 780, height: 6001 }]]);
+    expect(readImage(file.uri)).toEqual({ width: 780, height: 6001, format: 'png' });
+  });
+
+  test('releases the capture, the context and the bitmap', async () => {
+    const bitmap = await context.renderAsync.mock.results[0].value;
+
+    expect(releaseCapture.mock.calls).toEqual([[captureUri]]);
+    expect(context.release).toHaveBeenCalledTimes(1);
+    expect(bitmap.release).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('createPdf prints A4 without the system font scale', async () => {
+  await deviceExportService.createPdf('<p>', 'sheet');
+
+  expect(printToFileAsync.mock.calls).toEqual([
+    [{ html: '<p>', width: 595, height: 842, textZoom: 100 }],
+  ]);
+});
+
+test.each([
+  ['sheet.png', 'image/png', 'public.png', () => deviceExportService.createImage(TARGET, 'sheet')],
+  [
+    'sheet.pdf',
+    'application/pdf',
+    'com.adobe.pdf',
+    () => deviceExportService.createPdf('<p>', 'sheet'),
+  ],
+])('shareFile shares %s from the cache as %s', async (name, mimeType, UTI, createFile) => {
+  await deviceExportService.shareFile(await createFile());
+
+  expect(shareAsync.mock.calls).toEqual([
+    [`${Paths.cache.uri}exports/${name}`, { mimeType, UTI, dialogTitle: name }],
+  ]);
+});

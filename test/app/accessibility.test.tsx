@@ -1,0 +1,93 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET } from '~/theme/layout';
+
+import { createColony, createEntry } from '../../dev/recordFactories';
+import { flushUpdates, launchApp } from '../support/appDriver';
+
+const colony = createColony({ name: 'Q1' });
+const entries = [
+  createEntry(colony.id, { type: 'count', workers: 5 }),
+  createEntry(colony.id, { type: 'feeding', food: 'Honey' }),
+];
+
+/** The labels to press, from launch, to reach each screen. */
+const SCREEN_PATHS = {
+  Colonies: ['Growing, 1 colony'],
+  'Colony form': ['Add colony', 'Take photo'],
+  'Species picker': ['Add colony', 'Species, Unknown'],
+  'Colony detail': [/^Q1,/],
+  'Feeding form': ['Feed Q1'],
+  'Count form': [/^Q1,/, /^Count, /],
+  'Photo form': ['Feed Q1', 'Photo'],
+  'Move form': ['Feed Q1', 'Move'],
+  'Note form': ['Feed Q1', 'Note'],
+  Photo: ['Add colony', 'Take photo', 'View photo'],
+  Catalog: ['Catalog'],
+  'Species sheet': ['Catalog', /^Atta cephalotes,/],
+  Definition: ['Catalog', /^Atta cephalotes,/, 'Claustral'],
+  Share: ['Catalog', /^Atta cephalotes,/, 'Share'],
+  Guides: ['Guides'],
+  Article: ['Guides', /^Ecology,/],
+  Anatomy: ['Guides', /^Anatomy,/, 'Part 7, mandible'],
+  'Waist comparison': ['Guides', /^Anatomy,/, 'Waist comparison'],
+  Glossary: ['Guides', /^Glossary,/],
+  Settings: ['Settings'],
+  About: ['Settings', 'About Nanitic'],
+  Licenses: ['Settings', 'Licenses'],
+};
+
+async function followPath(labels) {
+  await launchApp({ colonies: [colony], entries });
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await flushUpdates();
+  }
+}
+
+/** The host elements that handle a press or text input, and are exposed to screen readers. */
+function listControls() {
+  return screen.root.findAll(
+    ({ type, props }) =>
+      typeof type === 'string' &&
+      !props['aria-hidden'] &&
+      Boolean(props.onClick ?? props.onPress ?? props.onChangeText),
+  );
+}
+
+function findProblems({ type, props }) {
+  const label = props.accessibilityLabel ?? props['aria-label'];
+  const { minWidth = 0, minHeight = 0 } = StyleSheet.flatten(props.style) ?? {};
+  // A text input has a native role, and a link in running text has the size of its words.
+  return [
+    !label && `${type} has no label`,
+    !props.role && type !== 'TextInput' && `"${label}" has no role`,
+    type === 'View' &&
+      Math.min(minWidth, minHeight) < MIN_TOUCH_TARGET &&
+      `"${label}" is too small`,
+  ].filter(Boolean);
+}
+
+test.each(Object.entries(SCREEN_PATHS))(
+  '%s: every control has a role, a label and a 44 pt target',
+  async (_, labels) => {
+    await followPath(labels);
+
+    const controls = listControls();
+
+    expect(controls.length).toBeGreaterThan(0);
+    expect(controls.flatMap(findProblems)).toEqual([]);
+  },
+);
+
+test.each(['Species picker', 'Definition'])(
+  "%s closes with Android's back button",
+  async (name) => {
+    await followPath(SCREEN_PATHS[name]);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.queryByLabelText('Close')).toBeNull();
+  },
+);

@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+
+import { PALETTES } from '~/theme/colors';
+
+import { FakeTipStore } from '../../dev/fakes/FakeTipStore';
+import {
+  getControl,
+  launchApp,
+  listLabels,
+  openSpeciesSheet,
+  openTab,
+  pressControl,
+} from '../support/appDriver';
+
+async function openSettings(services) {
+  const launchedServices = await launchApp({ services });
+  await openTab('Settings');
+  return launchedServices;
+}
+
+describe('display', () => {
+  test('Dark applies at once, status bar included', async () => {
+    await openSettings();
+
+    await pressControl('Dark', 'radio');
+
+    expect(screen.getByText('Appearance')).toHaveStyle({ color: PALETTES.dark.text });
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  });
+
+  test('Dark survives a restart', async () => {
+    await openSettings();
+    await pressControl('Dark', 'radio');
+
+    await launchApp();
+
+    expect(screen.getByText('No colonies yet')).toHaveStyle({ color: PALETTES.dark.text });
+  });
+
+  test('a phone in the US starts with Fahrenheit and the northern hemisphere', async () => {
+    await openSettings();
+
+    expect(getControl('Fahrenheit', 'radio')).toBeChecked();
+    expect(getControl('North', 'radio')).toBeChecked();
+  });
+
+  test('a sheet uses the selected temperature unit', async () => {
+    await openSettings();
+    await pressControl('Celsius', 'radio');
+
+    await openSpeciesSheet('Lasius niger');
+
+    expect(screen.getByText('20–25 °C')).toBeVisible();
+  });
+});
+
+describe('tip jar', () => {
+  test("lists three tiers with the store's prices", async () => {
+    await openSettings();
+
+    expect(listLabels(/ tip, /)).toEqual([
+      'Small tip, $0.99',
+      'Medium tip, $2.99',
+      'Large tip, $9.99',
+    ]);
+  });
+
+  test.each([
+    ['ok', 'Thank you for supporting Nanitic!', ['tip_purchased']],
+    ['cancelled', 'Tip cancelled', []],
+    ['failed', 'The tip did not go through', []],
+    ['pending', 'Your tip is awaiting approval', []],
+  ])('the result "%s" shows "%s"', async (result, expectedMessage, expectedEvents) => {
+    const { tipStore, analytics } = await openSettings();
+    tipStore.purchaseResult = result;
+
+    await pressControl('Small tip, $0.99');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(analytics.events).toEqual(expectedEvents);
+  });
+
+  test('a failure to load the prices offers a retry', async () => {
+    const tipStore = new FakeTipStore();
+    jest.spyOn(tipStore, 'getTiers').mockRejectedValueOnce(new Error('store is unreachable'));
+    await openSettings({ tipStore });
+
+    await pressControl('Could not reach the store. Try again');
+
+    expect(listLabels(/ tip, /)).toHaveLength(3);
+  });
+
+  test('says so when the device has no tip store', async () => {
+    await openSettings({ tipStore: null });
+
+    expect(screen.getByText('Tips are not available on this device')).toBeVisible();
+  });
+});
+
+test('About says that the content is model-written', async () => {
+  await openSettings();
+
+  await pressControl('About Nanitic');
+
+  expect(screen.getByText(/model-written/)).toBeVisible();
+});
