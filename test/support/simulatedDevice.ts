@@ -95,7 +95,7 @@ export class SimulatedDevice {
   /** Every record and tombstone, by cloud id. */
   get records() {
     return Object.fromEntries(
-      [...this.stores.getLocalItems()].map(([id, { record }]) => [id, record]),
+      [...this.stores.getLocalItems()].map(([id, { item }]) => [id, item.record]),
     );
   }
 

@@ -17,7 +17,9 @@ test.each([
   ['date', { ios: ['date'], android: ['date'] }],
   ['datetime', { ios: ['datetime'], android: ['date', 'time'] }],
 ])('mode %s uses the native modes %j, with no day after today', async (mode, nativeModes) => {
-  await renderAsync(<DeviceDatePicker label="When" mode={mode} value={value} onChange={jest.fn()} />);
+  await renderAsync(
+    <DeviceDatePicker label="When" mode={mode} value={value} onChange={jest.fn()} />,
+  );
 
   expect(listNativePickerOptions()).toMatchObject(
     nativeModes[Platform.OS].map((nativeMode) => ({

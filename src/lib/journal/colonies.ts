@@ -1,5 +1,4 @@
 import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
-import { sortByKey } from '~/lib/text/sortByKey';
 import type { Colony, ColonyRecord, Stage } from '~/types/records';
 
 /**
@@ -15,10 +14,11 @@ function getSortKey({ stage, name, id }: Colony): string {
 
 /** The colonies that are not deleted, by name, with archived colonies last. */
 export function listColonies(records: readonly ColonyRecord[]): Colony[] {
-  return sortByKey(
-    records.filter((record) => !record.deleted),
-    getSortKey,
-  );
+  return records
+    .filter((record) => !record.deleted)
+    .map((colony) => ({ colony, sortKey: getSortKey(colony) }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .map(({ colony }) => colony);
 }
 
 export function countColoniesByStage(colonies: readonly Colony[]): Record<Stage, number> {

@@ -1,16 +1,18 @@
-import { sortByKey } from '~/lib/text/sortByKey';
+import { isNewerVersion } from '~/lib/sync/versions';
 import type { EntryRecord, EntryType, JournalEntry } from '~/types/records';
 
 /** A colony's records in the order of `sortJournal`. The functions below rely on that order. */
 export type Journal = readonly EntryRecord[];
 
-function getSortKey(record: EntryRecord): string {
-  return record.deleted ? '' : record.at + record.updatedAt + record.id;
+function compareRecords(a: EntryRecord, b: EntryRecord): number {
+  if (a.deleted || b.deleted) return Number(a.deleted) - Number(b.deleted);
+  if (a.at !== b.at) return a.at < b.at ? 1 : -1;
+  return isNewerVersion(a, b) ? -1 : 1;
 }
 
 /** Newest entry first, and tombstones last. */
 export function sortJournal(records: readonly EntryRecord[]): Journal {
-  return sortByKey(records, getSortKey).reverse();
+  return [...records].sort(compareRecords);
 }
 
 function matchesType(record: EntryRecord, type: EntryType | null): record is JournalEntry {

@@ -1,10 +1,10 @@
 import { scaleLinear, scaleTime, type ScaleTime } from 'd3-scale';
-import { area, line } from 'd3-shape';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { roundCoordinate } from '~/lib/figures/figure';
 import { formatInteger } from '~/lib/text/formatInteger';
 import { TYPE_STYLES } from '~/theme/typography';
 
@@ -102,7 +102,7 @@ export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize
     x: timeScale(time),
     y: workerScale(workers),
   }));
-  const coordinates = points.map(({ x, y }): [number, number] => [x, y]);
+  const linePath = `M${points.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}`;
   const workerTicks = workerScale
     .ticks(WORKER_TICK_COUNT)
     .filter(Number.isInteger)
@@ -114,8 +114,8 @@ export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize
 
   return {
     points,
-    linePath: line()(coordinates) ?? '',
-    areaPath: area().y0(workerScale(0))(coordinates) ?? '',
+    linePath,
+    areaPath: `${linePath}V${workerScale(0)}H${points[0].x}Z`,
     timeTicks: buildTimeTicks(timeScale, size),
     workerTicks,
     plotLeft,

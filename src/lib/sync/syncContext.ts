@@ -3,6 +3,16 @@ import type { PhotoService } from '~/types/photos';
 
 import type { SyncItem } from './cloudRecords';
 
+export interface LocalItem {
+  item: SyncItem;
+  cloudId: string;
+  /** From `serializeVersion`. */
+  version: string;
+}
+
+/** A snapshot of the local records, by cloud id. */
+export type LocalItems = ReadonlyMap<string, LocalItem>;
+
 /** What the steps of one sync run share. */
 export interface SyncContext {
   cloudStore: CloudStore;
@@ -11,8 +21,6 @@ export interface SyncContext {
   cloudVersions: ReadonlyMap<string, string>;
   /** Versions, by cloud id, that this release cannot read. `downloadRecords` adds to the map. */
   skippedVersions: Map<string, string>;
-  /** The current local records, by cloud id. */
-  getLocalItems(): ReadonlyMap<string, SyncItem>;
   /** Stores each item that is newer than its local record. */
   mergeItems(items: SyncItem[]): Promise<void>;
   /** Stores a downloaded photo, unless its record was deleted in the meantime. */

@@ -5,9 +5,8 @@ import { getPhotoPath } from '~/lib/journal/photoPaths';
 import { isQuotaError } from '~/types/cloud';
 
 import { getCloudPhotoId, getPhotoOwnerId, isCloudPhotoId } from './cloudPhotoIds';
-import type { SyncContext } from './syncContext';
+import type { LocalItems, SyncContext } from './syncContext';
 import { SYNC_TIMEOUT_MS } from './timeoutCloudStore';
-import { serializeVersion } from './versions';
 
 const PHOTO_CONCURRENCY = 3;
 
@@ -39,20 +38,19 @@ async function uploadPhoto(
 }
 
 /** A cloud photo is removed only once a newer version of its own record has dropped it. */
-export function planPhotoTasks(context: SyncContext): PhotoTasks {
+export function planPhotoTasks(context: SyncContext, localItems: LocalItems): PhotoTasks {
   const { cloudStore, cloudVersions, skippedVersions, photoService } = context;
-  const localItems = context.getLocalItems();
   const tasks: PhotoTasks = { removals: [], downloads: [], uploads: [] };
   const referencedIds = new Set<string>();
 
-  localItems.forEach(({ kind, record }, ownerId) => {
-    const path = kind === 'favorite' ? null : getPhotoPath(record);
+  localItems.forEach(({ item, version }, ownerId) => {
+    const path = item.kind === 'favorite' ? null : getPhotoPath(item.record);
     if (path === null) return;
     const photoId = getCloudPhotoId(ownerId, path);
     referencedIds.add(photoId);
     const isLocal = photoService.hasPhoto(path);
     if (isLocal && !cloudVersions.has(photoId)) {
-      tasks.uploads.push(() => uploadPhoto(context, photoId, path, serializeVersion(record)));
+      tasks.uploads.push(() => uploadPhoto(context, photoId, path, version));
     } else if (!isLocal && cloudVersions.has(photoId)) {
       // The timeout wraps the write too, so a photo that arrives late is still stored.
       tasks.downloads.push(() =>
@@ -65,7 +63,7 @@ export function planPhotoTasks(context: SyncContext): PhotoTasks {
     if (!isCloudPhotoId(cloudId) || referencedIds.has(cloudId)) return;
     const ownerId = getPhotoOwnerId(cloudId);
     const owner = skippedVersions.has(ownerId) ? undefined : localItems.get(ownerId);
-    if (owner && serializeVersion(owner.record) > photoVersion) {
+    if (owner && owner.version > photoVersion) {
       tasks.removals.push(() => cloudStore.remove(cloudId));
     }
   });

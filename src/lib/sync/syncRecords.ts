@@ -2,8 +2,8 @@ import { settleAll } from '~/lib/async/settleAll';
 
 import { isCloudPhotoId } from './cloudPhotoIds';
 import { parseCloudRecord, serializeCloudRecord, type SyncItem } from './cloudRecords';
-import type { SyncContext } from './syncContext';
-import { isNewerVersion, serializeVersion } from './versions';
+import type { LocalItems, SyncContext } from './syncContext';
+import { isNewerVersion } from './versions';
 
 /** The number of concurrent cloud calls, and of downloaded records in one local write. */
 const BATCH_SIZE = 100;
@@ -18,14 +18,10 @@ function splitIntoBatches<T>(values: readonly T[]): T[][] {
  * Includes records whose cloud version is the older one: a record must be read before it is
  * overwritten, because it may be in a newer format.
  */
-function findDifferingIds(
-  context: SyncContext,
-  localItems: ReadonlyMap<string, SyncItem>,
-): string[] {
+function findDifferingIds(context: SyncContext, localItems: LocalItems): string[] {
   const cloudIds: string[] = [];
   context.cloudVersions.forEach((cloudVersion, cloudId) => {
-    const localItem = localItems.get(cloudId);
-    if (localItem && serializeVersion(localItem.record) === cloudVersion) return;
+    if (localItems.get(cloudId)?.version === cloudVersion) return;
     if (!isCloudPhotoId(cloudId) && !context.skippedVersions.has(cloudId)) cloudIds.push(cloudId);
   });
   return cloudIds.sort();
@@ -35,8 +31,7 @@ function findDifferingIds(
  * Stores each batch once it is complete, so an interrupted restore resumes at that batch, and an
  * entry is never stored ahead of a newer version of its colony.
  */
-export async function downloadRecords(context: SyncContext): Promise<void> {
-  const localItems = context.getLocalItems();
+export async function downloadRecords(context: SyncContext, localItems: LocalItems): Promise<void> {
   for (const batch of splitIntoBatches(findDifferingIds(context, localItems))) {
     const newerItems: SyncItem[] = [];
     await settleAll(
@@ -45,7 +40,7 @@ export async function downloadRecords(context: SyncContext): Promise<void> {
         if (json === null) return;
         const item = parseCloudRecord(cloudId, json);
         if (!item) context.skippedVersions.set(cloudId, context.cloudVersions.get(cloudId) ?? '');
-        else if (isNewerVersion(item.record, localItems.get(cloudId)?.record))
+        else if (isNewerVersion(item.record, localItems.get(cloudId)?.item.record))
           newerItems.push(item);
       }),
     );
@@ -54,12 +49,10 @@ export async function downloadRecords(context: SyncContext): Promise<void> {
   }
 }
 
-export async function uploadRecords(context: SyncContext): Promise<void> {
-  const uploads: { cloudId: string; item: SyncItem; version: string }[] = [];
-  context.getLocalItems().forEach((item, cloudId) => {
-    const version = serializeVersion(item.record);
-    const isNewer = version > (context.cloudVersions.get(cloudId) ?? '');
-    if (isNewer && !context.skippedVersions.has(cloudId)) uploads.push({ cloudId, item, version });
+export async function uploadRecords(context: SyncContext, localItems: LocalItems): Promise<void> {
+  const uploads = [...localItems.values()].filter(({ cloudId, version }) => {
+    const cloudVersion = context.cloudVersions.get(cloudId) ?? '';
+    return version > cloudVersion && !context.skippedVersions.has(cloudId);
   });
 
   for (const batch of splitIntoBatches(uploads)) {

@@ -3,6 +3,8 @@ import { StorageError } from '~/db/storageError';
 import { settleAll } from '~/lib/async/settleAll';
 import { getPhotoColonyId, getPhotoPath } from '~/lib/journal/photoPaths';
 import { getCloudId, type SyncItem } from '~/lib/sync/cloudRecords';
+import type { LocalItem } from '~/lib/sync/syncContext';
+import { serializeVersion } from '~/lib/sync/versions';
 import type { PhotoService } from '~/types/photos';
 
 import { commitColonies, useColonyStore } from '../colonyStore';
@@ -10,15 +12,31 @@ import { purgeDeletedColonies } from '../deleteColony';
 import { commitFavorites, useFavoriteStore } from '../favoriteStore';
 import { commitEntries, getJournal, useJournalStore } from '../journalStore';
 
-export function getLocalItems(): Map<string, SyncItem> {
-  const itemsById = new Map<string, SyncItem>();
-  const addItem = (item: SyncItem): void => void itemsById.set(getCloudId(item), item);
+// A change replaces one list of records, so a sync after an edit derives only that list's items.
+const itemsByRecordList = new WeakMap<object, LocalItem[]>();
 
-  for (const record of useColonyStore.getState().records) addItem({ kind: 'colony', record });
-  for (const journal of Object.values(useJournalStore.getState().journals)) {
-    for (const record of journal) addItem({ kind: 'entry', record });
+export function getLocalItems(): Map<string, LocalItem> {
+  const itemsById = new Map<string, LocalItem>();
+
+  function addRecords<T>(records: readonly T[], toSyncItem: (record: T) => SyncItem): void {
+    const items =
+      itemsByRecordList.get(records) ??
+      records
+        .map(toSyncItem)
+        .map((item) => ({
+          item,
+          cloudId: getCloudId(item),
+          version: serializeVersion(item.record),
+        }));
+    itemsByRecordList.set(records, items);
+    items.forEach((localItem) => itemsById.set(localItem.cloudId, localItem));
   }
-  for (const record of useFavoriteStore.getState().records) addItem({ kind: 'favorite', record });
+
+  addRecords(useColonyStore.getState().records, (record) => ({ kind: 'colony', record }));
+  for (const journal of Object.values(useJournalStore.getState().journals)) {
+    addRecords(journal, (record) => ({ kind: 'entry', record }));
+  }
+  addRecords(useFavoriteStore.getState().records, (record) => ({ kind: 'favorite', record }));
   return itemsById;
 }
 

@@ -64,21 +64,21 @@ export async function runSync(
       photoService,
       cloudVersions,
       skippedVersions,
-      getLocalItems,
       isNextRunQueued,
       mergeItems: (items) => mergeCloudItems(photoService, items).catch(deferError),
       storePhoto: (path, bytes) => storeCloudPhoto(photoService, path, bytes),
       verifyAccount: () => verifyAccount(cloudStore),
     };
 
-    await downloadRecords(context);
+    await downloadRecords(context, getLocalItems());
     await updateSyncState({ appVersion, skippedVersions: Object.fromEntries(skippedVersions) });
-    await uploadRecords(context).catch((error: unknown) => {
+    const localItems = getLocalItems();
+    await uploadRecords(context, localItems).catch((error: unknown) => {
       if (isQuotaError(error)) deferError(error);
       else throw error;
     });
     // The cloud's photos change only when the cloud has the records that explain the change.
-    const { removals, downloads, uploads } = planPhotoTasks(context);
+    const { removals, downloads, uploads } = planPhotoTasks(context, localItems);
     await runPhotoTasks(
       context,
       deferredErrors.some(isQuotaError) ? downloads : [...removals, ...downloads, ...uploads],

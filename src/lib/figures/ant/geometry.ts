@@ -28,24 +28,27 @@ export function getHeading(start: Point, end: Point): number {
   return (Math.atan2(end[0] - start[0], start[1] - end[1]) * 180) / Math.PI;
 }
 
-export function movePoint([x, y]: Point, heading: number, distance: number): Point {
+// These run thousands of times per ant, so they index points: destructuring creates an iterator.
+
+export function movePoint(point: Point, heading: number, distance: number): Point {
   const radians = (heading * Math.PI) / 180;
-  return [x + Math.sin(radians) * distance, y - Math.cos(radians) * distance];
+  return [point[0] + Math.sin(radians) * distance, point[1] - Math.cos(radians) * distance];
 }
 
-export function translatePoint([x, y, corner]: Point, offset: Point): Point {
-  return [x + offset[0], y + offset[1], corner];
+export function translatePoint(point: Point, offset: Point): Point {
+  return [point[0] + offset[0], point[1] + offset[1], point[2]];
 }
 
-export function scalePoint([x, y, corner]: Point, scaleX: number, scaleY: number): Point {
-  return [x * scaleX, y * scaleY, corner];
+export function scalePoint(point: Point, scaleX: number, scaleY: number): Point {
+  return [point[0] * scaleX, point[1] * scaleY, point[2]];
 }
 
 /** Rotates clockwise about the origin, like SVG's rotate(). */
-export function rotatePoint([x, y, corner]: Point, degrees: number): Point {
+export function rotatePoint(point: Point, degrees: number): Point {
+  if (degrees === 0) return point;
   const sine = Math.sin((degrees * Math.PI) / 180);
   const cosine = Math.cos((degrees * Math.PI) / 180);
-  return [x * cosine - y * sine, x * sine + y * cosine, corner];
+  return [point[0] * cosine - point[1] * sine, point[0] * sine + point[1] * cosine, point[2]];
 }
 
 export function rotatePointAround(point: Point, center: Point, degrees: number): Point {

@@ -5,14 +5,21 @@ import { fitSpline } from './spline';
 
 export type Attributes = Record<string, string | number>;
 
+/** In path data, a minus sign also separates two numbers. */
+function formatOffset(offset: number): string {
+  return offset < 0 ? `${offset}` : ` ${offset}`;
+}
+
 /** Integer offsets keep the markup short; one unit is a thousandth of the body length. */
 function formatOffsets(origin: Point, points: Point[]): string {
   const originX = Math.round(origin[0]);
   const originY = Math.round(origin[1]);
-  return points
-    .map(([x, y]) => `${Math.round(x) - originX} ${Math.round(y) - originY}`)
-    .join(' ')
-    .replaceAll(' -', '-');
+  let offsets = '';
+  points.forEach((point) => {
+    offsets +=
+      formatOffset(Math.round(point[0]) - originX) + formatOffset(Math.round(point[1]) - originY);
+  });
+  return offsets.trimStart();
 }
 
 function traceMove(point: Point): string {
@@ -30,9 +37,9 @@ function traceSpline(points: Point[], isClosed: boolean): string {
 
 /** Subpaths of opposite winding would cut holes into each other where they overlap. */
 function orientClockwise(points: Point[]): Point[] {
-  const signedArea = points.reduce((sum, [x, y], index) => {
+  const signedArea = points.reduce((sum, point, index) => {
     const next = points[(index + 1) % points.length];
-    return sum + x * next[1] - next[0] * y;
+    return sum + point[0] * next[1] - next[0] * point[1];
   }, 0);
   return signedArea < 0 ? [...points].reverse() : points;
 }

@@ -1,4 +1,4 @@
-import { getDistance, interpolatePoint } from './geometry';
+import { getDistance } from './geometry';
 import type { Point } from './geometry';
 
 export type BezierSegment = [start: Point, startHandle: Point, endHandle: Point, end: Point];
@@ -22,23 +22,29 @@ export function fitSpline(points: Point[], isClosed: boolean): BezierSegment[] {
   const last = points[points.length - 1];
   const padded = isClosed ? [last, ...points, first, points[1]] : [first, ...points, last];
   return padded.slice(3).map((next, index) => {
-    const [previous, start, end] = padded.slice(index, index + 3);
-    return [start, getHandle(previous, start, end), getHandle(next, end, start), end];
+    const start = padded[index + 1];
+    const end = padded[index + 2];
+    return [start, getHandle(padded[index], start, end), getHandle(next, end, start), end];
   });
 }
 
-function evaluateBezier([start, startHandle, endHandle, end]: BezierSegment, t: number): Point {
-  const middle = interpolatePoint(startHandle, endHandle, t);
-  return interpolatePoint(
-    interpolatePoint(interpolatePoint(start, startHandle, t), middle, t),
-    interpolatePoint(middle, interpolatePoint(endHandle, end, t), t),
-    t,
-  );
+function evaluateBezier(
+  start: number,
+  startHandle: number,
+  endHandle: number,
+  end: number,
+  t: number,
+): number {
+  const u = 1 - t;
+  return u * u * (u * start + 3 * t * startHandle) + t * t * (3 * u * endHandle + t * end);
 }
 
 /** Approximates the closed curve through `points` with a polygon. */
 export function sampleSpline(points: Point[]): Point[] {
-  return fitSpline(points, true).flatMap((segment) =>
-    SAMPLE_FRACTIONS.map((fraction) => evaluateBezier(segment, fraction)),
+  return fitSpline(points, true).flatMap(([start, startHandle, endHandle, end]) =>
+    SAMPLE_FRACTIONS.map((t): Point => [
+      evaluateBezier(start[0], startHandle[0], endHandle[0], end[0], t),
+      evaluateBezier(start[1], startHandle[1], endHandle[1], end[1], t),
+    ]),
   );
 }

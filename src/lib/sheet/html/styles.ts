@@ -88,7 +88,7 @@ const CARE_PAGE_RULES = `
 .terms { margin-top: 10px; padding: 10px 16px 12px; border-radius: 14px; background: ${colors.illustrationBackground}; color: ${colors.onIllustration}; font-size: 11.5px }
 .care .terms h2 { margin: 0 0 2px; color: inherit; font-size: 12.5px }
 .terms div { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px }
-.page > .notes { display: flex; flex: 1 1 0; flex-direction: column; min-height: 120px; margin-bottom: 12px; overflow: hidden }
+.page > .notes { display: flex; flex: 1 1 0; flex-direction: column; min-height: 68px; margin-bottom: 12px; overflow: hidden }
 .notes div { flex: none; height: 28px; border-bottom: 1px solid ${RULE_COLOR} }`;
 
 export const SHEET_CSS = [
