@@ -12,6 +12,7 @@ import { RoundButton } from '~/components/ui/RoundButton';
 import { SearchInput } from '~/components/ui/SearchInput';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { searchCatalog } from '~/lib/catalog/searchCatalog';
 
@@ -22,13 +23,14 @@ interface SpeciesPickerProps {
 }
 
 function UnknownSpeciesRow({ onPress }: { onPress(): void }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <TouchTarget
       label={t('forms.unknown')}
       onPress={onPress}
       className="flex-row items-center gap-3 border-b border-border bg-surface px-4 py-2.5"
     >
-      <SpeciesThumbnail speciesId={null} size={68} />
+      {!isLargeText && <SpeciesThumbnail speciesId={null} size={68} />}
       <View className="flex-1">
         <AppText variant="label">{t('forms.unknown')}</AppText>
         <SecondaryText>{t('forms.unknownDetail')}</SecondaryText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText, FontScalingContext } from '~/components/ui/AppText';
 import { Caption } from '~/components/ui/Caption';
@@ -9,8 +9,8 @@ import { ThemeScope } from '~/components/ui/ThemeScope';
 import { t } from '~/i18n';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
 
-/** In the proportions of A4. */
-const PAGE_SIZE = { width: 268, minHeight: 379 };
+const WINDOW_WIDTH_FRACTION = 0.8;
+const A4_HEIGHT_PER_WIDTH = Math.SQRT2;
 
 function listPageSections(model: SheetModel): { title: string }[][] {
   const { temperature, humidity, activity, calendar, size, lifespans } = model;
@@ -23,20 +23,30 @@ function listPageSections(model: SheetModel): { title: string }[][] {
 
 /** A page-shaped card that lists what the PDF holds. */
 export function PdfPreview({ model }: { model: SheetModel }): ReactNode {
+  const width = WINDOW_WIDTH_FRACTION * useWindowDimensions().width;
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center py-4">
       <FontScalingContext value={false}>
         <ThemeScope scheme="light">
           <View className="absolute -bottom-1.5 -right-1.5 left-1.5 top-1.5 rounded bg-background opacity-70" />
-          <View accessible className="gap-2.5 rounded bg-surface p-4" style={PAGE_SIZE}>
+          <View
+            accessible
+            className="gap-2.5 rounded bg-surface p-4"
+            style={{ width, minHeight: width * A4_HEIGHT_PER_WIDTH }}
+          >
             <View className="rounded-lg bg-illustrationBackground py-2">
               <FigureView figure={model.heading.portrait} />
             </View>
-            <AppText variant="species">{model.heading.scientificName}</AppText>
+            <View>
+              <AppText variant="species">{model.heading.scientificName}</AppText>
+              <AppText variant="tick" color="textSecondary">
+                {model.heading.subtitle}
+              </AppText>
+            </View>
             <Divider />
             <View className="flex-row justify-between gap-2">
               {listPageSections(model).map((sections, pageIndex) => (
-                <View key={pageIndex} className="gap-1">
+                <View key={pageIndex} className="shrink gap-1">
                   <Caption color="accent">{t('share.page', { number: pageIndex + 1 })}</Caption>
                   {sections.map(({ title }) => (
                     <AppText key={title} variant="tick" color="textSecondary">

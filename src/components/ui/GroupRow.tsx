@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import type { Tone } from '~/theme/tones';
 
 import { AppText } from './AppText';
@@ -29,9 +30,10 @@ export function GroupRow({
   accessory,
   action,
 }: GroupRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <IconDisc icon={icon} tone={tone} />
+      {!isLargeText && <IconDisc icon={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
         <AppText variant="label">{title}</AppText>
         {detail !== undefined && <SecondaryText>{detail}</SecondaryText>}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '~/hooks/useIsLargeText';
+
 import { AppText } from './AppText';
 import { TouchTarget } from './TouchTarget';
 
@@ -23,6 +25,8 @@ export function SegmentedControl<T extends string>({
   getOptionLabel,
   onChange,
 }: SegmentedControlProps<T>): ReactNode {
+  const isLargeText = useIsLargeText();
+  const hasEqualHalves = options.length === 2 && !isLargeText;
   return (
     <View
       role="radiogroup"
@@ -38,10 +42,10 @@ export function SegmentedControl<T extends string>({
             label={getOptionLabel(option)}
             isSelected={isSelected}
             onPress={() => onChange(option)}
-            className={`grow py-1 ${options.length === 2 ? 'basis-1/2' : ''}`}
+            className={`grow py-1 ${hasEqualHalves ? 'basis-1/2' : ''}`}
           >
             <View
-              className={`grow items-center justify-center rounded-3xl px-1 py-2 ${isSelected ? 'bg-accent' : 'bg-surfaceSecondary'}`}
+              className={`grow items-center justify-center rounded-3xl py-2 ${isLargeText ? 'px-2.5' : 'px-1'} ${isSelected ? 'bg-accent' : 'bg-surfaceSecondary'}`}
             >
               <AppText
                 variant={isCompact ? 'badge' : 'secondaryLabel'}

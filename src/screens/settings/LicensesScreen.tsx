@@ -22,7 +22,7 @@ function LicenseRow({ name, license, text }: (typeof licenses)[number]): ReactNo
         className="flex-row items-center gap-3 py-3"
       >
         <View className="flex-1">
-          <AppText variant="label">{name}</AppText>
+          <AppText variant="secondaryLabel">{name}</AppText>
           <SecondaryText>{license}</SecondaryText>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" size={16} />
