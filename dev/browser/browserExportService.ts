@@ -1,13 +1,13 @@
 import { toPng } from 'html-to-image';
 import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
-import type { ExportFile, ExportService } from '~/services/services';
+import type { SheetFile, ExportService } from '~/services/services';
 
-function downloadFile({ uri, name }: ExportFile): void {
+function downloadFile({ uri, name }: SheetFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }
 
 /** Opens the browser's print dialog, whose "Save as PDF" writes the file. */
-function printDocument({ uri, name }: ExportFile): void {
+function printDocument({ uri, name }: SheetFile): void {
   const frame = Object.assign(document.createElement('iframe'), { src: uri, title: name });
   frame.style.cssText = 'position: fixed; visibility: hidden';
   frame.onload = () => frame.contentWindow?.print();

@@ -1,10 +1,10 @@
-import type { PhotoPickResult, PhotoService, PhotoSource } from '~/types/photos';
+import type { PhotoPickResult, PhotoService, PickerSource } from '~/types/photos';
 
 /** Keeps photo files in memory. A file's bytes are its source URI, which also displays it. */
 export class MemoryPhotoService implements PhotoService {
   constructor(readonly urisByPath = new Map<string, string>()) {}
 
-  async requestPhoto(_source: PhotoSource): Promise<PhotoPickResult> {
+  async requestPhoto(_source: PickerSource): Promise<PhotoPickResult> {
     return { status: 'cancelled' };
   }
 

@@ -6,7 +6,7 @@ import { FORMAT_VERSION } from '~/types/records';
 import { StorageError } from './storageError';
 
 /** Android writes a value over about 2 MB, but cannot read it back. */
-export const MAX_VALUE_BYTES = 1_900_000;
+const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** Runs tasks one at a time. A task computes its value from the state that it finds on its turn. */

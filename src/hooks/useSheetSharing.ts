@@ -5,9 +5,9 @@ import { t } from '~/i18n';
 import { renderSheetHtml } from '~/lib/sheet/html/renderSheetHtml';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
 import { announceMessage, showToast } from '~/services/feedback';
-import type { CaptureTarget, ExportFile } from '~/services/services';
+import type { CaptureTarget, SheetFile } from '~/services/services';
 import { shareSheetFile } from '~/services/shareSheetFile';
-import type { ExportFormat } from '~/types/settings';
+import type { SheetFormat } from '~/types/settings';
 
 import { useServices } from './useServices';
 
@@ -22,7 +22,7 @@ interface SheetSharing {
   shareSheet(): Promise<void>;
 }
 
-export function useSheetSharing(model: SheetModel, format: ExportFormat): SheetSharing {
+export function useSheetSharing(model: SheetModel, format: SheetFormat): SheetSharing {
   const { exportService, analytics } = useServices();
   const navigation = useNavigation();
   const [isCreatingFile, setIsCreatingFile] = useState(false);
@@ -30,7 +30,7 @@ export function useSheetSharing(model: SheetModel, format: ExportFormat): SheetS
   // Stays set while the system sheet is open: Android rejects a second share.
   const isSharingRef = useRef(false);
 
-  async function createFile(): Promise<ExportFile> {
+  async function createFile(): Promise<SheetFile> {
     if (format === 'pdf') return exportService.createPdf(renderSheetHtml(model), model.fileName);
     const target = await new Promise<CaptureTarget>((onReady) => setCaptureRequest({ onReady }));
     return exportService.createImage(target, model.fileName);

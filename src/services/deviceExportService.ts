@@ -2,15 +2,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
-import type { ExportFormat } from '~/types/settings';
+import type { SheetFormat } from '~/types/settings';
 
 import { captureSheetImage } from './captureSheetImage';
 import { moveFile, removeIfExists } from './files';
-import type { ExportFile, ExportService } from './services';
+import type { SheetFile, ExportService } from './services';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
-const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string; UTI: string }> = {
+const FILE_TYPES: Record<SheetFormat, { extension: string; mimeType: string; UTI: string }> = {
   image: { extension: 'png', mimeType: 'image/png', UTI: 'public.png' },
   pdf: { extension: 'pdf', mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };
@@ -22,8 +22,8 @@ const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 async function storeExportFile(
   temporaryUri: string,
   baseName: string,
-  format: ExportFormat,
-): Promise<ExportFile> {
+  format: SheetFormat,
+): Promise<SheetFile> {
   const name = `${baseName}.${FILE_TYPES[format].extension}`;
   const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
   await moveFile(new File(temporaryUri), file);

@@ -27,7 +27,7 @@ function limitPhotoSize({ width, height }: PixelSize): PixelSize {
  * Re-encoding converts HEIC and drops EXIF data such as the location. The size comes from the
  * decoded bitmap, which already has the EXIF rotation applied.
  */
-export function encodePhoto(uri: string): Promise<string> {
+function encodePhoto(uri: string): Promise<string> {
   return runWithBitmap(uri, null, (bitmap) =>
     encodeImage(bitmap, limitPhotoSize(bitmap), JPEG_OPTIONS),
   );

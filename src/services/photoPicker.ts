@@ -7,7 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import type { PhotoPickResult, PhotoSource } from '~/types/photos';
+import type { PhotoPickResult, PickerSource } from '~/types/photos';
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: false };
 
@@ -32,7 +32,7 @@ async function requestCameraPhoto(): Promise<PhotoPickResult> {
 }
 
 /** The system's photo picker needs no permission. */
-export async function requestPhoto(source: PhotoSource): Promise<PhotoPickResult> {
+export async function requestPhoto(source: PickerSource): Promise<PhotoPickResult> {
   if (source === 'camera') return requestCameraPhoto();
   return toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS));
 }

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import type { CloudStore } from '~/types/cloud';
 import type { PhotoService } from '~/types/photos';
-import type { ExportFormat } from '~/types/settings';
+import type { SheetFormat } from '~/types/settings';
 import type { TipStore } from '~/types/tips';
 
 /** A laid-out sheet view of IMAGE_WIDTH, and its height in points. */
@@ -12,9 +12,9 @@ export interface CaptureTarget {
   height: number;
 }
 
-export interface ExportFile {
+export interface SheetFile {
   uri: string;
-  format: ExportFormat;
+  format: SheetFormat;
   /** With its extension. */
   name: string;
 }
@@ -22,10 +22,10 @@ export interface ExportFile {
 /** `baseName` has no extension. Creating a file rejects when the result is empty. */
 export interface ExportService {
   canShare(): Promise<boolean>;
-  createImage(target: CaptureTarget, baseName: string): Promise<ExportFile>;
-  createPdf(html: string, baseName: string): Promise<ExportFile>;
+  createImage(target: CaptureTarget, baseName: string): Promise<SheetFile>;
+  createPdf(html: string, baseName: string): Promise<SheetFile>;
   /** Resolves in the same way whether the user shares or cancels. */
-  shareFile(file: ExportFile): Promise<void>;
+  shareFile(file: SheetFile): Promise<void>;
   removeExportFiles(): Promise<void>;
 }
 

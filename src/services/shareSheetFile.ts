@@ -1,6 +1,6 @@
 import { applyTimeout } from '~/lib/async/applyTimeout';
 
-import type { ExportFile, ExportService } from './services';
+import type { SheetFile, ExportService } from './services';
 
 export const EXPORT_TIMEOUT_MS = 20_000;
 
@@ -8,7 +8,7 @@ export const EXPORT_TIMEOUT_MS = 20_000;
 export type ShareOutcome = 'opened' | 'abandoned' | 'unavailable' | 'failed' | 'notOpened';
 
 interface ShareRequest {
-  createFile(): Promise<ExportFile>;
+  createFile(): Promise<SheetFile>;
   /** Called once the file exists. Returning false abandons the share. */
   onFileCreated(): boolean;
 }

@@ -1,4 +1,4 @@
-export type PhotoSource = 'camera' | 'library';
+export type PickerSource = 'camera' | 'library';
 
 /** A form's photo: a file in the photo directory, or the picker's temporary file. */
 export type PhotoSelection = { kind: 'stored'; path: string } | { kind: 'picked'; uri: string };
@@ -8,7 +8,7 @@ export type PhotoPickResult =
 
 /** Every `path` is relative to the document directory. Removing a missing file does nothing. */
 export interface PhotoService {
-  requestPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  requestPhoto(source: PickerSource): Promise<PhotoPickResult>;
   /** The URI of a photo that was picked while Android had destroyed the activity. */
   getPendingPhoto(): Promise<string | null>;
   discardPickedPhoto(uri: string): Promise<void>;

@@ -2,19 +2,19 @@ import type { Hemisphere } from './time';
 
 export const APPEARANCES = ['light', 'dark', 'system'] as const;
 export const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
-export const EXPORT_FORMATS = ['image', 'pdf'] as const;
+export const SHEET_FORMATS = ['image', 'pdf'] as const;
 export const IMAGE_LAYOUTS = ['whole', 'summary'] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
 export type TemperatureUnit = (typeof TEMPERATURE_UNITS)[number];
-export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+export type SheetFormat = (typeof SHEET_FORMATS)[number];
 export type ImageLayout = (typeof IMAGE_LAYOUTS)[number];
 
 export interface Settings {
   appearance: Appearance;
   hemisphere: Hemisphere;
   temperatureUnit: TemperatureUnit;
-  exportFormat: ExportFormat;
+  exportFormat: SheetFormat;
   imageLayout: ImageLayout;
   lastBackupAt: string | null;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '~/components/ui/Chip';
+import { ChipButton } from '~/components/ui/ChipButton';
 import { ChipScroller } from '~/components/ui/ChipScroller';
 import { t } from '~/i18n';
 import { toggleValue, type CatalogFilters } from '~/lib/catalog/filters';
@@ -16,7 +16,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
   const { regions, difficulties, favoritesOnly } = filters;
 
   const regionChips = REGIONS.map((region) => (
-    <Chip
+    <ChipButton
       key={region}
       label={t(`catalog.region.${region}`)}
       isSelected={regions.includes(region)}
@@ -24,7 +24,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
     />
   ));
   const difficultyChips = DIFFICULTIES.map((difficulty) => (
-    <Chip
+    <ChipButton
       key={difficulty}
       label={t(`catalog.difficulty.level${difficulty}`)}
       isSelected={difficulties.includes(difficulty)}
@@ -32,7 +32,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
     />
   ));
   const favoritesChip = (
-    <Chip
+    <ChipButton
       key="favorites"
       label={t('catalog.favorites')}
       icon="star"

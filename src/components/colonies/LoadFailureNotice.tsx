@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ActionButton } from '~/components/ui/ActionButton';
+import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
@@ -16,7 +16,7 @@ export function LoadFailureNotice(): ReactNode {
   return (
     <View className="mb-2.5">
       <Notice tone="danger" title={t('errors.loadTitle')} detail={t('errors.loadDetail')}>
-        <ActionButton label={t('common.retry')} onPress={() => loadStores(photoService)} />
+        <Button label={t('common.retry')} onPress={() => loadStores(photoService)} />
       </Notice>
     </View>
   );

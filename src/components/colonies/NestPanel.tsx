@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIs24HourClock, useMinuteClock } from '~/hooks/useClock';
-import { formatTime } from '~/lib/time/dates';
+import { formatClockTime } from '~/lib/time/dates';
 import { getSeason, getSkyPhase } from '~/lib/time/seasons';
 import { useSettingsStore } from '~/stores/settingsStore';
 
@@ -19,7 +19,11 @@ export function NestPanel(selection: ChamberSelection): ReactNode {
 
   return (
     <View className="overflow-hidden rounded-2xl">
-      <NestSurface skyPhase={skyPhase} season={season} time={formatTime(now, uses24HourClock)} />
+      <NestSurface
+        skyPhase={skyPhase}
+        season={season}
+        time={formatClockTime(now, uses24HourClock)}
+      />
       <NestChambers skyPhase={skyPhase} season={season} {...selection} />
     </View>
   );

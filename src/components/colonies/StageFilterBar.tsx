@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '~/components/ui/Chip';
+import { ChipButton } from '~/components/ui/ChipButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { t } from '~/i18n';
 import type { Stage } from '~/types/records';
@@ -24,7 +24,7 @@ export function StageFilterBar({
   const total = t('colonies.total', { count: totalCount });
   return (
     <View className="-mb-1 mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
-      <Chip
+      <ChipButton
         label={t('colonies.clearFilter', { stage: stageName })}
         text={stageName}
         icon="close"

@@ -6,7 +6,7 @@ import { Platform, View } from 'react-native';
 import { useIs24HourClock, useToday } from '~/hooks/useClock';
 import { useActiveScheme, usePalette } from '~/hooks/useTheme';
 import { t } from '~/i18n';
-import { formatFullDate, formatTime } from '~/lib/time/dates';
+import { formatFullDate, formatClockTime } from '~/lib/time/dates';
 import type { DatePickerProps } from '~/services/services';
 
 import { ValueButton } from './ValueButton';
@@ -35,7 +35,7 @@ function IosDatePicker({ label, mode, value, onChange }: DatePickerProps): React
 function AndroidDatePicker({ label, mode, value, onChange }: DatePickerProps): ReactNode {
   const is24Hour = useIs24HourClock();
   const date = formatFullDate(value);
-  const time = formatTime(value, is24Hour);
+  const time = formatClockTime(value, is24Hour);
 
   function openDialog(dialogMode: 'date' | 'time'): void {
     DateTimePickerAndroid.open({

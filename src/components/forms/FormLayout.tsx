@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionButton } from '~/components/ui/ActionButton';
 import { BottomBar } from '~/components/ui/BottomBar';
+import { Button } from '~/components/ui/Button';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { t } from '~/i18n';
 
@@ -31,7 +31,7 @@ export function FormLayout({ isSaving, onSave, children }: FormLayoutProps): Rea
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }} onLayout={saveBar.onLayout}>
         <BottomBar>
-          <ActionButton
+          <Button
             label={t('common.save')}
             icon="checkmark"
             isBusy={isSaving}

@@ -4,7 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Linking, View } from 'react-native';
 
 import { PhotoButton } from '~/components/journal/PhotoButton';
-import { ActionButton } from '~/components/ui/ActionButton';
+import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { useServices } from '~/hooks/useServices';
@@ -12,7 +12,7 @@ import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
 import { t } from '~/i18n';
 import { announceMessage, showToast } from '~/services/feedback';
 import { runWithFormDraft } from '~/stores/formDraft';
-import type { PhotoPickResult, PhotoSelection, PhotoSource } from '~/types/photos';
+import type { PhotoPickResult, PhotoSelection, PickerSource } from '~/types/photos';
 
 import { FieldFrame } from './FieldFrame';
 
@@ -36,7 +36,7 @@ export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode 
     if (result.status === 'picked') onChange({ kind: 'picked', uri: result.uri });
   }
 
-  async function openPicker(source: PhotoSource): Promise<void> {
+  async function openPicker(source: PickerSource): Promise<void> {
     if (isPickerOpenRef.current) return;
     isPickerOpenRef.current = true;
     const draft = { name: route.name, params: { ...route.params, draftValues: getValues() } };
@@ -62,14 +62,14 @@ export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode 
         </View>
       )}
       <View className="flex-row flex-wrap gap-2.5">
-        <ActionButton
+        <Button
           label={t('forms.takePhoto')}
           icon="camera-outline"
           tone="accent"
           className="grow"
           onPress={() => openPicker('camera')}
         />
-        <ActionButton
+        <Button
           label={t('forms.choosePhoto')}
           icon="images-outline"
           tone="accent"
@@ -79,7 +79,7 @@ export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode 
       </View>
       {isDenied && (
         <Notice tone="warning" title={t('forms.photoDenied')}>
-          <ActionButton label={t('forms.openSettings')} onPress={() => Linking.openSettings()} />
+          <Button label={t('forms.openSettings')} onPress={() => Linking.openSettings()} />
         </Notice>
       )}
     </FieldFrame>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { Chip, ChipGroup } from '~/components/ui/Chip';
+import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import type { EntryFormValues } from '~/lib/forms/entryForm';
 import { listRecentFoods } from '~/lib/journal/recentFoods';
 import { useJournalStore } from '~/stores/journalStore';
@@ -19,7 +19,7 @@ export function RecentFoodChips({ colonyId }: { colonyId: string }): ReactNode {
   return (
     <ChipGroup>
       {foods.map((food) => (
-        <Chip
+        <ChipButton
           key={food}
           label={food}
           isSelected={food === selectedFood}

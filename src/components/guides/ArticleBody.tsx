@@ -13,7 +13,7 @@ import { FONT_FAMILIES } from '~/theme/typography';
 
 import { ArticleLink } from './ArticleLink';
 
-const RULES: RenderRules = {
+const RENDER_RULES: RenderRules = {
   body: ({ key }, children) => (
     <View key={key} className="gap-3.5">
       {children}
@@ -85,5 +85,5 @@ const RULES: RenderRules = {
 
 /** Renders a guide's Markdown with the app's own components, so it needs no style sheet. */
 export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
-  return <Markdown rules={RULES}>{markdown}</Markdown>;
+  return <Markdown rules={RENDER_RULES}>{markdown}</Markdown>;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Chip } from '~/components/ui/Chip';
+import { ChipButton } from '~/components/ui/ChipButton';
 import { ChipScroller } from '~/components/ui/ChipScroller';
 import { t } from '~/i18n';
 import { ENTRY_TYPES, type EntryType } from '~/types/records';
@@ -15,7 +15,7 @@ interface EntryTypeFilterProps {
 
 export function EntryTypeFilter({ value, onChange }: EntryTypeFilterProps): ReactNode {
   const chips = [null, ...ENTRY_TYPES].map((type) => (
-    <Chip
+    <ChipButton
       key={type}
       role="radio"
       label={type === null ? t('journal.all') : t(`journal.type.${type}`)}

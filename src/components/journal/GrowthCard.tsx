@@ -9,7 +9,7 @@ import { SecondaryText } from '~/components/ui/SecondaryText';
 import { useIs24HourClock, useToday } from '~/hooks/useClock';
 import { t } from '~/i18n';
 import { describeLastChange, summarizeGrowth, type WorkerCount } from '~/lib/journal/workerCounts';
-import { formatFullDate, formatTime } from '~/lib/time/dates';
+import { formatFullDate, formatClockTime } from '~/lib/time/dates';
 
 import { GrowthChart } from './GrowthChart';
 
@@ -29,7 +29,7 @@ export function GrowthCard({ counts, onAddCount }: GrowthCardProps): ReactNode {
 
   function describeShownCount({ time }: WorkerCount): string {
     if (selectedIndex === -1) return describeLastChange(counts, today);
-    return `${formatFullDate(new Date(time))}, ${formatTime(new Date(time), uses24HourClock)}`;
+    return `${formatFullDate(new Date(time))}, ${formatClockTime(new Date(time), uses24HourClock)}`;
   }
 
   return (

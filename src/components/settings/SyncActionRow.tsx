@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ActionButton } from '~/components/ui/ActionButton';
+import { Button } from '~/components/ui/Button';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import { reportSaveError } from '~/services/feedback';
@@ -28,7 +28,7 @@ export function SyncActionRow({ dependencies }: { dependencies: SyncDependencies
       : { label: t('backup.action'), run: () => requestSync(dependencies) };
 
   return (
-    <ActionButton
+    <Button
       label={isSyncing ? t('backup.syncing') : action.label}
       icon="cloud-upload-outline"
       tone="accent"

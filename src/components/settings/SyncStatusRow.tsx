@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { GroupRow } from '~/components/ui/GroupRow';
 import { useIs24HourClock, useToday } from '~/hooks/useClock';
 import { t } from '~/i18n';
-import { formatRelativeDate, formatTime } from '~/lib/time/dates';
+import { formatRelativeDate, formatClockTime } from '~/lib/time/dates';
 import { useSettingsStore } from '~/stores/settingsStore';
 import { useSyncStore, type SyncOutcome } from '~/stores/sync/syncStore';
 
@@ -45,7 +45,7 @@ export function SyncStatusRow(): ReactNode {
     lastBackupAt &&
     t('backup.lastSync', {
       date: formatRelativeDate(new Date(lastBackupAt), today),
-      time: formatTime(new Date(lastBackupAt), uses24HourClock),
+      time: formatClockTime(new Date(lastBackupAt), uses24HourClock),
     });
   const detail = [status.detail, lastSync].filter(Boolean).join('\n');
   return <GroupRow {...status} detail={detail || undefined} />;

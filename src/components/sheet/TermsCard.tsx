@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DefinitionContext } from '~/components/guides/DefinitionProvider';
 import { AppText } from '~/components/ui/AppText';
 import { Card } from '~/components/ui/Card';
-import { Chip, ChipGroup } from '~/components/ui/Chip';
+import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
 
@@ -16,7 +16,7 @@ export function TermsCard({ title, items }: SheetModel['terms']): ReactNode {
       {showDefinition ? (
         <ChipGroup>
           {items.map(({ glossaryId, name }) => (
-            <Chip
+            <ChipButton
               key={name}
               label={name}
               tone="accent"

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ILLUSTRATIONS } from '~/generated/images';
 
-import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { SecondaryText } from './SecondaryText';
 
@@ -33,7 +33,7 @@ export function EmptyState({
         {title}
       </AppText>
       {detail !== undefined && <SecondaryText className="text-center">{detail}</SecondaryText>}
-      <ActionButton label={actionLabel} tone={actionTone} onPress={onAction} className="px-6" />
+      <Button label={actionLabel} tone={actionTone} onPress={onAction} className="px-6" />
     </View>
   );
 }

@@ -26,7 +26,7 @@ export interface SizeFigureOptions {
 }
 
 /** One ant, with the size of its whole drawing in millimeters. */
-interface Specimen {
+interface SpecimenDrawing {
   drawing: AntDrawing;
   mmPerAntUnit: number;
   topMm: number;
@@ -46,7 +46,7 @@ const BAR_LENGTH_MM = 10;
 const BAR_LABEL_WIDTH = 50;
 const BAR_TICK_HEIGHT = 6;
 
-function createSpecimen(anatomy: Anatomy, lengthMm: number, idPrefix: string): Specimen {
+function createSpecimen(anatomy: Anatomy, lengthMm: number, idPrefix: string): SpecimenDrawing {
   const drawing = drawAnt(anatomy, SPECIMEN_POSE, idPrefix);
   const mmPerAntUnit = lengthMm / drawing.bodyBounds.height;
   const { top, width, height } = measureAnt(drawing, 0);
@@ -63,7 +63,7 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-function getLargestScale(specimens: Specimen[], width: number): number {
+function getLargestScale(specimens: SpecimenDrawing[], width: number): number {
   const heightMm = Math.max(...specimens.map((specimen) => specimen.heightMm));
   const widthsMm = specimens.map(({ widthMm }) => widthMm).sort((first, second) => second - first);
   // The widest one, two or three ants share what the minimum columns of the others leave.
@@ -78,7 +78,11 @@ function getLargestScale(specimens: Specimen[], width: number): number {
   );
 }
 
-function getColumnCenters(specimens: Specimen[], width: number, unitsPerMm: number): number[] {
+function getColumnCenters(
+  specimens: SpecimenDrawing[],
+  width: number,
+  unitsPerMm: number,
+): number[] {
   const columnWidths = specimens.map(({ widthMm }) =>
     Math.max(MIN_COLUMN_WIDTH, widthMm * unitsPerMm),
   );

@@ -1,12 +1,12 @@
 import type { SpeciesBadge, SpeciesWarning } from '~/lib/catalog/badges';
 import type { Figure } from '~/lib/figures/figure';
 import type { Palette } from '~/theme/colors';
-import type { ExportFormat, TemperatureUnit } from '~/types/settings';
+import type { SheetFormat, TemperatureUnit } from '~/types/settings';
 import type { Hemisphere } from '~/types/time';
 
 export interface SheetOptions {
   /** An exported sheet stands alone: it has both temperature units and explains its terms. */
-  medium: 'screen' | ExportFormat;
+  medium: 'screen' | SheetFormat;
   hemisphere: Hemisphere;
   temperatureUnit: TemperatureUnit;
   palette: Palette;

@@ -18,13 +18,17 @@ export interface PhotoTasks {
   uploads: PhotoTask[];
 }
 
-async function downloadPhoto(context: SyncContext, photoId: string, path: string): Promise<void> {
+async function downloadCloudPhoto(
+  context: SyncContext,
+  photoId: string,
+  path: string,
+): Promise<void> {
   const bytes = await context.cloudStore.readPhoto(photoId);
   if (bytes) await context.storePhoto(path, bytes);
 }
 
 /** A photo carries the version that its record had when the photo was uploaded. */
-async function uploadPhoto(
+async function uploadCloudPhoto(
   context: SyncContext,
   photoId: string,
   path: string,
@@ -50,11 +54,11 @@ export function planPhotoTasks(context: SyncContext, localItems: LocalItems): Ph
     referencedIds.add(photoId);
     const isLocal = photoService.hasPhoto(path);
     if (isLocal && !cloudVersions.has(photoId)) {
-      tasks.uploads.push(() => uploadPhoto(context, photoId, path, version));
+      tasks.uploads.push(() => uploadCloudPhoto(context, photoId, path, version));
     } else if (!isLocal && cloudVersions.has(photoId)) {
       // The timeout wraps the write too, so a photo that arrives late is still stored.
       tasks.downloads.push(() =>
-        applyTimeout(downloadPhoto(context, photoId, path), SYNC_TIMEOUT_MS),
+        applyTimeout(downloadCloudPhoto(context, photoId, path), SYNC_TIMEOUT_MS),
       );
     }
   });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import {
   formatColonyAge,
   formatFullDate,
-  formatTime,
+  formatClockTime,
   parseCalendarDate,
   toCalendarDate,
 } from './dates';
@@ -58,6 +58,6 @@ test.each([
 test.each([
   [true, '22:15'],
   [false, '10:15 PM'],
-])('formatTime gives, when uses24HourClock is %s, %s', (uses24HourClock, expectedText) => {
-  expect(formatTime(new Date(2026, 6, 15, 22, 15), uses24HourClock)).toBe(expectedText);
+])('formatClockTime gives, when uses24HourClock is %s, %s', (uses24HourClock, expectedText) => {
+  expect(formatClockTime(new Date(2026, 6, 15, 22, 15), uses24HourClock)).toBe(expectedText);
 });

@@ -31,7 +31,7 @@ export function formatRelativeDate(date: Date, today: Date): string {
   return formatShortDate(date, today);
 }
 
-export function formatTime(date: Date, uses24HourClock: boolean): string {
+export function formatClockTime(date: Date, uses24HourClock: boolean): string {
   return format(date, uses24HourClock ? 'H:mm' : 'h:mm a');
 }
 

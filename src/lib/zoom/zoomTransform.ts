@@ -13,7 +13,7 @@ export interface Point {
   y: number;
 }
 
-interface Size {
+interface ViewportSize {
   width: number;
   height: number;
 }
@@ -24,7 +24,11 @@ function clampValue(value: number, min: number, max: number): number {
 }
 
 /** Moves the content by `offset`, but no edge of it into the viewport of `size`. */
-export function panTransform(transform: ZoomTransform, offset: Point, size: Size): ZoomTransform {
+export function panTransform(
+  transform: ZoomTransform,
+  offset: Point,
+  size: ViewportSize,
+): ZoomTransform {
   'worklet';
   return {
     scale: transform.scale,
@@ -38,7 +42,7 @@ export function zoomTransform(
   transform: ZoomTransform,
   factor: number,
   focus: Point,
-  size: Size,
+  size: ViewportSize,
 ): ZoomTransform {
   'worklet';
   const scale = clampValue(transform.scale * factor, 1, MAX_ZOOM_SCALE);

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { ImagePreview } from '~/components/share/ImagePreview';
 import { OffscreenSheet } from '~/components/share/OffscreenSheet';
 import { PdfPreview } from '~/components/share/PdfPreview';
-import { ActionButton } from '~/components/ui/ActionButton';
 import { BottomBar } from '~/components/ui/BottomBar';
-import { Chip, ChipGroup } from '~/components/ui/Chip';
+import { Button } from '~/components/ui/Button';
+import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import { StackScreen } from '~/components/ui/Screen';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
@@ -16,7 +16,7 @@ import { t } from '~/i18n';
 import type { StackScreenProps } from '~/navigation/routes';
 import { reportSaveError } from '~/services/feedback';
 import { updateSettings, useSettingsStore } from '~/stores/settingsStore';
-import { EXPORT_FORMATS, IMAGE_LAYOUTS, type Settings } from '~/types/settings';
+import { SHEET_FORMATS, IMAGE_LAYOUTS, type Settings } from '~/types/settings';
 
 type ShareChoices = Pick<Settings, 'exportFormat' | 'imageLayout'>;
 
@@ -42,7 +42,7 @@ export function ShareSheetScreen({ route }: StackScreenProps<'ShareSheet'>): Rea
       <View className="flex-1 gap-2 px-4 pb-2.5">
         <SegmentedControl
           label={t('share.formatLabel')}
-          options={EXPORT_FORMATS}
+          options={SHEET_FORMATS}
           value={exportFormat}
           getOptionLabel={(format) => t(`share.format.${format}`)}
           onChange={(format) => changeChoices({ exportFormat: format })}
@@ -58,7 +58,7 @@ export function ShareSheetScreen({ route }: StackScreenProps<'ShareSheet'>): Rea
           {isImage && (
             <ChipGroup>
               {IMAGE_LAYOUTS.map((layout) => (
-                <Chip
+                <ChipButton
                   key={layout}
                   role="radio"
                   label={t(`share.layout.${layout}`)}
@@ -74,7 +74,7 @@ export function ShareSheetScreen({ route }: StackScreenProps<'ShareSheet'>): Rea
         </View>
       </View>
       <BottomBar>
-        <ActionButton
+        <Button
           label={t(`share.${isCreatingFile ? 'progress' : 'action'}.${exportFormat}`)}
           icon="share-outline"
           isBusy={isCreatingFile}

@@ -4,8 +4,8 @@ import { ScrollView } from 'react-native';
 import { FavoriteToggle } from '~/components/catalog/FavoriteToggle';
 import { DefinitionProvider } from '~/components/guides/DefinitionProvider';
 import { SheetView } from '~/components/sheet/SheetView';
-import { ActionButton } from '~/components/ui/ActionButton';
 import { BottomBar } from '~/components/ui/BottomBar';
+import { Button } from '~/components/ui/Button';
 import { StackScreen } from '~/components/ui/Screen';
 import { useSheetModel } from '~/hooks/useSheetModel';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
@@ -28,14 +28,14 @@ export function SpeciesSheetScreen({
           <SheetView model={model} layout="whole" />
         </ScrollView>
         <BottomBar>
-          <ActionButton
+          <Button
             label={t('sheet.share')}
             icon="share-outline"
             tone="accent"
             className="grow"
             onPress={() => navigation.navigate('ShareSheet', { speciesId })}
           />
-          <ActionButton
+          <Button
             label={t('sheet.startColony')}
             icon="add"
             className="grow"

@@ -8,8 +8,8 @@ import { StageSelector } from '~/components/colonies/StageSelector';
 import { EntryRow } from '~/components/journal/EntryRow';
 import { EntryTypeFilter } from '~/components/journal/EntryTypeFilter';
 import { GrowthCard } from '~/components/journal/GrowthCard';
-import { ActionButton } from '~/components/ui/ActionButton';
 import { BottomBar } from '~/components/ui/BottomBar';
+import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
@@ -87,7 +87,7 @@ export function ColonyDetailScreen({
         }
       />
       <BottomBar>
-        <ActionButton
+        <Button
           label={t('journal.add')}
           icon="add"
           className="flex-1"

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PartList } from '~/components/anatomy/PartList';
 import { PartPanel } from '~/components/anatomy/PartPanel';
 import { PlateViewer } from '~/components/anatomy/PlateViewer';
-import { Chip } from '~/components/ui/Chip';
+import { ChipButton } from '~/components/ui/ChipButton';
 import { StackScreen } from '~/components/ui/Screen';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
@@ -45,7 +45,7 @@ export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): Reac
   }
 
   const comparisonLink = (
-    <Chip
+    <ChipButton
       label={t('anatomy.waist.title')}
       tone="accent"
       onPress={() => navigation.navigate('WaistComparison')}

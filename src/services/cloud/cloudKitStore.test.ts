@@ -12,7 +12,7 @@ import {
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
-const PHOTO_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
+const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
 const RECORDS = [
   { id: 'a', json: '{"id":"a"}', version: 'v1' },
   { id: 'b', json: '{"id":"b"}', version: 'v2' },
@@ -55,14 +55,14 @@ describe('createCloudKitStore', () => {
   });
 
   it('reads a photo by id', async () => {
-    nativeStore.fetchPhoto.mockResolvedValue(PHOTO_BYTES);
-    expect(await cloudStore.readPhoto('photo.a')).toBe(PHOTO_BYTES);
+    nativeStore.fetchPhoto.mockResolvedValue(JPEG_BYTES);
+    expect(await cloudStore.readPhoto('photo.a')).toBe(JPEG_BYTES);
     expect(nativeStore.fetchPhoto.mock.calls).toEqual([['photo.a']]);
   });
 
   it('writes a photo with its version', async () => {
-    await cloudStore.writePhoto('photo.a', PHOTO_BYTES, 'v1');
-    expect(nativeStore.savePhoto.mock.calls).toEqual([['photo.a', PHOTO_BYTES, 'v1']]);
+    await cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1');
+    expect(nativeStore.savePhoto.mock.calls).toEqual([['photo.a', JPEG_BYTES, 'v1']]);
   });
 
   it('removes a record by id', async () => {
@@ -78,7 +78,7 @@ describe('errors', () => {
     ['fetchRecords', () => cloudStore.read('a')],
     ['saveRecords', () => cloudStore.write('a', '{}', 'v1')],
     ['fetchPhoto', () => cloudStore.readPhoto('photo.a')],
-    ['savePhoto', () => cloudStore.writePhoto('photo.a', PHOTO_BYTES, 'v1')],
+    ['savePhoto', () => cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1')],
     ['deleteRecord', () => cloudStore.remove('photo.a')],
   ])('wraps a rejection of %s in a CloudError', async (functionName, callStore) => {
     const cause = createNativeError('networkUnavailable');
@@ -134,7 +134,7 @@ describe.each(['zoneNotFound', 'userDeletedZone'] as const)('a write on %s', (co
 
   it('creates the zone and retries a photo', async () => {
     nativeStore.savePhoto.mockRejectedValueOnce(error);
-    await cloudStore.writePhoto('photo.a', PHOTO_BYTES, 'v1');
+    await cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1');
     expect(nativeStore.createZone).toHaveBeenCalledTimes(1);
     expect(nativeStore.savePhoto).toHaveBeenCalledTimes(2);
   });

@@ -11,12 +11,15 @@ export interface Bounds {
   height: number;
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateNumber(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
-  return [interpolate(start[0], end[0], fraction), interpolate(start[1], end[1], fraction)];
+  return [
+    interpolateNumber(start[0], end[0], fraction),
+    interpolateNumber(start[1], end[1], fraction),
+  ];
 }
 
 export function getDistance(start: Point, end: Point): number {
@@ -67,7 +70,7 @@ export function getBounds(points: Point[]): Bounds {
 /** Returns `count` evenly spaced values from `start` to `end`, both included. */
 export function createRange(start: number, end: number, count: number): number[] {
   return Array.from({ length: count }, (_, index) =>
-    interpolate(start, end, index / Math.max(1, count - 1)),
+    interpolateNumber(start, end, index / Math.max(1, count - 1)),
   );
 }
 

@@ -1,4 +1,10 @@
-import { createRange, interpolate, rotatePoint, scalePoint, translatePoint } from './geometry';
+import {
+  createRange,
+  interpolateNumber,
+  rotatePoint,
+  scalePoint,
+  translatePoint,
+} from './geometry';
 import type { Point } from './geometry';
 import { drawPath, traceShape } from './markup';
 import type { Attributes } from './markup';
@@ -36,7 +42,9 @@ function measureHalfWidth(polygon: Point[], y: number): number {
     const end = polygon[(index + 1) % polygon.length];
     const fraction = (y - start[1]) / (end[1] - start[1]);
     const isCrossing = fraction >= 0 && fraction <= 1;
-    return isCrossing ? Math.max(halfWidth, interpolate(start[0], end[0], fraction)) : halfWidth;
+    return isCrossing
+      ? Math.max(halfWidth, interpolateNumber(start[0], end[0], fraction))
+      : halfWidth;
   }, 0);
 }
 
@@ -54,7 +62,7 @@ export function mapSurfacePoint(sclerite: Sclerite, point: Point): Point {
   const position = Math.min(Math.max(point[1], 0), 1) * WIDTH_TABLE_STEPS;
   const index = Math.min(Math.floor(position), WIDTH_TABLE_STEPS - 1);
   const { widthTable } = sclerite;
-  const width = interpolate(widthTable[index], widthTable[index + 1], position - index);
+  const width = interpolateNumber(widthTable[index], widthTable[index + 1], position - index);
   return mapProfilePoint(sclerite, scalePoint(point, width, 1));
 }
 

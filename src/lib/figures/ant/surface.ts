@@ -1,6 +1,6 @@
 import type { Anatomy } from './anatomy';
 import type { Body } from './body';
-import { createRange, interpolate, translatePoint } from './geometry';
+import { createRange, interpolateNumber, translatePoint } from './geometry';
 import type { Point } from './geometry';
 import { drawFill, drawStroke, traceCurve, traceLens, tracePolyline } from './markup';
 import { HIGHLIGHT_COLOR, INK_COLOR, isDarkColor } from './paint';
@@ -14,8 +14,8 @@ function getHaltonValue(index: number, base: number): number {
 
 export function scatterSurfacePoints(count: number): Point[] {
   return Array.from({ length: Math.round(count) }, (_, index) => [
-    interpolate(-0.9, 0.9, getHaltonValue(index + 1, 2)),
-    interpolate(0.08, 0.88, getHaltonValue(index + 1, 3)),
+    interpolateNumber(-0.9, 0.9, getHaltonValue(index + 1, 2)),
+    interpolateNumber(0.08, 0.88, getHaltonValue(index + 1, 3)),
   ]);
 }
 

@@ -8,20 +8,17 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
-interface ActionButtonProps extends Pick<
-  TouchTargetProps,
-  'label' | 'onPress' | 'isBusy' | 'className'
-> {
+interface ButtonProps extends Pick<TouchTargetProps, 'label' | 'onPress' | 'isBusy' | 'className'> {
   icon?: IconName;
   tone?: Tone;
 }
 
-export function ActionButton({
+export function Button({
   icon,
   tone = 'primary',
   className = '',
   ...targetProps
-}: ActionButtonProps): ReactNode {
+}: ButtonProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const palette = usePalette();
   return (

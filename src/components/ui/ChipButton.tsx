@@ -8,7 +8,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
-interface ChipProps extends Pick<TouchTargetProps, 'label' | 'onPress' | 'role' | 'isSelected'> {
+interface ChipButtonProps extends Pick<
+  TouchTargetProps,
+  'label' | 'onPress' | 'role' | 'isSelected'
+> {
   /** The visible text, where it differs from `label`. */
   text?: string;
   icon?: IconName;
@@ -16,7 +19,12 @@ interface ChipProps extends Pick<TouchTargetProps, 'label' | 'onPress' | 'role' 
   tone?: Tone;
 }
 
-export function Chip({ text, icon, tone = 'plain', ...targetProps }: ChipProps): ReactNode {
+export function ChipButton({
+  text,
+  icon,
+  tone = 'plain',
+  ...targetProps
+}: ChipButtonProps): ReactNode {
   const { foreground, background } = TONES[targetProps.isSelected ? 'primary' : tone];
   const palette = usePalette();
   return (
