@@ -1,2 +1,8 @@
-// Config plugins affect only native builds, which use the project root.
-module.exports = require('../app.json').expo;
+const { expo } = require('../app.json');
+
+// Config plugins and icons affect only native builds, which use the project root.
+module.exports = {
+  ...expo,
+  icon: undefined,
+  android: { package: expo.android.package },
+};

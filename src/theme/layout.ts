@@ -3,3 +3,5 @@ export const SCREEN_GUTTER = 16;
 export const CARD_INSET = 16;
 export const MIN_TOUCH_TARGET = 44;
 export const MIN_SCREEN_WIDTH = 320;
+/** In a wider window, such as an unfolded phone, the app is a centered column. */
+export const MAX_SCREEN_WIDTH = 480;

@@ -4,6 +4,7 @@ import { colorScheme } from 'nativewind';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { ScreenColumn } from '~/components/ui/ScreenColumn';
 import { ThemeScope } from '~/components/ui/ThemeScope';
 import { useSettingsStore } from '~/stores/settingsStore';
 import { PALETTES } from '~/theme/colors';
@@ -25,7 +26,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeScope scheme={scheme} className="flex-1">
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <ScreenColumn>{children}</ScreenColumn>
     </ThemeScope>
   );
 }

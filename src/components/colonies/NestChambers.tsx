@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FigureBackdrop } from '~/components/ui/FigureView';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { buildSoilFigure, CHAMBER_FRAMES, getNestTextColors } from '~/lib/figures/nest/nestFigure';
 import { SCREEN_GUTTER } from '~/theme/layout';
 import { STAGES, type Stage } from '~/types/records';
@@ -28,7 +29,8 @@ export function NestChambers({
   onSelectStage,
 }: NestChambersProps): ReactNode {
   const figure = useMemo(() => buildSoilFigure(skyPhase, season), [skyPhase, season]);
-  const { width, fontScale } = useWindowDimensions();
+  const width = useScreenWidth();
+  const { fontScale } = useWindowDimensions();
   const scaleX = (width - 2 * SCREEN_GUTTER) / figure.width;
   // On a narrow phone, and with large text, the soil deepens so that the text fits its chamber.
   const scaleY = Math.max(scaleX, Math.min(fontScale, MAX_CHAMBER_FONT_SCALE));

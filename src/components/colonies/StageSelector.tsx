@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { t } from '~/i18n';
 import { STAGES, type Stage } from '~/types/records';
 
@@ -15,7 +16,7 @@ interface StageSelectorProps {
 }
 
 export function StageSelector({ value, onChange }: StageSelectorProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const width = useScreenWidth();
   return (
     <View className="gap-1.5">
       <SegmentedControl

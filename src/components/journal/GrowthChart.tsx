@@ -3,6 +3,7 @@ import { useWindowDimensions, View, type GestureResponderEvent } from 'react-nat
 
 import { AxisLabel, MAX_AXIS_FONT_SCALE } from '~/components/ui/AxisLabel';
 import { SecondaryText } from '~/components/ui/SecondaryText';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { buildChartLayout, findNearestIndex } from '~/lib/journal/growthChart';
 import type { WorkerCount } from '~/lib/journal/workerCounts';
 import { CARD_INSET, SCREEN_GUTTER } from '~/theme/layout';
@@ -25,9 +26,8 @@ export function GrowthChart({
   selectedIndex,
   onSelectIndex,
 }: GrowthChartProps): ReactNode {
-  const window = useWindowDimensions();
-  const width = window.width - 2 * (SCREEN_GUTTER + CARD_INSET);
-  const fontScale = Math.min(window.fontScale, MAX_AXIS_FONT_SCALE);
+  const width = useScreenWidth() - 2 * (SCREEN_GUTTER + CARD_INSET);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const layout = useMemo(
     () => buildChartLayout(counts, { width, height: PLOT_HEIGHT, fontScale }),
     [counts, width, fontScale],

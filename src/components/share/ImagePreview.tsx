@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { SheetViewProps } from '~/components/sheet/SheetView';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { t } from '~/i18n';
 import { IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 
 import { ExportedSheet } from './ExportedSheet';
 
-const WINDOW_WIDTH_FRACTION = 0.74;
+const SCREEN_WIDTH_FRACTION = 0.74;
 
 export function ImagePreview({ model, layout }: SheetViewProps): ReactNode {
-  const window = useWindowDimensions();
+  const screenWidth = useScreenWidth();
   const { height, onLayout } = useLayoutSize();
-  const scale = Math.min(1, (WINDOW_WIDTH_FRACTION * window.width) / IMAGE_WIDTH);
+  const scale = Math.min(1, (SCREEN_WIDTH_FRACTION * screenWidth) / IMAGE_WIDTH);
 
   return (
     <ScrollView contentContainerClassName="items-center py-4">

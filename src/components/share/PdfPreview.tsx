@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText, FontScalingContext } from '~/components/ui/AppText';
 import { Caption } from '~/components/ui/Caption';
 import { Divider } from '~/components/ui/Divider';
 import { FigureView } from '~/components/ui/FigureView';
 import { ThemeScope } from '~/components/ui/ThemeScope';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { t } from '~/i18n';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
 
-const WINDOW_WIDTH_FRACTION = 0.8;
+const SCREEN_WIDTH_FRACTION = 0.8;
 const A4_HEIGHT_PER_WIDTH = Math.SQRT2;
 
 function listPageSections(model: SheetModel): { title: string }[][] {
@@ -23,7 +24,7 @@ function listPageSections(model: SheetModel): { title: string }[][] {
 
 /** A page-shaped card that lists what the PDF holds. */
 export function PdfPreview({ model }: { model: SheetModel }): ReactNode {
-  const width = WINDOW_WIDTH_FRACTION * useWindowDimensions().width;
+  const width = SCREEN_WIDTH_FRACTION * useScreenWidth();
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center py-4">
       <FontScalingContext value={false}>

@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 
 import { useActiveScheme } from '~/hooks/useTheme';
 
+import { ScreenColumn } from './ScreenColumn';
 import { ThemeScope } from './ThemeScope';
 
 interface ModalLayerProps {
@@ -23,7 +24,7 @@ export function ModalLayer({ onClose, children }: ModalLayerProps): ReactNode {
       onRequestClose={onClose}
     >
       <ThemeScope scheme={scheme} className="flex-1 bg-black/50">
-        {children}
+        <ScreenColumn>{children}</ScreenColumn>
       </ThemeScope>
     </Modal>
   );

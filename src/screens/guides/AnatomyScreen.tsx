@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { StackScreen } from '~/components/ui/Screen';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
 import { ANATOMY_PLATES } from '~/lib/guides/plates';
@@ -24,7 +25,7 @@ export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): Reac
   const scrollRef = useRef<ScrollView>(null);
   const viewport = useLayoutSize();
   const picker = useLayoutSize();
-  const plateSize = useWindowDimensions().width - 2 * SCREEN_GUTTER;
+  const plateSize = useScreenWidth() - 2 * SCREEN_GUTTER;
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isLargeText = useIsLargeText();
