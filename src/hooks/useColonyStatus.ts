@@ -14,13 +14,15 @@ export interface ColonyStatus {
   diapauseNote: string | null;
 }
 
+export function useIsJournalUnreadable(colonyId: string): boolean {
+  return usePersistenceStore((state) => isKeyUnreadable(state, getJournalKey(colonyId)));
+}
+
 export function useColonyStatus(colony: Colony): ColonyStatus {
   const today = useToday();
   const hemisphere = useSettingsStore((state) => state.hemisphere);
   const journal = useJournalStore((state) => selectJournal(state, colony.id));
-  const isJournalUnreadable = usePersistenceStore((state) =>
-    isKeyUnreadable(state, getJournalKey(colony.id)),
-  );
+  const isJournalUnreadable = useIsJournalUnreadable(colony.id);
   return {
     summary: isJournalUnreadable
       ? t('colonies.journalUnreadable')

@@ -10,6 +10,10 @@ interface PersistenceState {
 
 export const usePersistenceStore = create<PersistenceState>(() => ({ unreadableKeys: [] }));
 
+export function hasUnreadableKeys({ unreadableKeys }: PersistenceState): boolean {
+  return unreadableKeys.length > 0;
+}
+
 export function isKeyUnreadable({ unreadableKeys }: PersistenceState, key: string): boolean {
   return unreadableKeys.some((unreadableKey) => key.startsWith(unreadableKey));
 }

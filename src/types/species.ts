@@ -8,7 +8,7 @@ export const CASTES = ['queen', 'worker', 'male'] as const;
 
 // The text limits keep every sheet on two A4 pages.
 const paragraphSchema = z.string().min(60).max(380);
-const foundingStepSchema = z.string().min(20).max(170);
+const foundingStepSchema = z.string().min(20).max(150);
 
 const monthListSchema = z.array(z.number().int().min(1).max(12));
 const nestTemperatureSchema = z.number().min(10).max(40);

@@ -6,6 +6,7 @@ import { createColony, createEntry } from '../../dev/recordFactories';
 import {
   addCountEntry,
   getControl,
+  getLastAlert,
   launchApp,
   listLabels,
   NOW,
@@ -84,6 +85,44 @@ describe('form', () => {
     await addCountEntry('12.5', NOW);
 
     expect(screen.getByText('Enter a whole number, 0 or more')).toBeVisible();
+  });
+
+  test("a recent food brings its own amount, not the last feeding's", async () => {
+    await openJournal(
+      createEntry(colony.id, { type: 'feeding', food: 'Cricket', amount: 'Half' }),
+      createEntry(colony.id, {
+        type: 'feeding',
+        food: 'Honey',
+        amount: 'A drop',
+        at: NOW.toISOString(),
+      }),
+    );
+    await pressControl('Add entry');
+
+    await pressControl('Cricket');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('Half');
+  });
+
+  test("saving asks before it drops another type's text", async () => {
+    await openJournal();
+    await openNewEntry('Note');
+    await typeText('Note text', 'First eggs');
+    await pressControl('Count', 'radio');
+    await typeText('Workers', '5');
+
+    await pressControl('Save');
+
+    expect(getLastAlert().title).toBe('Save only the count?');
+  });
+
+  test('a type filter does not hide a new entry of another type', async () => {
+    await openJournal();
+    await pressControl('Move', 'radio');
+
+    await addCountEntry('5', NOW);
+
+    expect(getControl('Count, 5 workers, Today')).toBeVisible();
   });
 
   test('text survives a change of type', async () => {

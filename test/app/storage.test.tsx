@@ -51,3 +51,12 @@ test('"Try again" loads the values whose read failed', async () => {
 
   expect(screen.queryByText(LOAD_FAILURE_TITLE)).toBeNull();
 });
+
+test('an unreadable colony list is not shown as an empty one', async () => {
+  await AsyncStorage.setItem('colonies', 'corrupt');
+
+  await launchApp();
+
+  expect(screen.queryByText('No colonies yet')).toBeNull();
+  expect(getControl('Add colony')).toBeDisabled();
+});

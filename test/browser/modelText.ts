@@ -12,7 +12,7 @@ function listTexts(value) {
 
 /** Line breaks and uppercase captions differ between the model and its rendering. */
 function normalizeText(text) {
-  return text.replace(/\s/g, '').toLowerCase();
+  return text.replace(/[\s\u2060]/g, '').toLowerCase();
 }
 
 /** The model's values and sentences that `renderedText` lacks. */

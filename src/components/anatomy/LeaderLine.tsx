@@ -1,68 +1,38 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '~/hooks/useTheme';
-import type { ZoomTransform } from '~/lib/zoom/zoomTransform';
-import type { AnatomyPart } from '~/types/anatomy';
-
-import { PinnedView } from './PinnedView';
+import { PinnedView, type PartPin } from './PinnedView';
 
 const DOT_SIZE = 5;
 const RING_SIZE = 16;
 
-export interface PartOverlayProps {
-  part: AnatomyPart;
-  plateSize: number;
-  transform: SharedValue<ZoomTransform>;
-  isSelected: boolean;
-}
+const styles = StyleSheet.create({ overlay: { justifyContent: 'center', pointerEvents: 'none' } });
 
-/** Joins a marker to a dot on its part. It is a view, because an SVG line would blur when zoomed. */
-export function LeaderLine({
-  part,
-  plateSize,
-  transform,
-  isSelected,
-}: PartOverlayProps): ReactNode {
-  const palette = usePalette();
-  const color = isSelected ? palette.accent : palette.onIllustration;
-  const thickness = isSelected ? 2 : 1;
-  const length = plateSize * Math.hypot(part.markerX - part.x, part.markerY - part.y);
-  const rotate = `${Math.atan2(part.markerY - part.y, part.markerX - part.x)}rad`;
-
-  const thicknessStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate }, { scaleY: 1 / transform.get().scale }],
-  }));
-  const lineStyle = {
-    left: (plateSize * (part.x + part.markerX) - length) / 2,
-    top: (plateSize * (part.y + part.markerY) - thickness) / 2,
-    width: length,
-    height: thickness,
-    backgroundColor: color,
-  };
+/** Joins a marker to a dot on its part, or to a ring that leaves the selected part visible. */
+export function LeaderLine({ pin, isSelected }: { pin: PartPin; isSelected: boolean }): ReactNode {
+  const { x, y, markerX, markerY } = pin.part;
+  const length = pin.plateSize * Math.hypot(markerX - x, markerY - y);
+  const midpoint = { x: (x + markerX) / 2, y: (y + markerY) / 2 };
+  const endClasses = isSelected
+    ? 'border-2 border-surface'
+    : 'border-[0.5px] border-onIllustration bg-surface';
 
   return (
     <>
-      <Animated.View style={[styles.line, lineStyle, thicknessStyle]} />
+      <PinnedView pin={pin} center={midpoint} size={length} style={styles.overlay}>
+        <View
+          className={isSelected ? 'h-0.5 bg-accent' : 'h-px bg-onIllustration'}
+          style={{ transform: [{ rotate: `${Math.atan2(markerY - y, markerX - x)}rad` }] }}
+        />
+      </PinnedView>
       <PinnedView
-        x={part.x * plateSize}
-        y={part.y * plateSize}
+        pin={pin}
+        center={pin.part}
         size={isSelected ? RING_SIZE : DOT_SIZE}
-        transform={transform}
-        style={[
-          styles.dot,
-          // A ring leaves the selected part visible.
-          isSelected
-            ? { borderColor: palette.surface, borderWidth: 2 }
-            : { borderColor: color, borderWidth: 0.5, backgroundColor: palette.surface },
-        ]}
-      />
+        style={styles.overlay}
+      >
+        <View className={`flex-1 rounded-full ${endClasses}`} />
+      </PinnedView>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { position: 'absolute', pointerEvents: 'none' },
-  dot: { borderRadius: RING_SIZE / 2, pointerEvents: 'none' },
-});

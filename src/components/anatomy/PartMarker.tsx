@@ -6,24 +6,19 @@ import { TouchTarget } from '~/components/ui/TouchTarget';
 import { t } from '~/i18n';
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
-import type { PartOverlayProps } from './LeaderLine';
-import { PinnedView } from './PinnedView';
+import { PinnedView, type PartPin } from './PinnedView';
 
-export function PartMarker({
-  part,
-  plateSize,
-  transform,
-  isSelected,
-  onPress,
-}: PartOverlayProps & { onPress(): void }): ReactNode {
+interface PartMarkerProps {
+  pin: PartPin;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function PartMarker({ pin, isSelected, onPress }: PartMarkerProps): ReactNode {
+  const { part } = pin;
   const colors = isSelected ? 'border-surface bg-accent' : 'border-onIllustration bg-surface';
   return (
-    <PinnedView
-      x={part.markerX * plateSize}
-      y={part.markerY * plateSize}
-      size={MIN_TOUCH_TARGET}
-      transform={transform}
-    >
+    <PinnedView pin={pin} center={{ x: part.markerX, y: part.markerY }} size={MIN_TOUCH_TARGET}>
       <TouchTarget
         label={t('anatomy.marker', { number: part.number, name: part.name.toLowerCase() })}
         isSelected={isSelected}

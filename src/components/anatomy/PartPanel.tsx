@@ -14,6 +14,8 @@ import { t } from '~/i18n';
 import type { AnatomyPart } from '~/types/anatomy';
 
 const TEXT_FIELDS = ['description', 'function'] as const;
+/** Fits three lines of each field. */
+const MIN_PANEL_HEIGHT = 262;
 
 interface PartPanelProps {
   parts: AnatomyPart[];
@@ -42,6 +44,7 @@ export function PartPanel({ parts, part, onChange }: PartPanelProps): ReactNode 
     <Animated.View entering={isMotionReduced ? FADE_IN : FadeInDown}>
       <BottomPanel
         title={part.name}
+        minHeight={MIN_PANEL_HEIGHT}
         badge={<NumberDisc number={part.number} tone="primary" />}
         onClose={() => onChange(null)}
         actions={

@@ -3,20 +3,48 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Point, ZoomTransform } from '~/lib/zoom/zoomTransform';
+import type { AnatomyPart } from '~/types/anatomy';
 
-interface PinnedViewProps extends Point {
-  size: number;
+export interface PartPin {
+  part: AnatomyPart;
+  plateSize: number;
   transform: SharedValue<ZoomTransform>;
+}
+
+interface PinnedViewProps {
+  pin: PartPin;
+  /** On the unzoomed plate, from 0 to 1. */
+  center: Point;
+  size: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** A square centered on a point of the plate, which keeps its size while the plate zooms. */
-export function PinnedView({ x, y, size, transform, style, children }: PinnedViewProps): ReactNode {
-  const sizeStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 / transform.get().scale }] }));
-  const frame = { left: x - size / 2, top: y - size / 2, width: size, height: size };
+/** A square that keeps its size, and its distance from its part, while the plate zooms. */
+export function PinnedView({ pin, center, size, style, children }: PinnedViewProps): ReactNode {
+  const { part, plateSize, transform } = pin;
+  const distanceX = (part.x - center.x) * plateSize;
+  const distanceY = (part.y - center.y) * plateSize;
+
+  const inverseZoomStyle = useAnimatedStyle(() => {
+    const scale = 1 / transform.get().scale;
+    return {
+      transform: [
+        { translateX: distanceX * (1 - scale) },
+        { translateY: distanceY * (1 - scale) },
+        { scale },
+      ],
+    };
+  });
+  const frame = {
+    left: center.x * plateSize - size / 2,
+    top: center.y * plateSize - size / 2,
+    width: size,
+    height: size,
+  };
+
   return (
-    <Animated.View style={[{ position: 'absolute' }, frame, style, sizeStyle]}>
+    <Animated.View style={[{ position: 'absolute' }, frame, style, inverseZoomStyle]}>
       {children}
     </Animated.View>
   );

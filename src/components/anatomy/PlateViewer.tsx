@@ -46,18 +46,14 @@ export function PlateViewer({
             {plate.parts.map((part) => (
               <LeaderLine
                 key={part.number}
-                part={part}
-                plateSize={size}
-                transform={transform}
+                pin={{ part, plateSize: size, transform }}
                 isSelected={part === selectedPart}
               />
             ))}
             {plate.parts.map((part) => (
               <PartMarker
                 key={part.number}
-                part={part}
-                plateSize={size}
-                transform={transform}
+                pin={{ part, plateSize: size, transform }}
                 isSelected={part === selectedPart}
                 onPress={() => onSelectPart(part)}
               />

@@ -6,7 +6,7 @@ import { Badge } from '~/components/ui/Badge';
 import { CARD_CLASSES } from '~/components/ui/Card';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { TouchTarget } from '~/components/ui/TouchTarget';
-import { useColonyStatus } from '~/hooks/useColonyStatus';
+import { useColonyStatus, useIsJournalUnreadable } from '~/hooks/useColonyStatus';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { findSpecies } from '~/lib/catalog/catalog';
@@ -19,6 +19,7 @@ import { StatusLines } from './StatusLines';
 export const ColonyCard = memo(function ColonyCard({ colony }: { colony: Colony }): ReactNode {
   const navigation = useStackNavigation();
   const status = useColonyStatus(colony);
+  const isJournalUnreadable = useIsJournalUnreadable(colony.id);
   const isLargeText = useIsLargeText();
   const species = findSpecies(colony.speciesId);
   const speciesName = species?.scientificName ?? t('colonies.unknownSpecies');
@@ -35,7 +36,7 @@ export const ColonyCard = memo(function ColonyCard({ colony }: { colony: Colony 
         {!isLargeText && <ColonyPicture colony={colony} size={68} />}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="title" className="shrink">
+            <AppText variant="title" className="max-w-full">
               {colony.name}
             </AppText>
             <Badge label={stageName} tone="neutral" />
@@ -46,7 +47,7 @@ export const ColonyCard = memo(function ColonyCard({ colony }: { colony: Colony 
           <StatusLines {...status} />
         </View>
       </TouchTarget>
-      {colony.stage !== 'Archived' && (
+      {colony.stage !== 'Archived' && !isJournalUnreadable && (
         <RoundButton
           icon="restaurant-outline"
           tone="accent"

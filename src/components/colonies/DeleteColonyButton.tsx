@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '~/components/ui/RoundButton';
-import { getJournalKey } from '~/db/keys';
+import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import { listEntries } from '~/lib/journal/entries';
@@ -9,23 +9,29 @@ import { listPhotoPaths } from '~/lib/journal/photoPaths';
 import { reportSaveError, showToast } from '~/services/feedback';
 import { deleteColony } from '~/stores/deleteColony';
 import { getJournal } from '~/stores/journalStore';
-import { isKeyUnreadable, usePersistenceStore } from '~/stores/persistence';
 import type { Colony } from '~/types/records';
+
+function describeLoss(colony: Colony): string {
+  const entries = listEntries(getJournal(colony.id));
+  const photoCount = listPhotoPaths([colony, ...entries]).length;
+  if (entries.length + photoCount === 0) return t('colonies.deleteEmptyDetail');
+  return t('colonies.deleteDetail', {
+    entries: t('colonies.entryCount', { count: entries.length }),
+    photos: t('colonies.photoCount', { count: photoCount }),
+  });
+}
 
 export function DeleteColonyButton({ colony }: { colony: Colony }): ReactNode {
   const { dialogService, photoService } = useServices();
+  const isJournalUnreadable = useIsJournalUnreadable(colony.id);
 
   async function confirmDeletion(): Promise<void> {
-    if (isKeyUnreadable(usePersistenceStore.getState(), getJournalKey(colony.id))) {
+    if (isJournalUnreadable) {
       return showToast('error', t('colonies.deleteUnreadable'));
     }
-    const entries = listEntries(getJournal(colony.id));
     const isConfirmed = await dialogService.requestConfirmation({
       title: t('colonies.deleteTitle', { name: colony.name }),
-      message: t('colonies.deleteDetail', {
-        entries: t('colonies.entryCount', { count: entries.length }),
-        photos: t('colonies.photoCount', { count: listPhotoPaths([colony, ...entries]).length }),
-      }),
+      message: describeLoss(colony),
       confirmLabel: t('common.delete'),
       cancelLabel: t('common.cancel'),
     });

@@ -3,27 +3,37 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import type { EntryFormValues } from '~/lib/forms/entryForm';
-import { listRecentFoods } from '~/lib/journal/recentFoods';
+import { listRecentFoods, type RecentFood } from '~/lib/journal/recentFoods';
 import { useJournalStore } from '~/stores/journalStore';
 
-function getRecentFoods(colonyId: string): string[] {
+function getRecentFoods(colonyId: string): RecentFood[] {
   return listRecentFoods(useJournalStore.getState().journals, colonyId);
 }
 
 export function RecentFoodChips({ colonyId }: { colonyId: string }): ReactNode {
   // Read once, so that the chips do not reorder while the form closes after a save.
   const [foods] = useState(() => getRecentFoods(colonyId));
-  const { setValue } = useFormContext<EntryFormValues>();
+  const { getValues, setValue } = useFormContext<EntryFormValues>();
   const selectedFood = useWatch<EntryFormValues, 'food'>({ name: 'food' });
+
+  function selectFood({ food, amount }: RecentFood): void {
+    // The previous food's amount must not carry over, but one that the user typed stays.
+    const currentAmount = getValues('amount');
+    const isTyped =
+      currentAmount !== '' && foods.every((recent) => recent.amount !== currentAmount);
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('food', food, options);
+    if (!isTyped) setValue('amount', amount, options);
+  }
 
   return (
     <ChipGroup>
-      {foods.map((food) => (
+      {foods.map(({ food, amount }) => (
         <ChipButton
           key={food}
           label={food}
           isSelected={food === selectedFood}
-          onPress={() => setValue('food', food, { shouldDirty: true, shouldValidate: true })}
+          onPress={() => selectFood({ food, amount })}
         />
       ))}
     </ChipGroup>

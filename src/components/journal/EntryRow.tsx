@@ -8,6 +8,7 @@ import { IconDisc } from '~/components/ui/IconDisc';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useToday } from '~/hooks/useClock';
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
 import { t } from '~/i18n';
 import { describeEntry } from '~/lib/journal/describeEntry';
@@ -27,6 +28,7 @@ const ENTRY_ICONS: Record<EntryType, IconName> = {
 
 export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry }): ReactNode {
   const navigation = useStackNavigation();
+  const isLargeText = useIsLargeText();
   const photoUri = useStoredPhotoUri(entry.photoPath);
   const date = formatRelativeDate(new Date(entry.at), useToday());
   const { title, detail } = describeEntry(entry);
@@ -43,7 +45,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry 
       >
         <IconDisc icon={ENTRY_ICONS[entry.type]} tone="accent" />
         <View className="flex-1 justify-center">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className={isLargeText ? '' : 'flex-row justify-between gap-2'}>
             <AppText variant="label" className="shrink" numberOfLines={2}>
               {title}
             </AppText>

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { ChipButton } from '~/components/ui/ChipButton';
-import { ChipScroller } from '~/components/ui/ChipScroller';
+import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import { t } from '~/i18n';
 import { ENTRY_TYPES, type EntryType } from '~/types/records';
 
@@ -24,11 +23,11 @@ export function EntryTypeFilter({ value, onChange }: EntryTypeFilterProps): Reac
     />
   ));
   return (
-    <View className="-mx-4 gap-0.5">
-      <AppText role="heading" variant="title" className="px-4">
+    <View className="gap-0.5">
+      <AppText role="heading" variant="title">
         {t('journal.title')}
       </AppText>
-      <ChipScroller rows={[chips]} />
+      <ChipGroup>{chips}</ChipGroup>
     </View>
   );
 }

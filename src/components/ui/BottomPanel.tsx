@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 
@@ -18,6 +19,8 @@ interface BottomPanelProps {
   badge?: ReactNode;
   /** Shown before the close button. */
   actions?: ReactNode;
+  /** Keeps the header in place while the content changes. */
+  minHeight?: number;
   onClose(): void;
   children: ReactNode;
 }
@@ -27,12 +30,14 @@ export function BottomPanel({
   title,
   badge,
   actions,
+  minHeight = 0,
   onClose,
   children,
 }: BottomPanelProps): ReactNode {
   const { dialogService } = useServices();
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const isLargeText = useIsLargeText();
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
@@ -48,14 +53,14 @@ export function BottomPanel({
       collapsable={false}
       onAccessibilityEscape={onClose}
       className="-mx-px rounded-t-3xl border border-b-0 border-border bg-surface"
-      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+      style={{ maxHeight, minHeight: Math.min(minHeight + bottom, maxHeight) }}
     >
       <View className="flex-row flex-wrap items-center pl-4 pr-2 pt-2">
         <View
           ref={titleRef}
           accessible
           role="heading"
-          className="max-w-full flex-row items-center gap-2.5 py-1"
+          className={`flex-row items-center gap-2.5 ${isLargeText ? 'max-w-full' : 'flex-1'}`}
         >
           {badge}
           <AppText variant="title" className="shrink">

@@ -43,5 +43,5 @@ export function ChipButton({
 }
 
 export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
-  return <View className="flex-row flex-wrap gap-x-1.5">{children}</View>;
+  return <View className="flex-row flex-wrap gap-x-[5px]">{children}</View>;
 }

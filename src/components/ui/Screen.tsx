@@ -55,7 +55,12 @@ export function StackScreen({
         <RoundButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
         <View className="flex-1 px-1.5">
           {title !== undefined && (
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              numberOfLines={2}
+            >
               {title}
             </AppText>
           )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
@@ -13,7 +13,7 @@ export interface TouchTargetProps {
   isDisabled?: boolean;
   isBusy?: boolean;
   className?: string;
-  style?: StyleProp<ViewStyle>;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
@@ -43,7 +43,7 @@ export function TouchTarget({
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       className={`active:opacity-60 ${isDisabled ? 'opacity-40' : ''} ${className}`}
-      style={[MIN_SIZE, style]}
+      style={{ ...MIN_SIZE, ...style }}
     >
       {children}
     </Pressable>

@@ -27,6 +27,7 @@ export const colonies = {
   deleteTitle: 'Delete {{name}}?',
   deleteDetail:
     'Its {{entries}} and {{photos}} will be deleted with it. To keep them, set the stage to Archived instead.',
+  deleteEmptyDetail: 'It has no entries or photos. To keep it, set the stage to Archived instead.',
   deleteUnreadable:
     'A colony cannot be deleted while its journal cannot be read. You can archive it.',
   entryCount_one: '{{count, number}} entry',

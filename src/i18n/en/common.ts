@@ -25,6 +25,7 @@ export const errors = {
   loadTitle: 'Some saved data could not be read',
   loadDetail:
     'It has been left untouched, and the rest works as usual. If a newer Nanitic saved it, update the app.',
+  loadRetryFailed: 'The data still cannot be read',
   storage: {
     writeFailed: 'Could not save. Check that your phone has free space, then try again.',
     unreadable: 'Not saved, because it would replace saved data that could not be read.',

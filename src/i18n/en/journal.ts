@@ -19,6 +19,8 @@ export const journal = {
     note: 'Add a note',
   },
   moved: 'Moved nest',
+  moveTo: 'To {{toNest}}',
+  moveFromTo: '{{fromNest}} → {{toNest}}',
   viewPhoto: 'View photo',
   photoMissing: 'This photo is not on this phone',
   workers_one: '{{count, number}} worker',

@@ -104,3 +104,15 @@ export function createEntryFormValues(type: EntryType, journal: Journal): EntryF
     fromNest: findLatestEntry(journal, 'move')?.toNest,
   });
 }
+
+/** Leaves out `type`, since a change of type alone is nothing that the user could lose. */
+export function listEditedFields(
+  values: EntryFormValues,
+  initialValues: EntryFormValues,
+): string[] {
+  const names = Object.keys(values) as (keyof EntryFormValues)[];
+  return names.filter(
+    (name) =>
+      name !== 'type' && JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
+  );
+}

@@ -14,7 +14,7 @@ function describeWorkers(journal: Journal): string | null {
 }
 
 /** A claustral queen lives on her reserves until her first workers appear. */
-function isClaustralWithoutWorkers(colony: Colony, journal: Journal): boolean {
+export function needsNoFood(colony: Colony, journal: Journal): boolean {
   return (
     colony.stage === 'Founding' &&
     findSpecies(colony.speciesId)?.foundingType === 'claustral' &&
@@ -26,9 +26,7 @@ function describeFeeding(colony: Colony, journal: Journal, today: Date): string 
   if (colony.stage === 'Archived') return null;
   const feeding = findLatestEntry(journal, 'feeding');
   if (!feeding) {
-    return t(
-      isClaustralWithoutWorkers(colony, journal) ? 'colonies.noFoodNeeded' : 'colonies.notFed',
-    );
+    return t(needsNoFood(colony, journal) ? 'colonies.noFoodNeeded' : 'colonies.notFed');
   }
   const dayCount = differenceInCalendarDays(today, feeding.at);
   return dayCount <= 0 ? t('colonies.fedToday') : t('colonies.fedDaysAgo', { count: dayCount });

@@ -16,8 +16,8 @@ function describeBrood(entry: JournalEntry): string | null {
   return counts.length > 0 ? counts.join(' · ') : null;
 }
 
-function describeMove({ fromNest, toNest }: JournalEntry): string | null {
-  return fromNest === null ? toNest : `${fromNest} → ${toNest ?? ''}`;
+function describeMove({ fromNest, toNest }: JournalEntry): string {
+  return t(fromNest === null ? 'journal.moveTo' : 'journal.moveFromTo', { fromNest, toNest });
 }
 
 export function describeEntry(entry: JournalEntry): EntryDescription {

@@ -11,11 +11,13 @@ test("the colony's own foods precede those of other colonies", () => {
     own: createFeedings('own', ['Honey']),
   };
 
-  expect(listRecentFoods(journals, 'own')).toEqual(['Honey', 'Seeds']);
+  expect(listRecentFoods(journals, 'own').map(({ food }) => food)).toEqual(['Honey', 'Seeds']);
 });
 
 test('foods that differ only in letter case are listed once', () => {
-  expect(listRecentFoods({ own: createFeedings('own', ['Honey', 'honey']) }, 'own')).toEqual([
-    'Honey',
-  ]);
+  expect(
+    listRecentFoods({ own: createFeedings('own', ['Honey', 'honey']) }, 'own').map(
+      ({ food }) => food,
+    ),
+  ).toEqual(['Honey']);
 });

@@ -5,20 +5,28 @@ const MAX_FOOD_COUNT = 8;
 const OWN_ENTRY_COUNT = 60;
 const OTHER_ENTRY_COUNT = 5;
 
+export interface RecentFood {
+  food: string;
+  /** The amount that this colony last got of the food; empty if it never had it. */
+  amount: string;
+}
+
 /** Distinct foods, ignoring letter case: the colony's own first, then those of other colonies. */
 export function listRecentFoods(
   journals: Readonly<Record<string, Journal>>,
   colonyId: string,
-): string[] {
+): RecentFood[] {
   const ownRecords = journals[colonyId]?.slice(0, OWN_ENTRY_COUNT) ?? [];
   const otherRecords = sortJournal(
     Object.values(journals).flatMap((journal) => journal.slice(0, OTHER_ENTRY_COUNT)),
   );
 
-  const foodsByKey = new Map<string, string>();
-  for (const { food } of listEntries([...ownRecords, ...otherRecords], 'feeding')) {
-    if (food !== null && !foodsByKey.has(food.toLowerCase()))
-      foodsByKey.set(food.toLowerCase(), food);
+  const foodsByKey = new Map<string, RecentFood>();
+  for (const entry of listEntries([...ownRecords, ...otherRecords], 'feeding')) {
+    const { food } = entry;
+    if (food === null || foodsByKey.has(food.toLowerCase())) continue;
+    const amount = entry.colonyId === colonyId ? entry.amount : null;
+    foodsByKey.set(food.toLowerCase(), { food, amount: amount ?? '' });
   }
   return [...foodsByKey.values()].slice(0, MAX_FOOD_COUNT);
 }

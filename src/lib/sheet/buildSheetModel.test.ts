@@ -18,13 +18,13 @@ const SPECIES = {
   nuptialFlightMonths: [7, 8],
 };
 
-/** No-break spaces become plain ones, which keeps the expected values readable. */
+/** Drops the line break controls, which keeps the expected values readable. */
 function buildModel(speciesOverrides, optionOverrides) {
   const model = buildSheetModel(
     { ...SPECIES, ...speciesOverrides },
     { ...SCREEN_OPTIONS, ...optionOverrides },
   );
-  return JSON.parse(JSON.stringify(model).replaceAll('\u00a0', ' '));
+  return JSON.parse(JSON.stringify(model).replaceAll('\u00a0', ' ').replaceAll('\u2060', ''));
 }
 
 describe('temperature', () => {

@@ -7,11 +7,15 @@ import { SheetView } from '~/components/sheet/SheetView';
 import { BottomBar } from '~/components/ui/BottomBar';
 import { Button } from '~/components/ui/Button';
 import { StackScreen } from '~/components/ui/Screen';
+import { useScrollTitle } from '~/hooks/useScrollTitle';
 import { useSheetModel } from '~/hooks/useSheetModel';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
 import { getSpecies } from '~/lib/catalog/catalog';
 import type { StackScreenProps } from '~/navigation/routes';
+
+/** Under the portrait. */
+const NAME_OFFSET = 250;
 
 export function SpeciesSheetScreen({
   route,
@@ -19,12 +23,20 @@ export function SpeciesSheetScreen({
 }: StackScreenProps<'SpeciesSheet'>): ReactNode {
   const { speciesId } = route.params;
   const model = useSheetModel(speciesId, 'screen');
+  const { title, onScroll } = useScrollTitle(model.heading.scientificName, NAME_OFFSET);
   useTrackedVisit('sheet_opened');
 
   return (
     <DefinitionProvider>
-      <StackScreen accessory={<FavoriteToggle species={getSpecies(speciesId)} hasDisc />}>
-        <ScrollView contentContainerClassName="px-4 pb-4">
+      <StackScreen
+        title={title}
+        accessory={<FavoriteToggle species={getSpecies(speciesId)} hasDisc />}
+      >
+        <ScrollView
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          contentContainerClassName="px-4 pb-4"
+        >
           <SheetView model={model} layout="whole" />
         </ScrollView>
         <BottomBar>

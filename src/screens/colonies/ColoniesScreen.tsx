@@ -9,15 +9,18 @@ import { StageFilterBar } from '~/components/colonies/StageFilterBar';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { TabScreen } from '~/components/ui/Screen';
+import { COLONIES_KEY } from '~/db/keys';
 import { t } from '~/i18n';
 import { countColoniesByStage, listColonies } from '~/lib/journal/colonies';
 import { useStackNavigation } from '~/navigation/routes';
 import { useColonyStore } from '~/stores/colonyStore';
+import { isKeyUnreadable, usePersistenceStore } from '~/stores/persistence';
 import type { Colony, Stage } from '~/types/records';
 
 export function ColoniesScreen(): ReactNode {
   const navigation = useStackNavigation();
   const records = useColonyStore((state) => state.records);
+  const isListUnreadable = usePersistenceStore((state) => isKeyUnreadable(state, COLONIES_KEY));
   const [stage, setStage] = useState<Stage | null>(null);
   const listRef = useRef<FlatList<Colony>>(null);
   useScrollToTop(listRef);
@@ -32,11 +35,36 @@ export function ColoniesScreen(): ReactNode {
     navigation.navigate('ColonyForm', {});
   }
 
+  const emptyState =
+    stage === null ? (
+      <EmptyState
+        illustration="no-colonies"
+        title={t('colonies.empty')}
+        actionLabel={t('colonies.addFirst')}
+        onAction={addColony}
+      />
+    ) : (
+      <EmptyState
+        illustration="empty-chamber"
+        title={t('colonies.emptyStage', {
+          stage: t(`colonies.stage.${stage}`).toLowerCase(),
+        })}
+        actionLabel={t('colonies.showAll')}
+        onAction={clearFilter}
+      />
+    );
+
   return (
     <TabScreen
       title={t('tabs.Colonies')}
       accessory={
-        <RoundButton icon="add" tone="primary" label={t('colonies.add')} onPress={addColony} />
+        <RoundButton
+          icon="add"
+          tone="primary"
+          label={t('colonies.add')}
+          isDisabled={isListUnreadable}
+          onPress={addColony}
+        />
       }
     >
       <FlatList
@@ -60,25 +88,7 @@ export function ColoniesScreen(): ReactNode {
             />
           </>
         }
-        ListEmptyComponent={
-          stage === null ? (
-            <EmptyState
-              illustration="no-colonies"
-              title={t('colonies.empty')}
-              actionLabel={t('colonies.addFirst')}
-              onAction={addColony}
-            />
-          ) : (
-            <EmptyState
-              illustration="empty-chamber"
-              title={t('colonies.emptyStage', {
-                stage: t(`colonies.stage.${stage}`).toLowerCase(),
-              })}
-              actionLabel={t('colonies.showAll')}
-              onAction={clearFilter}
-            />
-          )
-        }
+        ListEmptyComponent={isListUnreadable ? null : emptyState}
       />
     </TabScreen>
   );

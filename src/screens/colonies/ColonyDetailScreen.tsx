@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { ColonyHeader } from '~/components/colonies/ColonyHeader';
 import { DeleteColonyButton } from '~/components/colonies/DeleteColonyButton';
+import { LoadFailureNotice } from '~/components/colonies/LoadFailureNotice';
 import { StageSelector } from '~/components/colonies/StageSelector';
 import { EntryRow } from '~/components/journal/EntryRow';
 import { EntryTypeFilter } from '~/components/journal/EntryTypeFilter';
@@ -13,8 +14,11 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
+import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
+import { useScrollTitle } from '~/hooks/useScrollTitle';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
+import { needsNoFood } from '~/lib/journal/colonyStatus';
 import { listEntries } from '~/lib/journal/entries';
 import { listWorkerCounts } from '~/lib/journal/workerCounts';
 import type { StackScreenProps } from '~/navigation/routes';
@@ -22,6 +26,8 @@ import { playLightHaptic, reportSaveError } from '~/services/feedback';
 import { selectColony, setColonyStage, useColonyStore } from '~/stores/colonyStore';
 import { selectJournal, useJournalStore } from '~/stores/journalStore';
 import type { EntryType, Stage } from '~/types/records';
+
+const NAME_OFFSET = 40;
 
 export function ColonyDetailScreen({
   route,
@@ -33,6 +39,8 @@ export function ColonyDetailScreen({
   const journal = useJournalStore((state) => selectJournal(state, colonyId));
   const workerCounts = useMemo(() => listWorkerCounts(journal), [journal]);
   const [typeFilter, setTypeFilter] = useState<EntryType | null>(null);
+  const isJournalUnreadable = useIsJournalUnreadable(colonyId);
+  const { title, onScroll } = useScrollTitle(colony?.name, NAME_OFFSET);
   const isFocused = useIsFocused();
 
   // The screen closes once its colony is deleted, here or on another device.
@@ -46,12 +54,15 @@ export function ColonyDetailScreen({
     setColonyStage(photoService, colonyId, stage).then(playLightHaptic, reportSaveError);
   }
 
-  function addEntry(type: EntryType | null): void {
-    navigation.navigate('EntryForm', { colonyId, type: type ?? undefined });
+  function addEntry(type: EntryType): void {
+    // The user can change the type in the form, and the filter would then hide the new entry.
+    setTypeFilter(null);
+    navigation.navigate('EntryForm', { colonyId, type });
   }
 
   return (
     <StackScreen
+      title={title}
       accessory={
         <>
           <RoundButton
@@ -68,32 +79,45 @@ export function ColonyDetailScreen({
         renderItem={({ item }) => <EntryRow entry={item} />}
         contentContainerClassName="gap-2 px-4 pb-4"
         windowSize={7}
+        onScroll={onScroll}
         ListHeaderComponent={
           <View className="gap-3.5">
             <ColonyHeader colony={colony} />
             <StageSelector value={colony.stage} onChange={changeStage} />
-            <GrowthCard counts={workerCounts} onAddCount={() => addEntry('count')} />
-            <EntryTypeFilter value={typeFilter} onChange={setTypeFilter} />
+            {isJournalUnreadable ? (
+              <LoadFailureNotice />
+            ) : (
+              <>
+                <GrowthCard counts={workerCounts} onAddCount={() => addEntry('count')} />
+                <EntryTypeFilter value={typeFilter} onChange={setTypeFilter} />
+              </>
+            )}
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            illustration="empty-journal"
-            title={t(`journal.empty.${typeFilter ?? 'all'}`)}
-            actionLabel={t(`journal.addFirst.${typeFilter ?? 'note'}`)}
-            actionTone="accent"
-            onAction={() => addEntry(typeFilter ?? 'note')}
-          />
+          isJournalUnreadable ? null : (
+            <EmptyState
+              illustration="empty-journal"
+              title={t(`journal.empty.${typeFilter ?? 'all'}`)}
+              actionLabel={t(`journal.addFirst.${typeFilter ?? 'note'}`)}
+              actionTone="accent"
+              onAction={() => addEntry(typeFilter ?? 'note')}
+            />
+          )
         }
       />
-      <BottomBar>
-        <Button
-          label={t('journal.add')}
-          icon="add"
-          className="flex-1"
-          onPress={() => addEntry(typeFilter)}
-        />
-      </BottomBar>
+      {!isJournalUnreadable && (
+        <BottomBar>
+          <Button
+            label={t('journal.add')}
+            icon="add"
+            className="flex-1"
+            onPress={() =>
+              addEntry(typeFilter ?? (needsNoFood(colony, journal) ? 'note' : 'feeding'))
+            }
+          />
+        </BottomBar>
+      )}
     </StackScreen>
   );
 }

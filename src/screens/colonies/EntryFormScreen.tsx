@@ -16,6 +16,7 @@ import { t } from '~/i18n';
 import {
   createEntryFormValues,
   entryFormSchema,
+  listEditedFields,
   toEntryFormValues,
   type EntryFormValues,
   type EntryInput,
@@ -50,17 +51,29 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
     mode: 'onChange',
   });
   const { control } = form;
-  const { dirtyFields, isSubmitting } = useFormState({ control });
+  const { isSubmitting } = useFormState({ control });
   const [type, photo] = useWatch({ control, name: ['type', 'photo'] });
-  // A change of type alone is nothing that the user could lose.
-  const hasInput = Object.entries(dirtyFields).some(
-    ([name, isDirty]) => isDirty && name !== 'type',
-  );
-  const commitForm = useFormExit(hasInput || params.draftValues !== undefined);
+  const editedFields = useWatch({
+    control,
+    compute: (values) => listEditedFields(values, defaultValues),
+  });
+  const commitForm = useFormExit(editedFields.length > 0 || params.draftValues !== undefined);
   usePickedPhotoCleanup(photo);
 
-  function submitEntry(input: EntryInput): Promise<void> {
-    return commitForm(async () => {
+  /** `input` has only the selected type's fields, so saving drops what was typed for another. */
+  async function confirmDroppedInput(input: EntryInput): Promise<boolean> {
+    if (editedFields.every((name) => name in input)) return true;
+    return dialogService.requestConfirmation({
+      title: t('forms.saveOneTypeTitle', { type: t(`journal.type.${input.type}`).toLowerCase() }),
+      message: t('forms.saveOneTypeDetail'),
+      confirmLabel: t('common.save'),
+      cancelLabel: t('forms.keepEditing'),
+    });
+  }
+
+  async function submitEntry(input: EntryInput): Promise<void> {
+    if (!(await confirmDroppedInput(input))) return;
+    await commitForm(async () => {
       await saveEntry(photoService, { id, colonyId }, input);
       if (isNew) analytics.track('entry_created');
     }, navigation.goBack);

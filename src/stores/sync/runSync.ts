@@ -7,7 +7,7 @@ import { createTimeoutCloudStore } from '~/lib/sync/timeoutCloudStore';
 import { CloudError, isQuotaError, type CloudStore } from '~/types/cloud';
 import type { PhotoService } from '~/types/photos';
 
-import { usePersistenceStore } from '../persistence';
+import { hasUnreadableKeys, usePersistenceStore } from '../persistence';
 import { getLocalItems, mergeCloudItems, storeCloudPhoto } from './localItems';
 import { readSyncState, updateSyncState } from './syncState';
 import type { SyncOutcome } from './syncStore';
@@ -86,7 +86,7 @@ export async function runSync(
     await verifyAccount(cloudStore);
 
     if (deferredErrors.length > 0) return toSyncOutcome(deferredErrors[0]);
-    if (usePersistenceStore.getState().unreadableKeys.length > 0) {
+    if (hasUnreadableKeys(usePersistenceStore.getState())) {
       return { status: 'failed', reason: 'localStorage' };
     }
     return { status: 'complete', skippedCount: skippedVersions.size };
