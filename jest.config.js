@@ -40,7 +40,9 @@ function createProject(platform, testMatch) {
 
 // Suites whose behavior depends on the platform run under both presets; the rest run once.
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // With a cold cache, a suite's first test also waits for React Native's lazy modules to compile.
+  testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.{js,ts,tsx}']),
     createProject('android', [

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
+import { ChipButton } from '~/components/ui/ChipButton';
+import { ChipScroller } from '~/components/ui/ChipScroller';
 import { t } from '~/i18n';
 import { ENTRY_TYPES, type EntryType } from '~/types/records';
 
@@ -23,11 +24,11 @@ export function EntryTypeFilter({ value, onChange }: EntryTypeFilterProps): Reac
     />
   ));
   return (
-    <View className="gap-0.5">
-      <AppText role="heading" variant="title">
+    <View className="-mx-4 gap-0.5">
+      <AppText role="heading" variant="title" className="px-4">
         {t('journal.title')}
       </AppText>
-      <ChipGroup>{chips}</ChipGroup>
+      <ChipScroller rows={[chips]} />
     </View>
   );
 }

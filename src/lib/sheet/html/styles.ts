@@ -80,14 +80,15 @@ path[fill^='url'] { paint-order: stroke }
 const CARE_PAGE_RULES = `
 .running-head { display: flex; align-items: baseline; justify-content: space-between; padding-bottom: 8px; border-bottom: 2px solid ${colors.accent} }
 .running-head .name { font-size: 22px; line-height: 28px }
-.columns { display: flex; gap: 32px; font-size: 13.5px; line-height: 20px }
+.columns { display: flex; gap: 30px; line-height: 19px; text-wrap: pretty }
 .columns > div { flex: 1 1 0; min-width: 0 }
+.columns > div + div { flex-grow: 1.2 }
 .care h2 { margin: 14px 0 4px; color: ${colors.accent}; font-size: 14px; font-weight: 700 }
 .steps li { display: flex; gap: 10px; margin-top: 7px }
-.steps b { flex: none; width: 20px; height: 20px; border-radius: 10px; font-size: 11px; text-align: center }
+.steps b { flex: none; width: 20px; height: 20px; border-radius: 10px; font-size: 11px; line-height: 20px; text-align: center }
 .terms { margin-top: 10px; padding: 10px 16px 12px; border-radius: 14px; background: ${colors.illustrationBackground}; color: ${colors.onIllustration}; font-size: 11.5px }
 .care .terms h2 { margin: 0 0 2px; color: inherit; font-size: 12.5px }
-.terms div { display: grid; grid-template-columns: 1fr 1fr; column-gap: 32px }
+.terms div { display: grid; grid-template-columns: 1fr 1.21fr; column-gap: 30px }
 .page > .notes { display: flex; flex: 1 1 0; flex-direction: column; min-height: 68px; margin-bottom: 12px; overflow: hidden }
 .notes div { flex: none; height: 28px; border-bottom: 1px solid ${RULE_COLOR} }`;
 
