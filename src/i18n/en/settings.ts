@@ -44,7 +44,7 @@ export const backup = {
     'Colonies, entries and favorites go to your Google account’s backup when it is turned on in your phone’s settings. Android runs it about once a day and does not tell apps when.',
   systemPhotos: 'Photos are not in that backup',
   systemPhotosDetail:
-    'Android stops an app’s whole backup above 25 MB. Photos do come along when you copy your data straight from this phone to a new one.',
+    'Android stops an app’s whole backup above 25 MB. From Android 9 on, photos do come along when you copy your data straight from this phone to a new one.',
 };
 
 export const tips = {

@@ -15,19 +15,15 @@ import { commitEntries, getJournal, useJournalStore } from '../journalStore';
 // A change replaces one list of records, so a sync after an edit derives only that list's items.
 const itemsByRecordList = new WeakMap<object, LocalItem[]>();
 
+function toLocalItem(item: SyncItem): LocalItem {
+  return { item, cloudId: getCloudId(item), version: serializeVersion(item.record) };
+}
+
 export function getLocalItems(): Map<string, LocalItem> {
   const itemsById = new Map<string, LocalItem>();
 
   function addRecords<T>(records: readonly T[], toSyncItem: (record: T) => SyncItem): void {
-    const items =
-      itemsByRecordList.get(records) ??
-      records
-        .map(toSyncItem)
-        .map((item) => ({
-          item,
-          cloudId: getCloudId(item),
-          version: serializeVersion(item.record),
-        }));
+    const items = itemsByRecordList.get(records) ?? records.map(toSyncItem).map(toLocalItem);
     itemsByRecordList.set(records, items);
     items.forEach((localItem) => itemsById.set(localItem.cloudId, localItem));
   }
