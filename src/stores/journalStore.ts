@@ -15,7 +15,7 @@ import { commitWithPhoto, removeDroppedPhotos } from './photoFiles';
 
 interface JournalState {
   /** By colony id. A journal may arrive from the cloud before its colony does. */
-  journals: Readonly<Record<string, Journal>>;
+  journals: ReadonlyMap<string, Journal>;
 }
 
 type EntryKey = Pick<EntryRecord, 'id' | 'colonyId'>;
@@ -36,10 +36,10 @@ const EMPTY_ENTRY_FIELDS = {
   text: null,
 };
 
-export const useJournalStore = create<JournalState>(() => ({ journals: {} }));
+export const useJournalStore = create<JournalState>(() => ({ journals: new Map() }));
 
 export function selectJournal({ journals }: JournalState, colonyId: string): Journal {
-  return journals[colonyId] ?? EMPTY_JOURNAL;
+  return journals.get(colonyId) ?? EMPTY_JOURNAL;
 }
 
 export function getJournal(colonyId: string): Journal {
@@ -50,12 +50,12 @@ export async function loadJournals(): Promise<void> {
   const keys = await listKeys(JOURNAL_KEY_PREFIX).catch(() => null);
   setKeyReadable(JOURNAL_KEY_PREFIX, keys !== null);
   const journals = await Promise.all(
-    (keys ?? []).map(async (key) => [
+    (keys ?? []).map(async (key): Promise<[string, Journal]> => [
       key.slice(JOURNAL_KEY_PREFIX.length),
       await loadValue(key, EMPTY_JOURNAL),
     ]),
   );
-  useJournalStore.setState({ journals: Object.fromEntries(journals) });
+  useJournalStore.setState({ journals: new Map(journals) });
 }
 
 /** Call it inside `enqueueWrite`. */
@@ -67,7 +67,9 @@ export async function commitEntries(
   const previousJournal = getJournal(colonyId);
   const journal = sortJournal(mergeByUpdatedAt(previousJournal, changedRecords, ({ id }) => id));
   await persistValue(getJournalKey(colonyId), journal);
-  useJournalStore.setState(({ journals }) => ({ journals: { ...journals, [colonyId]: journal } }));
+  useJournalStore.setState(({ journals }) => ({
+    journals: new Map(journals).set(colonyId, journal),
+  }));
   await removeDroppedPhotos(photoService, previousJournal, journal);
 }
 

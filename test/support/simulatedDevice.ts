@@ -105,9 +105,7 @@ export class SimulatedDevice {
 
   get entries() {
     const { journals } = this.stores.useJournalStore.getState();
-    return Object.values(journals)
-      .flat()
-      .filter(({ deleted }) => !deleted);
+    return [...journals.values()].flat().filter(({ deleted }) => !deleted);
   }
 
   /** The content of each photo file, by path. */

@@ -1,5 +1,5 @@
 export const WAIST_EXAMPLES = [
-  { subfamily: 'Formicinae', speciesIds: ['lasius-niger', 'camponotus-pennsylvanicus'] },
+  { subfamily: 'Formicinae', speciesIds: ['lasius-niger', 'formica-fusca'] },
   { subfamily: 'Myrmicinae', speciesIds: ['messor-barbarus', 'myrmica-rubra'] },
 ] as const;
 

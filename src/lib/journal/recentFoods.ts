@@ -13,12 +13,12 @@ export interface RecentFood {
 
 /** Distinct foods, ignoring letter case: the colony's own first, then those of other colonies. */
 export function listRecentFoods(
-  journals: Readonly<Record<string, Journal>>,
+  journals: ReadonlyMap<string, Journal>,
   colonyId: string,
 ): RecentFood[] {
-  const ownRecords = journals[colonyId]?.slice(0, OWN_ENTRY_COUNT) ?? [];
+  const ownRecords = journals.get(colonyId)?.slice(0, OWN_ENTRY_COUNT) ?? [];
   const otherRecords = sortJournal(
-    Object.values(journals).flatMap((journal) => journal.slice(0, OTHER_ENTRY_COUNT)),
+    [...journals.values()].flatMap((journal) => journal.slice(0, OTHER_ENTRY_COUNT)),
   );
 
   const foodsByKey = new Map<string, RecentFood>();

@@ -29,7 +29,7 @@ export function getLocalItems(): Map<string, LocalItem> {
   }
 
   addRecords(useColonyStore.getState().records, (record) => ({ kind: 'colony', record }));
-  for (const journal of Object.values(useJournalStore.getState().journals)) {
+  for (const journal of useJournalStore.getState().journals.values()) {
     addRecords(journal, (record) => ({ kind: 'entry', record }));
   }
   addRecords(useFavoriteStore.getState().records, (record) => ({ kind: 'favorite', record }));
