@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { FADE_OUT } from '~/components/ui/animations';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { t } from '~/i18n';
 import { PALETTES, type ColorScheme } from '~/theme/colors';
 
@@ -22,12 +23,11 @@ const INTRO_DURATION_MS = 1250;
 /** Equals the splash screen's imageWidth in app.config.ts. */
 const SPLASH_SIZE = 200;
 /** At this size, the opening in the nest's center fits the splash image's disc. */
-const NEST_SIZE = 1.8 * SPLASH_SIZE;
+const MAX_NEST_SIZE = 1.8 * SPLASH_SIZE;
 const INITIAL_REVEAL_SIZE = 0.6 * SPLASH_SIZE;
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  nest: { position: 'absolute', width: NEST_SIZE, height: NEST_SIZE },
   splash: { position: 'absolute', width: SPLASH_SIZE, height: SPLASH_SIZE },
 });
 
@@ -42,14 +42,15 @@ export function LaunchOverlay({ isAppReady }: { isAppReady: boolean }): ReactNod
     Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
   );
   const [isIntroFinished, setIsIntroFinished] = useState(isMotionReduced);
-  const revealSize = useSharedValue(isMotionReduced ? NEST_SIZE : INITIAL_REVEAL_SIZE);
+  const nestSize = Math.min(MAX_NEST_SIZE, useScreenWidth());
+  const revealSize = useSharedValue(isMotionReduced ? nestSize : INITIAL_REVEAL_SIZE);
 
   useEffect(() => {
     const easing = Easing.out(Easing.quad);
-    revealSize.set(withTiming(NEST_SIZE, { duration: INTRO_DURATION_MS, easing }));
+    revealSize.set(withTiming(nestSize, { duration: INTRO_DURATION_MS, easing }));
     const timer = setTimeout(() => setIsIntroFinished(true), INTRO_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [revealSize]);
+  }, [revealSize, nestSize]);
 
   const revealStyle = useAnimatedStyle(() => ({
     width: revealSize.get(),
@@ -68,7 +69,10 @@ export function LaunchOverlay({ isAppReady }: { isAppReady: boolean }): ReactNod
       style={[StyleSheet.absoluteFill, styles.centered, { backgroundColor }]}
     >
       <Animated.View testID="launch-nest" style={[styles.centered, revealStyle]}>
-        <Image source={nestImage} style={styles.nest} />
+        <Image
+          source={nestImage}
+          style={{ position: 'absolute', width: nestSize, height: nestSize }}
+        />
       </Animated.View>
       <Image source={splashImage} style={styles.splash} onLoadEnd={hideNativeSplash} />
     </Animated.View>

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CatalogList } from '~/components/catalog/CatalogList';
+import { CatalogSearchInput } from '~/components/catalog/CatalogSearchInput';
 import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
 import { AppText } from '~/components/ui/AppText';
 import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { ModalLayer } from '~/components/ui/ModalLayer';
 import { RoundButton } from '~/components/ui/RoundButton';
-import { SearchInput } from '~/components/ui/SearchInput';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
@@ -60,12 +60,7 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
           </AppText>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <SearchInput
-          label={t('catalog.searchLabel')}
-          placeholder={t('catalog.searchPlaceholder')}
-          value={query}
-          onChange={setQuery}
-        />
+        <CatalogSearchInput value={query} onChange={setQuery} />
         <View className="h-1.5" />
         <Divider />
         <CatalogList

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { CatalogList } from '~/components/catalog/CatalogList';
+import { CatalogSearchInput } from '~/components/catalog/CatalogSearchInput';
 import { FilterChips } from '~/components/catalog/FilterChips';
 import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { TabScreen } from '~/components/ui/Screen';
-import { SearchInput } from '~/components/ui/SearchInput';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SPECIES_LIST } from '~/generated/speciesList';
 import { t } from '~/i18n';
@@ -51,12 +51,7 @@ export function CatalogScreen(): ReactNode {
         </View>
       }
     >
-      <SearchInput
-        label={t('catalog.searchLabel')}
-        placeholder={t('catalog.searchPlaceholder')}
-        value={query}
-        onChange={setQuery}
-      />
+      <CatalogSearchInput value={query} onChange={setQuery} />
       <FilterChips filters={filters} onChange={setFilters} />
       <Divider />
       <CatalogList
