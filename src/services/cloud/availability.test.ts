@@ -10,11 +10,10 @@ describe('getAvailability', () => {
   });
 
   it.each([
-    { statusName: 'couldNotDetermine', status: 0, reason: 'unknown' },
-    { statusName: 'restricted', status: 2, reason: 'restricted' },
-    { statusName: 'noAccount', status: 3, reason: 'signedOut' },
-    { statusName: 'temporarilyUnavailable', status: 4, reason: 'unknown' },
-  ])('maps account status $statusName to $reason', async ({ status, reason }) => {
+    { status: 'restricted', reason: 'restricted' },
+    { status: 'noAccount', reason: 'signedOut' },
+    { status: 'unknown', reason: 'unknown' },
+  ])('maps account status $status to $reason', async ({ status, reason }) => {
     const nativeStore = createNativeStoreMock();
     nativeStore.getAccountStatus.mockResolvedValue(status);
     expect(await getAvailability(nativeStore)).toEqual({ available: false, reason });

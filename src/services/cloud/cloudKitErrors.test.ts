@@ -10,16 +10,16 @@ describe('getFailureReason', () => {
     ['networkUnavailable', 'offline'],
     ['networkFailure', 'offline'],
     ['serverResponseLost', 'timeout'],
-    ['internalError', 'unknown'],
-    ['serviceUnavailable', 'unknown'],
-    ['requestRateLimited', 'unknown'],
   ] as const)('maps %s to %s', (codeName, expectedReason) => {
     expect(getFailureReason(createNativeError(codeName))).toBe(expectedReason);
   });
 
-  it('returns unknown for a code of another error domain', () => {
-    expect(getFailureReason({ code: 'NSCocoaErrorDomain:4' })).toBe('unknown');
-  });
+  it.each(['CKErrorDomain:7', 'NSCocoaErrorDomain:4'])(
+    'returns unknown for the unnamed code %s',
+    (code) => {
+      expect(getFailureReason({ code })).toBe('unknown');
+    },
+  );
 
   it.each([new Error('no code'), null, undefined])('returns unknown for %p', (error) => {
     expect(getFailureReason(error)).toBe('unknown');

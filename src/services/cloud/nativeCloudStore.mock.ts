@@ -1,26 +1,13 @@
-import type { NativeCloudStore, NativeError, RecordInput, RecordResult } from './nativeCloudStore';
+import type {
+  ErrorCodeName,
+  NativeCloudStore,
+  NativeError,
+  RecordInput,
+  RecordResult,
+} from './nativeCloudStore';
 
-/** Raw values of CKError.Code. */
-const RAW_ERROR_CODES = {
-  internalError: 1,
-  networkUnavailable: 3,
-  networkFailure: 4,
-  serviceUnavailable: 6,
-  requestRateLimited: 7,
-  notAuthenticated: 9,
-  permissionFailure: 10,
-  unknownItem: 11,
-  changeTokenExpired: 21,
-  quotaExceeded: 25,
-  zoneNotFound: 26,
-  limitExceeded: 27,
-  userDeletedZone: 28,
-  managedAccountRestricted: 32,
-  serverResponseLost: 34,
-};
-
-export function createNativeError(codeName: keyof typeof RAW_ERROR_CODES): NativeError {
-  return { code: `CKErrorDomain:${RAW_ERROR_CODES[codeName]}`, message: codeName };
+export function createNativeError(codeName: ErrorCodeName): NativeError {
+  return { code: codeName, message: codeName };
 }
 
 export function createRecordResult(id: string, error: NativeError | null = null): RecordResult {
@@ -30,7 +17,7 @@ export function createRecordResult(id: string, error: NativeError | null = null)
 /** A native module whose account is available and whose requests all succeed. */
 export function createNativeStoreMock(): jest.Mocked<NativeCloudStore> {
   return {
-    getAccountStatus: jest.fn().mockResolvedValue(1),
+    getAccountStatus: jest.fn().mockResolvedValue('available'),
     getAccountId: jest.fn().mockResolvedValue('account-1'),
     createZone: jest.fn().mockResolvedValue(undefined),
     fetchChanges: jest.fn().mockResolvedValue({

@@ -1,5 +1,20 @@
+/** The CKError.Code cases that CaseNames.swift names. */
+export type ErrorCodeName =
+  | 'changeTokenExpired'
+  | 'limitExceeded'
+  | 'managedAccountRestricted'
+  | 'networkFailure'
+  | 'networkUnavailable'
+  | 'notAuthenticated'
+  | 'permissionFailure'
+  | 'quotaExceeded'
+  | 'serverResponseLost'
+  | 'unknownItem'
+  | 'userDeletedZone'
+  | 'zoneNotFound';
+
 export interface NativeError {
-  /** "<NSError domain>:<NSError code>", for example "CKErrorDomain:25". */
+  /** An `ErrorCodeName`, or else "<NSError domain>:<NSError code>". */
   code: string;
   message: string;
 }
@@ -30,7 +45,7 @@ export interface ChangePage {
  */
 export interface NativeCloudStore {
   /** Resolves to the raw value of a CKAccountStatus. */
-  getAccountStatus(): Promise<number>;
+  getAccountStatus(): Promise<'available' | 'noAccount' | 'restricted' | 'unknown'>;
   getAccountId(): Promise<string>;
   createZone(): Promise<void>;
   /** Fetches one page of changes. A null `changeToken` starts at the creation of the zone. */
