@@ -1,6 +1,7 @@
 import { DeviceDatePicker } from '~/components/forms/DeviceDatePicker';
 import { deviceDialogService } from '~/services/deviceDialogService';
 import { deviceExportService } from '~/services/deviceExportService';
+import { deviceLogger } from '~/services/deviceLogger';
 import { devicePhotoService } from '~/services/devicePhotoService';
 import type { Services } from '~/services/services';
 
@@ -18,5 +19,6 @@ export function createDevServices(): Services {
     cloudStore: new FakeCloudStore(),
     tipStore: new FakeTipStore(),
     analytics: new FakeAnalytics(),
+    logger: deviceLogger,
   };
 }

@@ -1,6 +1,6 @@
 import { toPng } from 'html-to-image';
 import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
-import type { SheetFile, ExportService } from '~/services/services';
+import type { SheetFile, ExportService } from '~/services/exportService';
 
 function downloadFile({ uri, name }: SheetFile): void {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();

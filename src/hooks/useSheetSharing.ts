@@ -4,8 +4,8 @@ import { useRef, useState } from 'react';
 import { t } from '~/i18n';
 import { renderSheetHtml } from '~/lib/sheet/html/renderSheetHtml';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
+import type { CaptureTarget, SheetFile } from '~/services/exportService';
 import { announceMessage, showToast } from '~/services/feedback';
-import type { CaptureTarget, SheetFile } from '~/services/services';
 import { shareSheetFile } from '~/services/shareSheetFile';
 import type { SheetFormat } from '~/types/settings';
 

@@ -4,7 +4,7 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
 
 import { encodeImage } from './encodeImage';
-import type { CaptureTarget } from './services';
+import type { CaptureTarget } from './exportService';
 
 /** Resolves to the URI of a PNG at exactly IMAGE_SCALE, whatever the phone's pixel ratio. */
 export async function captureSheetImage({ view, height }: CaptureTarget): Promise<string> {

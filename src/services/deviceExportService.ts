@@ -5,8 +5,8 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import type { SheetFormat } from '~/types/settings';
 
 import { captureSheetImage } from './captureSheetImage';
+import type { SheetFile, ExportService } from './exportService';
 import { moveFile, removeIfExists } from './files';
-import type { SheetFile, ExportService } from './services';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 

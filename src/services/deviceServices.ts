@@ -4,6 +4,7 @@ import { createCloudKitStore } from './cloud/cloudKitStore';
 import { deviceAnalytics } from './deviceAnalytics';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceExportService } from './deviceExportService';
+import { deviceLogger } from './deviceLogger';
 import { devicePhotoService } from './devicePhotoService';
 import type { Services } from './services';
 import { createStoreKitTipStore } from './storeKitTipStore';
@@ -18,5 +19,6 @@ export function createDeviceServices(): Omit<Services, 'DatePicker'> {
     cloudStore: isIos ? createCloudKitStore() : null,
     tipStore: isIos ? createStoreKitTipStore() : null,
     analytics: deviceAnalytics,
+    logger: deviceLogger,
   };
 }

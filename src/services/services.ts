@@ -2,32 +2,11 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { CloudStore } from '~/types/cloud';
+import type { Logger } from '~/types/logger';
 import type { PhotoService } from '~/types/photos';
-import type { SheetFormat } from '~/types/settings';
 import type { TipStore } from '~/types/tips';
 
-/** A laid-out sheet view of IMAGE_WIDTH, and its height in points. */
-export interface CaptureTarget {
-  view: View;
-  height: number;
-}
-
-export interface SheetFile {
-  uri: string;
-  format: SheetFormat;
-  /** With its extension. */
-  name: string;
-}
-
-/** `baseName` has no extension. Creating a file rejects when the result is empty. */
-export interface ExportService {
-  canShare(): Promise<boolean>;
-  createImage(target: CaptureTarget, baseName: string): Promise<SheetFile>;
-  createPdf(html: string, baseName: string): Promise<SheetFile>;
-  /** Resolves in the same way whether the user shares or cancels. */
-  shareFile(file: SheetFile): Promise<void>;
-  removeExportFiles(): Promise<void>;
-}
+import type { ExportService } from './exportService';
 
 export interface Confirmation {
   title: string;
@@ -74,5 +53,6 @@ export interface Services {
   /** Null where the app cannot sell tips. */
   tipStore: TipStore | null;
   analytics: Analytics;
+  logger: Logger;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,6 +1,6 @@
 import { applyTimeout } from '~/lib/async/applyTimeout';
 
-import type { SheetFile, ExportService } from './services';
+import type { SheetFile, ExportService } from './exportService';
 
 export const EXPORT_TIMEOUT_MS = 20_000;
 

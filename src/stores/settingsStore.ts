@@ -16,6 +16,7 @@ function getDefaultSettings(): Settings {
     temperatureUnit: temperatureUnit ?? 'celsius',
     exportFormat: 'image',
     imageLayout: 'whole',
+    shareNote: '',
     lastBackupAt: null,
   };
 }

@@ -16,5 +16,7 @@ export interface Settings {
   temperatureUnit: TemperatureUnit;
   exportFormat: SheetFormat;
   imageLayout: ImageLayout;
+  /** The optional note on every shared care sheet. */
+  shareNote: string;
   lastBackupAt: string | null;
 }

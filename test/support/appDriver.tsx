@@ -8,6 +8,7 @@ import { App } from '~/App';
 
 import { resetDevice } from './mockDevice';
 import { createDevServices } from '../../dev/devServices';
+import { FakeLogger } from '../../dev/fakes/FakeLogger';
 import { buildStoredValues } from '../../dev/recordFactories';
 
 export const NOW = new Date(2026, 6, 15, 12, 0);
@@ -52,7 +53,7 @@ export async function flushUpdates() {
 
 /** Renders the app with the dev entry's services, and returns them. */
 export function mountApp(serviceOverrides) {
-  const services = { ...createDevServices(), ...serviceOverrides };
+  const services = { ...createDevServices(), logger: new FakeLogger(), ...serviceOverrides };
   mountedApp = render(<App services={services} />);
   return services;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { SheetViewProps } from '~/components/sheet/SheetView';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
-import type { CaptureTarget } from '~/services/services';
+import type { CaptureTarget } from '~/services/exportService';
 
 import { ExportedSheet } from './ExportedSheet';
 

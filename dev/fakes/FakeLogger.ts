@@ -1,0 +1,9 @@
+import type { Logger } from '~/types/logger';
+
+export class FakeLogger implements Logger {
+  readonly errors: { operation: string; cause: unknown }[] = [];
+
+  logError(operation: string, cause: unknown): void {
+    this.errors.push({ operation, cause });
+  }
+}
