@@ -1,4 +1,4 @@
-import { WAIST_EXAMPLES } from '~/lib/guides/waistExamples';
+import { WAIST_EXAMPLES } from '~/lib/guides/guides';
 import { SHEET_TERM_IDS } from '~/lib/sheet/terms';
 
 import { buildContentModules } from './assets/contentModules';

@@ -1,4 +1,4 @@
-import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import { ANATOMY_PLATES } from '~/lib/guides/guides';
 import { PLATE_IDS } from '~/types/anatomy';
 
 import { checkAnatomy } from './checkAnatomy';

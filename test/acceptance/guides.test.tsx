@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getSpecies } from '~/lib/catalog/catalog';
-import { GUIDE_ARTICLES } from '~/lib/guides/articles';
-import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import { ANATOMY_PLATES, GUIDE_ARTICLES } from '~/lib/guides/guides';
 
 import { launchApp, openSpeciesSheet, openTab, pressControl } from '../support/appDriver';
 

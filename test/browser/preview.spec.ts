@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import { ANATOMY_PLATES } from '~/lib/guides/guides';
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
 import { test } from './appFixture';

@@ -8,7 +8,7 @@ import { Illustration } from '~/components/ui/Illustration';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { PLATE_IMAGES } from '~/generated/images';
 import { t } from '~/i18n';
-import type { ComparedSubfamily } from '~/lib/guides/waistExamples';
+import type { ComparedSubfamily } from '~/lib/guides/guides';
 
 interface WaistFigureProps {
   subfamily: ComparedSubfamily;

@@ -14,7 +14,7 @@ import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
-import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import { ANATOMY_PLATES } from '~/lib/guides/guides';
 import type { StackScreenProps } from '~/navigation/routes';
 import { SCREEN_GUTTER } from '~/theme/layout';
 import { PLATE_IDS, type AnatomyPart, type PlateId } from '~/types/anatomy';

@@ -12,7 +12,7 @@ import { ScrollBody } from '~/components/ui/ScrollBody';
 import { GUIDE_COVERS } from '~/generated/images';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
-import { GUIDE_ARTICLES } from '~/lib/guides/articles';
+import { GUIDE_ARTICLES } from '~/lib/guides/guides';
 import type { StackScreenProps } from '~/navigation/routes';
 
 export function ArticleScreen({ route, navigation }: StackScreenProps<'Article'>): ReactNode {

@@ -5,9 +5,8 @@ import { ArticleCard } from '~/components/guides/ArticleCard';
 import { GuideCard } from '~/components/guides/GuideCard';
 import { TabScreen } from '~/components/ui/Screen';
 import { t } from '~/i18n';
-import { GUIDE_ARTICLES } from '~/lib/guides/articles';
 import { GLOSSARY } from '~/lib/guides/glossary';
-import { ANATOMY_PLATES } from '~/lib/guides/plates';
+import { ANATOMY_PLATES, GUIDE_ARTICLES } from '~/lib/guides/guides';
 import { useStackNavigation } from '~/navigation/routes';
 
 export function GuidesScreen(): ReactNode {

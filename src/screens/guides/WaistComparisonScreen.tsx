@@ -13,7 +13,7 @@ import { StepList } from '~/components/ui/StepList';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { getSpecies } from '~/lib/catalog/catalog';
-import { WAIST_EXAMPLES } from '~/lib/guides/waistExamples';
+import { WAIST_EXAMPLES } from '~/lib/guides/guides';
 import type { StackScreenProps } from '~/navigation/routes';
 
 const LENS_STEP_NUMBERS = [1, 2, 3, 4] as const;
