@@ -19,7 +19,7 @@ interface SheetSharing {
   isCreatingFile: boolean;
   /** While this is set, the screen mounts an offscreen sheet and passes it to `onReady`. */
   captureRequest: CaptureRequest | null;
-  shareSheet(): Promise<void>;
+  shareCareSheet(): Promise<void>;
 }
 
 export function useSheetSharing(model: SheetModel, format: SheetFormat): SheetSharing {
@@ -41,7 +41,7 @@ export function useSheetSharing(model: SheetModel, format: SheetFormat): SheetSh
     setCaptureRequest(null);
   }
 
-  async function shareSheet(): Promise<void> {
+  async function shareCareSheet(): Promise<void> {
     if (isSharingRef.current) return;
     isSharingRef.current = true;
     setIsCreatingFile(true);
@@ -63,5 +63,5 @@ export function useSheetSharing(model: SheetModel, format: SheetFormat): SheetSh
     }
   }
 
-  return { isCreatingFile, captureRequest, shareSheet };
+  return { isCreatingFile, captureRequest, shareCareSheet };
 }

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { ShareSheetScreen } from '~/screens/catalog/ShareSheetScreen';
+import { ShareCareSheetScreen } from '~/screens/catalog/ShareCareSheetScreen';
 import { SpeciesSheetScreen } from '~/screens/catalog/SpeciesSheetScreen';
 import { ColonyDetailScreen } from '~/screens/colonies/ColonyDetailScreen';
 import { ColonyFormScreen } from '~/screens/colonies/ColonyFormScreen';
@@ -29,7 +29,11 @@ export function RootStack(): ReactNode {
     <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="SpeciesSheet" component={SpeciesSheetScreen} />
-      <Stack.Screen name="ShareSheet" component={ShareSheetScreen} />
+      <Stack.Screen
+        name="ShareCareSheet"
+        component={ShareCareSheetScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="ColonyForm" component={ColonyFormScreen} />
       <Stack.Screen name="ColonyDetail" component={ColonyDetailScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="EntryForm" component={EntryFormScreen} />

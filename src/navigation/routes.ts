@@ -18,7 +18,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   SpeciesSheet: { speciesId: string };
-  ShareSheet: { speciesId: string };
+  ShareCareSheet: { speciesId: string };
   /** Without `colonyId`, the form creates a colony. */
   ColonyForm: { colonyId?: string; speciesId?: string; draftValues?: ColonyFormValues };
   ColonyDetail: { colonyId: string };

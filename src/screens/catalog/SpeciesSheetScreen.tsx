@@ -45,7 +45,7 @@ export function SpeciesSheetScreen({
             icon="share-outline"
             tone="accent"
             className="grow"
-            onPress={() => navigation.navigate('ShareSheet', { speciesId })}
+            onPress={() => navigation.navigate('ShareCareSheet', { speciesId })}
           />
           <Button
             label={t('sheet.startColony')}

@@ -24,11 +24,11 @@ function getStoredChoices(): ShareChoices {
   return useSettingsStore.getState();
 }
 
-export function ShareSheetScreen({ route }: StackScreenProps<'ShareSheet'>): ReactNode {
+export function ShareCareSheetScreen({ route }: StackScreenProps<'ShareCareSheet'>): ReactNode {
   // The screen holds its own copy, so that sharing works even when the choices cannot be stored.
   const [{ exportFormat, imageLayout }, setChoices] = useState(getStoredChoices);
   const model = useSheetModel(route.params.speciesId, exportFormat);
-  const { isCreatingFile, captureRequest, shareSheet } = useSheetSharing(model, exportFormat);
+  const { isCreatingFile, captureRequest, shareCareSheet } = useSheetSharing(model, exportFormat);
   const isImage = exportFormat === 'image';
 
   function changeChoices(changes: Partial<ShareChoices>): void {
@@ -79,7 +79,7 @@ export function ShareSheetScreen({ route }: StackScreenProps<'ShareSheet'>): Rea
           icon="share-outline"
           isBusy={isCreatingFile}
           className="flex-1"
-          onPress={shareSheet}
+          onPress={shareCareSheet}
         />
       </BottomBar>
       {captureRequest && (
