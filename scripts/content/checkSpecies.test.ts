@@ -21,6 +21,18 @@ test.each([
     { diapauseMonths: [] },
     'diapauseRequirement (required) contradicts diapauseMonths or diapauseTempC',
   ],
+  [
+    { introducedRegions: ['SouthAmerica'] },
+    'introducedRegions has SouthAmerica, which is not in regions',
+  ],
+  [
+    { introducedRegions: ['Europe', 'Asia'] },
+    'introducedRegions (Europe, Asia) leaves no native region',
+  ],
+  [
+    { foundingType: 'semiClaustral' },
+    'isFedWhileFounding (false) contradicts foundingType (semiClaustral)',
+  ],
   [{ stingSeverity: 'severe' }, 'difficulty (1) contradicts stingSeverity'],
   [{ commonName: 'July ant' }, 'text contains a temperature or month ("July")'],
   [{ commonName: 'Mrówka czarnā' }, '"ā" is not in the PDF fonts'],

@@ -17,6 +17,15 @@ function* checkNames({ id, genus, scientificName }: Species): Generator<string> 
   }
 }
 
+function* checkRegions({ regions, introducedRegions }: Species): Generator<string> {
+  for (const region of introducedRegions) {
+    if (!regions.includes(region)) yield `introducedRegions has ${region}, which is not in regions`;
+  }
+  if (regions.every((region) => introducedRegions.includes(region))) {
+    yield `introducedRegions (${introducedRegions.join(', ')}) leaves no native region`;
+  }
+}
+
 function* checkRanges(species: Species): Generator<string> {
   const { diapauseTempC, workerSizeRangeMm, sizesMm } = species;
   const ranges: [string, number, string, number][] = [
@@ -39,6 +48,10 @@ function* checkHusbandry(species: Species): Generator<string> {
   const hasDiapause = diapauseRequirement !== 'none';
   if (hasDiapause !== diapauseMonths.length > 0 || hasDiapause !== (diapauseTempC !== null)) {
     yield `diapauseRequirement (${diapauseRequirement}) contradicts diapauseMonths or diapauseTempC`;
+  }
+
+  if (species.foundingType !== 'claustral' && !species.isFedWhileFounding) {
+    yield `isFedWhileFounding (false) contradicts foundingType (${species.foundingType})`;
   }
 
   const queenLifespan = species.casteLifespans.find(({ caste }) => caste === 'queen')?.value;
@@ -92,7 +105,7 @@ export function checkSpecies(values: readonly unknown[]): string[] {
   return [
     ...problems,
     ...records.flatMap((species) =>
-      [checkNames, checkRanges, checkHusbandry, checkText]
+      [checkNames, checkRegions, checkRanges, checkHusbandry, checkText]
         .flatMap((check) => [...check(species)])
         .map((problem) => `species "${species.id}": ${problem}`),
     ),

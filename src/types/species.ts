@@ -25,7 +25,10 @@ export const speciesSchema = z
     genus: z.string(),
     subfamily: z.string().regex(/inae$/),
     taxonKey: z.number().int().positive().nullable(),
+    /** Native and introduced regions together. */
     regions: z.array(z.enum(REGIONS)).min(1),
+    /** The subset of `regions` where the species is widely established but not native. */
+    introducedRegions: z.array(z.enum(REGIONS)),
     difficulty: z.union([z.literal(1), z.literal(2), z.literal(3)]),
     /** Nest temperature in the active season. */
     tempMinC: nestTemperatureSchema,
@@ -37,6 +40,8 @@ export const speciesSchema = z
     queenLifespanYears: z.number().positive(),
     queenNumber: z.enum(['single', 'variable', 'multiple', 'queenless']),
     foundingType: z.enum(['claustral', 'semiClaustral', 'parasitic', 'fission']),
+    /** Whether `foundingSteps` tell the keeper to feed before the first workers emerge. */
+    isFedWhileFounding: z.boolean(),
     growsFungus: z.boolean(),
     /** `severe` is a medically significant sting. */
     stingSeverity: z.enum(['none', 'mild', 'painful', 'severe']),
