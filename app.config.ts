@@ -17,6 +17,9 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       },
       infoPlist: {
         ITSAppUsesNonExemptEncryption: false,
+        // The system share sheet requires it for Save Image.
+        NSPhotoLibraryAddUsageDescription:
+          'Nanitic adds a care sheet or a colony’s photo to your photos when you choose Save Image.',
         RCTAsyncStorageExcludeFromBackup: false,
       },
     },

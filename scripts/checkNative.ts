@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
@@ -103,7 +103,7 @@ describe('expo prebuild', () => {
   before(generateNativeProjects);
   after(() => rmSync(projectDirectory, { recursive: true, force: true }));
 
-  it('iOS: grants CloudKit access to the default container', () => {
+  test('iOS: grants CloudKit access to the default container', () => {
     const { bundleIdentifier } = JSON.parse(readProjectFile('app.json')).expo.ios;
     assertPlistValue(
       'Nanitic.entitlements',
@@ -117,20 +117,27 @@ describe('expo prebuild', () => {
     );
   });
 
-  it('iOS: includes AsyncStorage in device backups', () => {
+  test('iOS: includes AsyncStorage in device backups', () => {
     assertPlistValue('Info.plist', 'RCTAsyncStorageExcludeFromBackup', '<false/>');
   });
 
-  it('iOS: declares no non-exempt encryption', () => {
+  test('iOS: declares no non-exempt encryption', () => {
     assertPlistValue('Info.plist', 'ITSAppUsesNonExemptEncryption', '<false/>');
   });
 
-  it('iOS: replaces the default camera and photo library permission texts', () => {
+  test('iOS: replaces the default camera and photo library permission texts', () => {
     assert.match(readPlist('Info.plist'), /NSCameraUsageDescription<\/key><string>Nanitic /);
     assert.match(readPlist('Info.plist'), /NSPhotoLibraryUsageDescription<\/key><string>Nanitic /);
   });
 
-  it('iOS: declares no microphone permission', () => {
+  test('iOS: declares the permission text that Save Image requires', () => {
+    assert.match(
+      readPlist('Info.plist'),
+      /NSPhotoLibraryAddUsageDescription<\/key><string>Nanitic /,
+    );
+  });
+
+  test('iOS: declares no microphone permission', () => {
     assert.doesNotMatch(readPlist('Info.plist'), /NSMicrophoneUsageDescription/);
   });
 
@@ -138,7 +145,7 @@ describe('expo prebuild', () => {
     ['cloud-store', 'NaniticCloudStore', 'CloudStoreModule'],
     ['tip-store', 'NaniticTipStore', 'TipStoreModule'],
   ]) {
-    it(`iOS: autolinks modules/${packageName}`, () => {
+    test(`iOS: autolinks modules/${packageName}`, () => {
       const linkedModule = resolveAppleModules().find((entry) => entry.packageName === packageName);
       assert.equal(linkedModule?.pods[0].podName, podName);
       assert.equal(linkedModule?.modules[0].class, className);
@@ -147,7 +154,7 @@ describe('expo prebuild', () => {
     });
   }
 
-  it('Android: declares only the required permissions, and no microphone', async () => {
+  test('Android: declares only the required permissions, and no microphone', async () => {
     assert.deepEqual(await listAndroidPermissions(), [
       'android.permission.CAMERA',
       'android.permission.INTERNET',
@@ -156,18 +163,18 @@ describe('expo prebuild', () => {
     ]);
   });
 
-  it('Android: raises the AsyncStorage size limit to 100 MB', () => {
+  test('Android: raises the AsyncStorage size limit to 100 MB', () => {
     assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
   });
 
-  it('Android: enables Auto Backup with both rule formats', async () => {
+  test('Android: enables Auto Backup with both rule formats', async () => {
     const application = AndroidConfig.Manifest.getMainApplication(await readManifest(APP_MANIFEST));
     assert.equal(application?.$['android:allowBackup'], 'true');
     assert.equal(application?.$['android:fullBackupContent'], '@xml/backup_rules');
     assert.equal(application?.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
   });
 
-  it('Android: the backup rules name the database that AsyncStorage opens', () => {
+  test('Android: the backup rules name the database that AsyncStorage opens', () => {
     const source = readProjectFile(
       'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
     );
@@ -176,25 +183,40 @@ describe('expo prebuild', () => {
     assert.doesNotMatch(readProjectFile('android/gradle.properties'), /useNextStorage/);
   });
 
-  it('Android 7 and 8: backs up the database only', async () => {
+  test('Android 7 and 8: backs up the database only', async () => {
     assert.deepEqual(await readAndroidResource('xml/backup_rules.xml'), {
       'full-backup-content': { include: DATABASE_RULES },
     });
   });
 
-  it('Android 9 to 11: adds photos to device transfer only', async () => {
+  test('Android 9 to 11: adds photos to device transfer only', async () => {
     const photoRule = { $: { ...PHOTO_RULE_ATTRIBUTES, requireFlags: 'deviceToDeviceTransfer' } };
     assert.deepEqual(await readAndroidResource('xml-v28/backup_rules.xml'), {
       'full-backup-content': { include: [...DATABASE_RULES, photoRule] },
     });
   });
 
-  it('Android 12 and later: adds photos to device transfer only', async () => {
+  test('Android 12 and later: adds photos to device transfer only', async () => {
     assert.deepEqual(await readAndroidResource('xml/data_extraction_rules.xml'), {
       'data-extraction-rules': {
         'cloud-backup': [{ include: DATABASE_RULES }],
         'device-transfer': [{ include: [...DATABASE_RULES, { $: PHOTO_RULE_ATTRIBUTES }] }],
       },
     });
+  });
+});
+
+describe('development server scripts', () => {
+  const { scripts } = JSON.parse(
+    readFileSync(path.join(repositoryDirectory, 'package.json'), 'utf8'),
+  );
+
+  test('dev starts the CLI with --offline', () => {
+    assert.match(scripts.dev, /expo start --offline$/);
+  });
+
+  // Expo Go on an iPhone requires a signed-in CLI, and --offline discards the CLI's account.
+  test('dev:iphone equals dev without --offline', () => {
+    assert.equal(`${scripts['dev:iphone']} --offline`, scripts.dev);
   });
 });

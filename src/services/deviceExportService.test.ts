@@ -1,8 +1,7 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { PixelRatio } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { deviceExportService } from './deviceExportService';
@@ -12,13 +11,12 @@ const TARGET = { view: { name: 'sheet view' }, height: 3000.4 };
 
 beforeEach(resetDevice);
 
-describe.each([2, 2.625, 3])('createImage at pixel ratio %d', (pixelRatio) => {
+describe.each([2, 2.625, 3])('createImage with a capture at %d×', (pixelRatio) => {
   let captureUri;
   let file;
   let context;
 
   beforeEach(async () => {
-    jest.spyOn(PixelRatio, 'get').mockReturnValue(pixelRatio);
     captureUri = writeCacheFile({
       width: Math.round(390 * pixelRatio),
       height: Math.round(TARGET.height * pixelRatio),
@@ -53,8 +51,24 @@ test('createPdf prints A4 without the system font scale', async () => {
   await deviceExportService.createPdf('<p>', 'sheet');
 
   expect(printToFileAsync.mock.calls).toEqual([
-    [{ html: '<p>', width: 595, height: 842, textZoom: 100 }],
+    [{ html: '<p>', width: 595, height: 842, textZoom: 100, base64: true }],
   ]);
+});
+
+test('createPdf writes the PDF when the printed file is inaccessible, as in Expo Go', async () => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///host/Print/1.pdf', base64: btoa('%PDF') });
+
+  const { uri } = await deviceExportService.createPdf('<p>', 'sheet');
+
+  expect(new File(uri).textSync()).toBe('%PDF');
+});
+
+test('createPdf replaces an earlier file of the same name', async () => {
+  await deviceExportService.createPdf('<p>first and longer', 'sheet');
+
+  const { uri } = await deviceExportService.createPdf('<p>second', 'sheet');
+
+  expect(new File(uri).textSync()).toBe('<p>second');
 });
 
 test.each([

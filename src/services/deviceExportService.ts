@@ -9,6 +9,8 @@ import type { SheetFile, ExportService } from './exportService';
 import { moveFile, removeIfExists } from './files';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where expo-print writes its output. */
+const PRINT_DIRECTORY_NAME = 'Print';
 
 const FILE_TYPES: Record<SheetFormat, { extension: string; mimeType: string; UTI: string }> = {
   image: { extension: 'png', mimeType: 'image/png', UTI: 'public.png' },
@@ -18,29 +20,36 @@ const FILE_TYPES: Record<SheetFormat, { extension: string; mimeType: string; UTI
 // A4 in points; the default is US Letter. Without textZoom, Android applies the system font scale.
 const PRINT_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 
-/** Gives a library's randomly named output file the name that the recipient sees. */
-async function storeExportFile(
-  temporaryUri: string,
-  baseName: string,
-  format: SheetFormat,
-): Promise<SheetFile> {
-  const name = `${baseName}.${FILE_TYPES[format].extension}`;
-  const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
-  await moveFile(new File(temporaryUri), file);
-  if (!file.size) throw new Error(`export file "${name}" is empty`);
-  return { uri: file.uri, format, name };
+/** The libraries name their output at random; this file has the name that the recipient sees. */
+function getExportFile(baseName: string, format: SheetFormat): File {
+  return new File(
+    Paths.cache,
+    EXPORT_DIRECTORY_NAME,
+    `${baseName}.${FILE_TYPES[format].extension}`,
+  );
+}
+
+function toSheetFile({ uri, name, size }: File, format: SheetFormat): SheetFile {
+  if (!size) throw new Error(`export file "${name}" is empty`);
+  return { uri, format, name };
 }
 
 export const deviceExportService: ExportService = {
   canShare: () => isAvailableAsync(),
 
   async createImage(target, baseName) {
-    return storeExportFile(await captureSheetImage(target), baseName, 'image');
+    const file = getExportFile(baseName, 'image');
+    await moveFile(new File(await captureSheetImage(target)), file);
+    return toSheetFile(file, 'image');
   },
 
   async createPdf(html, baseName) {
-    const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
-    return storeExportFile(uri, baseName, 'pdf');
+    // In Expo Go on Android, the printed file is outside the directories that the app may access.
+    const { base64 } = await printToFileAsync({ html, ...PRINT_OPTIONS, base64: true });
+    const file = getExportFile(baseName, 'pdf');
+    file.create({ intermediates: true, overwrite: true });
+    file.write(base64 ?? '', { encoding: 'base64' });
+    return toSheetFile(file, 'pdf');
   },
 
   shareFile({ uri, format, name }) {
@@ -50,5 +59,6 @@ export const deviceExportService: ExportService = {
 
   async removeExportFiles() {
     removeIfExists(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+    removeIfExists(new Directory(Paths.cache, PRINT_DIRECTORY_NAME));
   },
 };

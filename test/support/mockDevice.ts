@@ -44,6 +44,14 @@ function createManipulatorContext(source) {
   };
 }
 
+/** A mock PDF holds the HTML that it was printed from. */
+export async function printMockPdf({ html, base64 }) {
+  const file = new File(Paths.cache, 'Print', `${randomUUID()}.pdf`);
+  file.create({ intermediates: true });
+  file.write(html);
+  return { uri: file.uri, base64: base64 ? file.base64Sync() : undefined };
+}
+
 /** Empties storage and the file system, and makes each mocked native library succeed. */
 export async function resetDevice() {
   await AsyncStorage.clear();
@@ -53,8 +61,7 @@ export async function resetDevice() {
 
   captureRef.mockImplementation(async () => writeCacheFile({ width: 1170, height: 9000 }));
   ImageManipulator.manipulate.mockImplementation(createManipulatorContext);
-  // A mock PDF holds the HTML that it was printed from.
-  printToFileAsync.mockImplementation(async ({ html }) => ({ uri: writeCacheFile(html) }));
+  printToFileAsync.mockImplementation(printMockPdf);
   isAvailableAsync.mockResolvedValue(true);
   shareAsync.mockResolvedValue(undefined);
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
