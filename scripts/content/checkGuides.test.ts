@@ -5,16 +5,16 @@ function checkBody(body) {
   return checkArticles([article], { species: ['lasius-niger'] });
 }
 
-const PROSE = 'word '.repeat(800);
+const VALID_BODY = 'word '.repeat(800);
 
 test('accepts a link to a known target', () => {
-  expect(checkBody(`${PROSE}[ant](species:lasius-niger)`)).toEqual([]);
+  expect(checkBody(`${VALID_BODY}[ant](species:lasius-niger)`)).toEqual([]);
 });
 
 test.each(['species:lasius-absent', 'plate:body', 'https://example.org'])(
   'rejects the link "%s"',
   (url) => {
-    expect(checkBody(`${PROSE}[ant](${url})`)).toEqual([
+    expect(checkBody(`${VALID_BODY}[ant](${url})`)).toEqual([
       `guide "feeding": link "${url}" has no target`,
     ]);
   },
@@ -22,7 +22,7 @@ test.each(['species:lasius-absent', 'plate:body', 'https://example.org'])(
 
 test('rejects a short article', () => {
   expect(checkBody('Too short')).toEqual([
-    'guide "feeding": body has 2 words; expected 700 to 1200',
+    'guide "feeding": body has 2 words; expected 700 to 1500',
   ]);
 });
 
