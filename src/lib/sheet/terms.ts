@@ -5,19 +5,27 @@ import type { SheetTerm } from './sheetModel';
 
 /** The glossary ids that a sheet explains, each with the pattern of its forms in running text. */
 const TERM_PATTERNS = {
+  'amazon-ant': 'amazon ants?',
+  'beetle-jelly': 'beetle jelly',
   claustral: 'claustral(?:ly)?',
   diapause: 'diapause',
   fission: 'fission',
+  fluon: 'fluon',
   gamergate: 'gamergates?',
   gaster: 'gasters?',
+  'grout-nest': 'grout nests?',
+  'honey-water': 'honey water',
   honeydew: 'honeydew',
   major: 'majors|major workers?',
   nanitic: 'nanitics?',
   'nuptial-flight': 'nuptial flights?',
   outworld: 'outworlds?',
+  ptfe: 'ptfe',
   replete: 'repletes?',
   'semi-claustral': 'semi-claustral(?:ly)?',
   'social-parasite': 'social parasites?',
+  'sugar-water': 'sugar water',
+  'test-tube-setup': 'test tube setups?',
 };
 
 type TermId = keyof typeof TERM_PATTERNS;

@@ -42,11 +42,11 @@ export function buildTemperatureTile(species: Species, options: SheetOptions): S
   };
 }
 
-function describeHumidity({ min, max }: NumberRange): string {
-  const midpoint = (min + max) / 2;
-  if (midpoint < 45) return t('sheet.humidity.dry');
-  if (midpoint <= 60) return t('sheet.humidity.moderate');
-  return t(midpoint < 80 ? 'sheet.humidity.humid' : 'sheet.humidity.wet');
+export function getHumidityLevel(species: Species): 'dry' | 'moderate' | 'humid' | 'wet' {
+  const midpoint = (species.humidityMinPct + species.humidityMaxPct) / 2;
+  if (midpoint < 45) return 'dry';
+  if (midpoint <= 60) return 'moderate';
+  return midpoint < 80 ? 'humid' : 'wet';
 }
 
 export function buildHumidityTile(species: Species, options: SheetOptions): SheetTile {
@@ -54,7 +54,7 @@ export function buildHumidityTile(species: Species, options: SheetOptions): Shee
   return {
     title: t('sheet.humidity.title'),
     value: `${formatRange(range)}%`,
-    caption: describeHumidity(range),
+    caption: t(`sheet.humidity.${getHumidityLevel(species)}`),
     scale: {
       figure: buildRangeFigure(
         'humidity',
