@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['src', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
     testMatch: testMatch.map((pattern) => `<rootDir>/${pattern}`),

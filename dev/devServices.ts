@@ -1,8 +1,5 @@
 import { DeviceDatePicker } from '~/components/forms/DeviceDatePicker';
-import { deviceDialogService } from '~/services/deviceDialogService';
-import { deviceExportService } from '~/services/deviceExportService';
-import { deviceLogger } from '~/services/deviceLogger';
-import { devicePhotoService } from '~/services/devicePhotoService';
+import { LOCAL_SERVICES } from '~/services/deviceServices';
 import type { Services } from '~/services/services';
 
 import { FakeAnalytics } from './fakes/FakeAnalytics';
@@ -12,13 +9,10 @@ import { FakeTipStore } from './fakes/FakeTipStore';
 /** The phone's own services, except for those that need an account or a store. */
 export function createDevServices(): Services {
   return {
-    photoService: devicePhotoService,
-    exportService: deviceExportService,
-    dialogService: deviceDialogService,
+    ...LOCAL_SERVICES,
     DatePicker: DeviceDatePicker,
     cloudStore: new FakeCloudStore(),
     tipStore: new FakeTipStore(),
     analytics: new FakeAnalytics(),
-    logger: deviceLogger,
   };
 }

@@ -5,11 +5,10 @@ import { App } from '~/App';
 
 import { createBrowserServices } from './browser/browserServices';
 import { createDevServices } from './devServices';
-import { writeSampleData } from './sampleData';
+import { createSampleStore } from './sampleData';
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createDevServices();
 
-// The write queue runs this before the app loads its stores.
-if (process.env.EXPO_PUBLIC_SAMPLE_DATA === '1') void writeSampleData();
+if (process.env.EXPO_PUBLIC_SAMPLE_DATA === '1') services.keyValueStore = createSampleStore();
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,4 +1,4 @@
-import { COLONIES_KEY, getJournalKey } from '~/db/keys';
+import { getJournalKey } from '~/db/keys';
 import { sortJournal } from '~/lib/journal/entries';
 import {
   FORMAT_VERSION,
@@ -70,7 +70,7 @@ export function buildStoredValues(
   const journals = new Map<string, EntryRecord[]>(entries.map(({ colonyId }) => [colonyId, []]));
   for (const entry of entries) journals.get(entry.colonyId)?.push(entry);
   return [
-    [COLONIES_KEY, serializeStoredValue(colonies)],
+    ['colonies', serializeStoredValue(colonies)],
     ...[...journals].map(([colonyId, records]): [string, string] => [
       getJournalKey(colonyId),
       serializeStoredValue(sortJournal(records)),

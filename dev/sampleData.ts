@@ -1,13 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { COLONIES_KEY } from '~/db/keys';
-import { enqueueWrite } from '~/db/storage';
+import type { KeyValueStore } from '~/types/storage';
 
 import { buildSampleValues } from './sampleColonies';
 
-/** Writes the sample colonies, unless the storage has ever held a colony. */
-export function writeSampleData(): Promise<void> {
-  return enqueueWrite(async () => {
-    const isEmpty = (await AsyncStorage.getItem(COLONIES_KEY)) === null;
-    if (isEmpty) await AsyncStorage.multiSet(buildSampleValues(new Date()));
-  });
+async function writeSampleData(): Promise<void> {
+  const isEmpty = (await AsyncStorage.getItem('colonies')) === null;
+  if (isEmpty) await AsyncStorage.multiSet(buildSampleValues(new Date()));
+}
+
+/** AsyncStorage with the sample colonies, unless it has ever held a colony. */
+export function createSampleStore(): KeyValueStore {
+  const sampleWrite = writeSampleData();
+  return {
+    ...AsyncStorage,
+    getAllKeys: () => sampleWrite.then(() => AsyncStorage.getAllKeys()),
+    getItem: (key) => sampleWrite.then(() => AsyncStorage.getItem(key)),
+  };
 }

@@ -6,33 +6,39 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DataProvider } from '~/components/app/DataProvider';
 import { LaunchOverlay } from '~/components/app/LaunchOverlay';
 import { ThemeProvider } from '~/components/app/ThemeProvider';
 import { ToastLayer } from '~/components/app/ToastLayer';
 import { useLaunch } from '~/hooks/useLaunch';
-import { ServicesContext } from '~/hooks/useServices';
 import { AppNavigation } from '~/navigation/AppNavigation';
 import type { Services } from '~/services/services';
 
 void preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactNode {
-  const launch = useLaunch(services);
+function AppContent(): ReactNode {
+  const launch = useLaunch();
   return (
-    <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            {launch && (
-              <ThemeProvider>
-                <AppNavigation formDraft={launch.formDraft} />
-                <ToastLayer />
-              </ThemeProvider>
-            )}
-          </KeyboardProvider>
-        </SafeAreaProvider>
-        <LaunchOverlay isAppReady={launch !== null} />
-      </GestureHandlerRootView>
-    </ServicesContext>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {launch && (
+            <ThemeProvider>
+              <AppNavigation formDraft={launch.formDraft} />
+              <ToastLayer />
+            </ThemeProvider>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+      <LaunchOverlay isAppReady={launch !== null} />
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <DataProvider services={services}>
+      <AppContent />
+    </DataProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { SYNC_TIMEOUT_MS } from '~/lib/sync/timeoutCloudStore';
+import { SYNC_TIMEOUT_MS } from '~/sync/timeoutCloudStore';
 import {
   CloudError,
   type CloudAvailability,

@@ -1,13 +1,27 @@
-export const COLONIES_KEY = 'colonies';
-export const FAVORITES_KEY = 'favorites';
-export const SETTINGS_KEY = 'settings';
-export const SYNC_STATE_KEY = 'syncState';
-export const USAGE_COUNTS_KEY = 'usageCounts';
-export const FORM_DRAFT_KEY = 'formDraft';
+import type { Journal } from '~/lib/journal/entries';
+import type { SyncState } from '~/types/cloud';
+import type { FormDraft } from '~/types/formDraft';
+import type { ColonyRecord, FavoriteRecord } from '~/types/records';
+import type { Settings } from '~/types/settings';
 
 /** One key per colony: Android cannot read back a value over about 2 MB. */
 export const JOURNAL_KEY_PREFIX = 'journalEntries:';
 
-export function getJournalKey(colonyId: string): string {
-  return JOURNAL_KEY_PREFIX + colonyId;
+type JournalKey = `${typeof JOURNAL_KEY_PREFIX}${string}`;
+
+/** The type of the value under each storage key. */
+export interface StoredValues {
+  colonies: readonly ColonyRecord[];
+  [key: JournalKey]: Journal;
+  favorites: readonly FavoriteRecord[];
+  settings: Settings;
+  syncState: SyncState;
+  usageCounts: Partial<Record<string, number>>;
+  formDraft: FormDraft;
+}
+
+export type StorageKey = keyof StoredValues;
+
+export function getJournalKey(colonyId: string): JournalKey {
+  return `${JOURNAL_KEY_PREFIX}${colonyId}`;
 }

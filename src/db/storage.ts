@@ -1,37 +1,30 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
 
+import type { Logger } from '~/types/logger';
 import { FORMAT_VERSION } from '~/types/records';
+import type { KeyValueStore } from '~/types/storage';
 
+import { JOURNAL_KEY_PREFIX, type StorageKey, type StoredValues } from './keys';
 import { StorageError } from './storageError';
 
 /** Android writes a value over about 2 MB, but cannot read it back. */
 const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-/** Runs tasks one at a time. A task computes its value from the state that it finds on its turn. */
-export const enqueueWrite: <T>(task: () => Promise<T>) => Promise<T> = pLimit(1);
-
-function isSameKind(data: unknown, defaultData: object | null): boolean {
-  const isObject = typeof data === 'object' && data !== null;
-  return isObject && Array.isArray(data) === Array.isArray(defaultData);
+export interface StorageStatus {
+  /** The keys whose read failed. They are write-protected. */
+  unreadableKeys: readonly StorageKey[];
+  /** True when `getAllKeys` failed, which write-protects every journal. */
+  isKeyListUnreadable: boolean;
 }
 
-/**
- * Resolves to `defaultData` only when `key` is absent. Rejects when the read fails or the envelope
- * is invalid or newer. Records are validated where they enter the app, not here.
- */
-export async function readValue<T extends object | null>(key: string, defaultData: T): Promise<T> {
-  try {
-    const json = await AsyncStorage.getItem(key);
-    if (json === null) return defaultData;
-    const { formatVersion, data } = JSON.parse(json);
-    if (formatVersion !== FORMAT_VERSION) throw new Error(`formatVersion is ${formatVersion}`);
-    if (!isSameKind(data, defaultData)) throw new Error('data has the wrong type');
-    return data;
-  } catch (cause) {
-    throw new StorageError('unreadable', `cannot read key "${key}"`, { cause });
-  }
+export function hasUnreadableKeys(status: StorageStatus): boolean {
+  return status.isKeyListUnreadable || status.unreadableKeys.length > 0;
+}
+
+export function isKeyUnreadable(status: StorageStatus, key: StorageKey): boolean {
+  const isUnlistedJournal = status.isKeyListUnreadable && key.startsWith(JOURNAL_KEY_PREFIX);
+  return isUnlistedJournal || status.unreadableKeys.includes(key);
 }
 
 function exceedsSizeLimit(json: string): boolean {
@@ -39,22 +32,86 @@ function exceedsSizeLimit(json: string): boolean {
   return new TextEncoder().encode(json).length > MAX_VALUE_BYTES;
 }
 
-export async function writeValue(key: string, data: object): Promise<void> {
-  const json = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
-  if (exceedsSizeLimit(json)) {
-    throw new StorageError('tooLarge', `value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes`);
-  }
-  try {
-    await AsyncStorage.setItem(key, json);
-  } catch (cause) {
-    throw new StorageError('writeFailed', `cannot write key "${key}"`, { cause });
-  }
+function parseValue<Key extends StorageKey>(key: Key, json: string): StoredValues[Key] {
+  const { formatVersion, data } = JSON.parse(json);
+  const isList = key === 'colonies' || key === 'favorites' || key.startsWith(JOURNAL_KEY_PREFIX);
+  if (formatVersion === FORMAT_VERSION && Array.isArray(data) === isList) return data;
+  throw new Error(`key "${key}" has formatVersion ${formatVersion} or data of the wrong type`);
 }
 
-export function removeValue(key: string): Promise<void> {
-  return AsyncStorage.removeItem(key);
-}
+/** Typed, versioned values in a key-value store. */
+export class TypedStorage {
+  readonly status = createStore<StorageStatus>(() => ({
+    unreadableKeys: [],
+    isKeyListUnreadable: false,
+  }));
 
-export async function listKeys(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  constructor(
+    private readonly keyValueStore: KeyValueStore,
+    private readonly logger: Logger,
+  ) {}
+
+  /** Resolves to null when `key` is absent or unreadable. */
+  async readValue<Key extends StorageKey>(key: Key): Promise<StoredValues[Key] | null> {
+    try {
+      const json = await this.keyValueStore.getItem(key);
+      const value = json === null ? null : parseValue(key, json);
+      this.setKeyReadable(key, true);
+      return value;
+    } catch (cause) {
+      this.logger.logError('readValue', new Error(`cannot read key "${key}"`, { cause }));
+      this.setKeyReadable(key, false);
+      return null;
+    }
+  }
+
+  /** The id of each colony that has a stored journal. */
+  async listJournalIds(): Promise<string[]> {
+    try {
+      const keys = await this.keyValueStore.getAllKeys();
+      this.status.setState({ isKeyListUnreadable: false });
+      return keys
+        .filter((key) => key.startsWith(JOURNAL_KEY_PREFIX))
+        .map((key) => key.slice(JOURNAL_KEY_PREFIX.length));
+    } catch (error) {
+      this.logger.logError('listJournalIds', error);
+      this.status.setState({ isKeyListUnreadable: true });
+      return [];
+    }
+  }
+
+  async writeValue<Key extends StorageKey>(key: Key, data: StoredValues[Key]): Promise<void> {
+    this.assertWritable(key);
+    const json = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
+    if (exceedsSizeLimit(json)) {
+      throw new StorageError('tooLarge', `value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes`);
+    }
+    try {
+      await this.keyValueStore.setItem(key, json);
+    } catch (cause) {
+      throw new StorageError('writeFailed', `cannot write key "${key}"`, { cause });
+    }
+  }
+
+  async removeValue(key: StorageKey): Promise<void> {
+    this.assertWritable(key);
+    await this.keyValueStore.removeItem(key);
+  }
+
+  isWritable(key: StorageKey): boolean {
+    return !isKeyUnreadable(this.status.getState(), key);
+  }
+
+  assertWritable(key: StorageKey): void {
+    if (!this.isWritable(key)) {
+      throw new StorageError('unreadable', `key "${key}" failed to load and is write-protected`);
+    }
+  }
+
+  private setKeyReadable(key: StorageKey, isReadable: boolean): void {
+    this.status.setState(({ unreadableKeys }) => {
+      const otherKeys = unreadableKeys.filter((unreadableKey) => unreadableKey !== key);
+      return { unreadableKeys: isReadable ? otherKeys : [...otherKeys, key] };
+    });
+  }
 }

@@ -1,48 +1,38 @@
-import { useEffect, useMemo } from 'react';
+import { createContext, use, useEffect } from 'react';
 
-import { APP_VERSION } from '~/services/appVersion';
-import { useColonyStore } from '~/stores/colonyStore';
-import { useFavoriteStore } from '~/stores/favoriteStore';
-import { useJournalStore } from '~/stores/journalStore';
-import { requestSync } from '~/stores/sync/requestSync';
-import type { SyncDependencies } from '~/stores/sync/runSync';
+import type { SyncEngine } from '~/sync/syncEngine';
 
 import { useIsAppActive } from './useIsAppActive';
-import { useServices } from './useServices';
+import { useRepository } from './useStores';
 
 const SYNC_DEBOUNCE_MS = 2000;
 
 /** Null where the operating system runs the backup. */
-export function useSyncDependencies(): SyncDependencies | null {
-  const { cloudStore, photoService } = useServices();
-  return useMemo(
-    () => cloudStore && { cloudStore, photoService, appVersion: APP_VERSION },
-    [cloudStore, photoService],
-  );
-}
+export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
 /** Syncs on mount, on each return to the foreground, and shortly after an edit. */
 export function useAutoSync(): void {
-  const dependencies = useSyncDependencies();
+  const syncEngine = use(SyncEngineContext);
+  const { colonyStore, journalStore, favoriteStore } = useRepository();
   const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (dependencies && isAppActive) void requestSync(dependencies);
-  }, [dependencies, isAppActive]);
+    if (isAppActive) void syncEngine?.requestSync();
+  }, [syncEngine, isAppActive]);
 
   useEffect(() => {
-    if (!dependencies) return;
+    if (!syncEngine) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const scheduleSync = (): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => requestSync(dependencies), SYNC_DEBOUNCE_MS);
+      timer = setTimeout(syncEngine.requestSync, SYNC_DEBOUNCE_MS);
     };
-    const unsubscribers = [useColonyStore, useJournalStore, useFavoriteStore].map((store) =>
+    const unsubscribers = [colonyStore, journalStore, favoriteStore].map((store) =>
       store.subscribe(scheduleSync),
     );
     return () => {
       clearTimeout(timer);
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
-  }, [dependencies]);
+  }, [syncEngine, colonyStore, journalStore, favoriteStore]);
 }

@@ -1,12 +1,12 @@
 import { getJournalKey } from '~/db/keys';
+import { isKeyUnreadable } from '~/db/storage';
 import { t } from '~/i18n';
 import { describeColonyStatus, isDiapauseSeason } from '~/lib/journal/colonyStatus';
-import { selectJournal, useJournalStore } from '~/stores/journalStore';
-import { isKeyUnreadable, usePersistenceStore } from '~/stores/persistence';
-import { useSettingsStore } from '~/stores/settingsStore';
+import { selectJournal } from '~/stores/journalStore';
 import type { Colony } from '~/types/records';
 
 import { useToday } from './useClock';
+import { useJournalStore, useSettingsStore, useStorageStatus } from './useStores';
 
 export interface ColonyStatus {
   /** Empty for an archived colony without a count. */
@@ -15,7 +15,7 @@ export interface ColonyStatus {
 }
 
 export function useIsJournalUnreadable(colonyId: string): boolean {
-  return usePersistenceStore((state) => isKeyUnreadable(state, getJournalKey(colonyId)));
+  return useStorageStatus((state) => isKeyUnreadable(state, getJournalKey(colonyId)));
 }
 
 export function useColonyStatus(colony: Colony): ColonyStatus {

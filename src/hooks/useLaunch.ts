@@ -8,10 +8,12 @@ import { hide as hideNativeSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import type { Services } from '~/services/services';
-import { refreshClock } from '~/stores/clockStore';
-import { consumeFormDraft, type FormDraft } from '~/stores/formDraft';
-import { loadStores } from '~/stores/loadStores';
+import type { Repository } from '~/stores/repository';
 import { FONT_FAMILIES } from '~/theme/typography';
+import type { FormDraft } from '~/types/formDraft';
+
+import { useServices } from './useServices';
+import { useRepository } from './useStores';
 
 const FONTS = {
   [FONT_FAMILIES.regular]: Inter_400Regular,
@@ -25,25 +27,46 @@ interface LaunchResult {
   formDraft: FormDraft | null;
 }
 
+/** Removes and returns the stored draft, with the photo that was taken in the meantime. */
+async function consumeFormDraft(
+  repository: Repository,
+  services: Services,
+): Promise<FormDraft | null> {
+  const draft = await repository.readFormDraft();
+  if (draft === null) return null;
+  const uri = await services.photoService.getPendingPhoto();
+  if (uri !== null) draft.params.draftValues.photo = { kind: 'picked', uri };
+  await repository.removeFormDraft();
+  return draft;
+}
+
 /** The app opens even if a font, the cache cleanup or the draft fails. */
-async function prepareApp({ photoService, exportService }: Services): Promise<LaunchResult> {
-  refreshClock();
-  const [draftResult] = await Promise.allSettled([
-    consumeFormDraft(photoService),
-    loadStores(photoService),
-    loadFonts(FONTS),
+async function prepareApp(repository: Repository, services: Services): Promise<LaunchResult> {
+  function logFailure<T>(operation: string, step: Promise<T>): Promise<T | null> {
+    return step.catch((error: unknown) => {
+      services.logger.logError(operation, error);
+      return null;
+    });
+  }
+
+  const [formDraft] = await Promise.all([
+    logFailure('consumeFormDraft', consumeFormDraft(repository, services)),
+    logFailure('loadFonts', loadFonts(FONTS)),
     // The receiving app may read a file after the share sheet closes, so files stay until now.
-    exportService.removeExportFiles(),
+    logFailure('removeExportFiles', services.exportService.removeExportFiles()),
+    repository.loadStores(),
   ]);
   hideNativeSplash();
-  return { formDraft: draftResult.status === 'fulfilled' ? draftResult.value : null };
+  return { formDraft };
 }
 
 /** Null until the stores and fonts are loaded. */
-export function useLaunch(services: Services): LaunchResult | null {
+export function useLaunch(): LaunchResult | null {
+  const services = useServices();
+  const repository = useRepository();
   const [result, setResult] = useState<LaunchResult | null>(null);
   useEffect(() => {
-    void prepareApp(services).then(setResult);
-  }, [services]);
+    void prepareApp(repository, services).then(setResult);
+  }, [repository, services]);
   return result;
 }

@@ -1,9 +1,9 @@
 import { getSpecies } from '~/lib/catalog/catalog';
 import { buildSheetModel } from '~/lib/sheet/buildSheetModel';
 import type { SheetModel, SheetOptions } from '~/lib/sheet/sheetModel';
-import { useSettingsStore } from '~/stores/settingsStore';
 import { PALETTES } from '~/theme/colors';
 
+import { useSettingsStore } from './useStores';
 import { usePalette } from './useTheme';
 
 export function useSheetModel(speciesId: string, medium: SheetOptions['medium']): SheetModel {

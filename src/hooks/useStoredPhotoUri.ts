@@ -1,12 +1,12 @@
-import { useSyncStore } from '~/stores/sync/syncStore';
+import { useSyncExternalStore } from 'react';
 
 import { useServices } from './useServices';
+import { useRepository } from './useStores';
 
 /** Null without a `path`, and while the file is absent. */
 export function useStoredPhotoUri(path: string | null): string | null {
   const { photoService } = useServices();
-  // Selecting through the sync store repeats the check whenever a sync may have restored the file.
-  return useSyncStore(() =>
+  return useSyncExternalStore(useRepository().subscribeToPhotoFiles, () =>
     path !== null && photoService.hasPhoto(path) ? photoService.getPhotoUri(path) : null,
   );
 }

@@ -1,14 +1,13 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { CrashFallback } from '~/components/app/CrashFallback';
 import { useAutoSync } from '~/hooks/useAutoSync';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useServices } from '~/hooks/useServices';
 import { useActiveScheme } from '~/hooks/useTheme';
-import { refreshClock } from '~/stores/clockStore';
-import type { FormDraft } from '~/stores/formDraft';
 import { PALETTES, type ColorScheme } from '~/theme/colors';
+import type { FormDraft } from '~/types/formDraft';
 
 import { RootStack } from './RootStack';
 
@@ -25,17 +24,19 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
 export function AppNavigation({ formDraft }: { formDraft: FormDraft | null }): ReactNode {
   const [initialForm, setInitialForm] = useState(formDraft);
   const scheme = useActiveScheme();
-  const isAppActive = useIsAppActive();
+  const { logger } = useServices();
 
   useAutoSync();
-  useEffect(refreshClock, [isAppActive]);
 
   return (
-    <ErrorBoundary FallbackComponent={CrashFallback} onReset={() => setInitialForm(null)}>
+    <ErrorBoundary
+      FallbackComponent={CrashFallback}
+      onError={(error) => logger.logError('renderScreen', error)}
+      onReset={() => setInitialForm(null)}
+    >
       <NavigationContainer
         theme={createNavigationTheme(scheme)}
         initialState={initialForm ? { routes: [{ name: 'Tabs' }, initialForm] } : undefined}
-        onStateChange={refreshClock}
       >
         <RootStack />
       </NavigationContainer>

@@ -1,14 +1,13 @@
-import { USAGE_COUNTS_KEY } from '~/db/keys';
-import { enqueueWrite, readValue } from '~/db/storage';
-
-import { deviceAnalytics } from './deviceAnalytics';
+import { createDeviceAnalytics } from './deviceAnalytics';
+import { FakeLogger } from '../../dev/fakes/FakeLogger';
+import { MemoryKeyValueStore } from '../../dev/fakes/MemoryKeyValueStore';
 
 test('stores one count for each event name', async () => {
-  deviceAnalytics.track('sheet_opened');
-  deviceAnalytics.track('guide_opened');
-  deviceAnalytics.track('sheet_opened');
+  const keyValueStore = new MemoryKeyValueStore();
+  const analytics = createDeviceAnalytics(keyValueStore, new FakeLogger());
 
-  const counts = await enqueueWrite(() => readValue(USAGE_COUNTS_KEY, {}));
+  await Promise.all(['sheet_opened', 'guide_opened', 'sheet_opened'].map(analytics.track));
 
-  expect(counts).toEqual({ sheet_opened: 2, guide_opened: 1 });
+  const { data } = JSON.parse(keyValueStore.values.get('usageCounts'));
+  expect(data).toEqual({ sheet_opened: 2, guide_opened: 1 });
 });

@@ -1,17 +1,23 @@
-import { USAGE_COUNTS_KEY } from '~/db/keys';
-import { enqueueWrite, readValue, writeValue } from '~/db/storage';
+import pLimit from 'p-limit';
+
+import { TypedStorage } from '~/db/storage';
+import type { Logger } from '~/types/logger';
+import type { KeyValueStore } from '~/types/storage';
 
 import type { Analytics, AnalyticsEvent } from './services';
 
-async function incrementCount(name: AnalyticsEvent): Promise<void> {
-  const counts = await readValue<Partial<Record<AnalyticsEvent, number>>>(USAGE_COUNTS_KEY, {});
-  await writeValue(USAGE_COUNTS_KEY, { ...counts, [name]: (counts[name] ?? 0) + 1 });
-}
-
 /** Counts events on the device and sends nothing. */
-export const deviceAnalytics: Analytics = {
-  track(name) {
-    // A lost count is of no concern to the user, so a failure is not reported.
-    enqueueWrite(() => incrementCount(name)).catch(() => {});
-  },
-};
+export function createDeviceAnalytics(keyValueStore: KeyValueStore, logger: Logger): Analytics {
+  const storage = new TypedStorage(keyValueStore, logger);
+  const writeQueue = pLimit(1);
+
+  async function incrementCount(name: AnalyticsEvent): Promise<void> {
+    const counts = await storage.readValue('usageCounts');
+    await storage.writeValue('usageCounts', { ...counts, [name]: (counts?.[name] ?? 0) + 1 });
+  }
+
+  return {
+    track: (name) =>
+      writeQueue(incrementCount, name).catch((error) => logger.logError('trackEvent', error)),
+  };
+}

@@ -1,7 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
+import { APP_VERSION } from './appVersion';
 import { createCloudKitStore } from './cloud/cloudKitStore';
-import { deviceAnalytics } from './deviceAnalytics';
+import { createDeviceAnalytics } from './deviceAnalytics';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceExportService } from './deviceExportService';
 import { deviceLogger } from './deviceLogger';
@@ -9,16 +13,25 @@ import { devicePhotoService } from './devicePhotoService';
 import type { Services } from './services';
 import { createStoreKitTipStore } from './storeKitTipStore';
 
+/** The services that need no account and no store, so that they also run in Expo Go. */
+export const LOCAL_SERVICES = {
+  keyValueStore: AsyncStorage,
+  photoService: devicePhotoService,
+  exportService: deviceExportService,
+  dialogService: deviceDialogService,
+  logger: deviceLogger,
+  createId: randomUUID,
+  locale: getLocales()[0],
+  appVersion: APP_VERSION,
+} satisfies Partial<Services>;
+
 /** The date picker is a component, so the entry point adds it. */
 export function createDeviceServices(): Omit<Services, 'DatePicker'> {
   const isIos = Platform.OS === 'ios';
   return {
-    photoService: devicePhotoService,
-    exportService: deviceExportService,
-    dialogService: deviceDialogService,
+    ...LOCAL_SERVICES,
     cloudStore: isIos ? createCloudKitStore() : null,
     tipStore: isIos ? createStoreKitTipStore() : null,
-    analytics: deviceAnalytics,
-    logger: deviceLogger,
+    analytics: createDeviceAnalytics(AsyncStorage, deviceLogger),
   };
 }

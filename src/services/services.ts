@@ -4,6 +4,8 @@ import type { View } from 'react-native';
 import type { CloudStore } from '~/types/cloud';
 import type { Logger } from '~/types/logger';
 import type { PhotoService } from '~/types/photos';
+import type { DeviceLocale } from '~/types/settings';
+import type { KeyValueStore } from '~/types/storage';
 import type { TipStore } from '~/types/tips';
 
 import type { ExportService } from './exportService';
@@ -43,9 +45,19 @@ export interface DatePickerProps {
   onChange(value: Date): void;
 }
 
-/** The device features that `App` receives from its entry point. */
-export interface Services {
+/** The services that the repository is built from. */
+export interface DataServices {
+  keyValueStore: KeyValueStore;
   photoService: PhotoService;
+  logger: Logger;
+  /** Returns a new UUID. */
+  createId(): string;
+  locale: DeviceLocale;
+  appVersion: string;
+}
+
+/** The device features that `App` receives from its entry point. */
+export interface Services extends DataServices {
   exportService: ExportService;
   dialogService: DialogService;
   /** Null where the operating system runs the backup. */
@@ -53,6 +65,5 @@ export interface Services {
   /** Null where the app cannot sell tips. */
   tipStore: TipStore | null;
   analytics: Analytics;
-  logger: Logger;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,21 +1,16 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import { COLONIES_KEY } from '~/db/keys';
-import { enqueueWrite } from '~/db/storage';
+import type { TypedStorage } from '~/db/storage';
 import { StorageError } from '~/db/storageError';
 import type { ColonyInput } from '~/lib/forms/colonyForm';
-import { createVersion, mergeByUpdatedAt } from '~/lib/sync/versions';
-import type { PhotoService } from '~/types/photos';
+import { createVersion, mergeByVersion } from '~/lib/records/versions';
 import type { Colony, ColonyRecord, Stage } from '~/types/records';
 
-import { loadValue, persistValue } from './persistence';
-import { commitWithPhoto, removeDroppedPhotos } from './photoFiles';
+import type { PhotoFiles } from './photoFiles';
 
-interface ColonyState {
+export interface ColonyState {
   records: readonly ColonyRecord[];
 }
-
-export const useColonyStore = create<ColonyState>(() => ({ records: [] }));
 
 /** Returns undefined when the colony is deleted or absent. */
 export function selectColony(state: ColonyState, colonyId: string | undefined): Colony | undefined {
@@ -23,55 +18,47 @@ export function selectColony(state: ColonyState, colonyId: string | undefined): 
   return record?.deleted ? undefined : record;
 }
 
-export function getColony(colonyId: string): Colony {
-  const colony = selectColony(useColonyStore.getState(), colonyId);
-  if (!colony) throw new StorageError('recordDeleted', `colonyId "${colonyId}" is deleted`);
-  return colony;
-}
+export class ColonyStore {
+  readonly state = createStore<ColonyState>(() => ({ records: [] }));
 
-export async function loadColonies(): Promise<void> {
-  useColonyStore.setState({ records: await loadValue(COLONIES_KEY, []) });
-}
+  constructor(
+    private readonly storage: TypedStorage,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
 
-/** Call it inside `enqueueWrite`. */
-export async function commitColonies(
-  photoService: PhotoService,
-  changedRecords: readonly ColonyRecord[],
-): Promise<void> {
-  const previousRecords = useColonyStore.getState().records;
-  const records = mergeByUpdatedAt(previousRecords, changedRecords, (record) => record.id);
-  await persistValue(COLONIES_KEY, records);
-  useColonyStore.setState({ records });
-  await removeDroppedPhotos(photoService, previousRecords, records);
-}
+  async loadRecords(): Promise<void> {
+    this.state.setState({ records: (await this.storage.readValue('colonies')) ?? [] });
+  }
 
-/** Creates or updates the colony. A repeated call with the same `colonyId` leaves one colony. */
-export function saveColony(
-  photoService: PhotoService,
-  colonyId: string,
-  { photo, ...fields }: ColonyInput,
-): Promise<void> {
-  return enqueueWrite(async () => {
-    const isNew = useColonyStore.getState().records.every(({ id }) => id !== colonyId);
-    const currentColony = isNew ? undefined : getColony(colonyId);
+  requireColony(colonyId: string): Colony {
+    const colony = selectColony(this.state.getState(), colonyId);
+    if (colony) return colony;
+    throw new StorageError('recordDeleted', `colonyId "${colonyId}" is deleted or absent`);
+  }
+
+  async commitRecords(changedRecords: readonly ColonyRecord[]): Promise<void> {
+    const previousRecords = this.state.getState().records;
+    const records = mergeByVersion(previousRecords, changedRecords, (record) => record.id);
+    await this.storage.writeValue('colonies', records);
+    this.state.setState({ records });
+    await this.photoFiles.removeDroppedPhotos(previousRecords, records);
+  }
+
+  async saveColony(colonyId: string, { photo, ...fields }: ColonyInput): Promise<void> {
+    const isNew = this.state.getState().records.every(({ id }) => id !== colonyId);
+    const currentColony = isNew ? undefined : this.requireColony(colonyId);
     const version = createVersion(currentColony);
     const createdAt = currentColony?.createdAt ?? version.updatedAt;
     const currentPath = currentColony?.coverPhotoPath ?? null;
-    await commitWithPhoto(photoService, { colonyId, photo, currentPath }, (coverPhotoPath) =>
-      commitColonies(photoService, [
+    await this.photoFiles.commitWithPhoto({ colonyId, photo, currentPath }, (coverPhotoPath) =>
+      this.commitRecords([
         { id: colonyId, ...fields, coverPhotoPath, createdAt, ...version, deleted: false },
       ]),
     );
-  });
-}
+  }
 
-export function setColonyStage(
-  photoService: PhotoService,
-  colonyId: string,
-  stage: Stage,
-): Promise<void> {
-  return enqueueWrite(async () => {
-    const colony = getColony(colonyId);
-    await commitColonies(photoService, [{ ...colony, stage, ...createVersion(colony) }]);
-  });
+  async setColonyStage(colonyId: string, stage: Stage): Promise<void> {
+    const colony = this.requireColony(colonyId);
+    await this.commitRecords([{ ...colony, stage, ...createVersion(colony) }]);
+  }
 }

@@ -1,43 +1,41 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import { FAVORITES_KEY } from '~/db/keys';
-import { enqueueWrite } from '~/db/storage';
-import { createVersion, mergeByUpdatedAt } from '~/lib/sync/versions';
+import type { TypedStorage } from '~/db/storage';
+import { createVersion, mergeByVersion } from '~/lib/records/versions';
 import type { FavoriteRecord } from '~/types/records';
 
-import { loadValue, persistValue } from './persistence';
-
-interface FavoriteState {
+export interface FavoriteState {
   records: readonly FavoriteRecord[];
 }
-
-export const useFavoriteStore = create<FavoriteState>(() => ({ records: [] }));
 
 export function selectFavoriteIds({ records }: FavoriteState): string[] {
   return records.filter((record) => !record.deleted).map((record) => record.speciesId);
 }
 
-export async function loadFavorites(): Promise<void> {
-  useFavoriteStore.setState({ records: await loadValue(FAVORITES_KEY, []) });
-}
+export class FavoriteStore {
+  readonly state = createStore<FavoriteState>(() => ({ records: [] }));
 
-/** Call it inside `enqueueWrite`. */
-export async function commitFavorites(changedRecords: readonly FavoriteRecord[]): Promise<void> {
-  const currentRecords = useFavoriteStore.getState().records;
-  const records = mergeByUpdatedAt(currentRecords, changedRecords, (record) => record.speciesId);
-  await persistValue(FAVORITES_KEY, records);
-  useFavoriteStore.setState({ records });
-}
+  constructor(private readonly storage: TypedStorage) {}
 
-export function toggleFavoriteSpecies(speciesId: string): Promise<void> {
-  return enqueueWrite(() => {
-    const { records } = useFavoriteStore.getState();
+  async loadRecords(): Promise<void> {
+    this.state.setState({ records: (await this.storage.readValue('favorites')) ?? [] });
+  }
+
+  async mergeRecords(incomingRecords: readonly FavoriteRecord[]): Promise<void> {
+    const currentRecords = this.state.getState().records;
+    const records = mergeByVersion(currentRecords, incomingRecords, (record) => record.speciesId);
+    await this.storage.writeValue('favorites', records);
+    this.state.setState({ records });
+  }
+
+  toggleFavorite(speciesId: string): Promise<void> {
+    const { records } = this.state.getState();
     const currentRecord = records.find((record) => record.speciesId === speciesId);
     const version = createVersion(currentRecord);
-    return commitFavorites([
+    return this.mergeRecords([
       currentRecord?.deleted === false
         ? { speciesId, ...version, deleted: true }
         : { speciesId, addedAt: version.updatedAt, ...version, deleted: false },
     ]);
-  });
+  }
 }

@@ -1,19 +1,18 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import { getJournalKey, JOURNAL_KEY_PREFIX } from '~/db/keys';
-import { enqueueWrite, listKeys } from '~/db/storage';
+import { getJournalKey } from '~/db/keys';
+import type { TypedStorage } from '~/db/storage';
 import { StorageError } from '~/db/storageError';
 import type { EntryInput } from '~/lib/forms/entryForm';
 import { sortJournal, type Journal } from '~/lib/journal/entries';
-import { createVersion, mergeByUpdatedAt } from '~/lib/sync/versions';
-import type { PhotoService } from '~/types/photos';
+import { getPhotoColonyId, listPhotoPaths } from '~/lib/journal/photoPaths';
+import { createVersion, mergeByVersion } from '~/lib/records/versions';
 import type { EntryRecord } from '~/types/records';
 
-import { getColony } from './colonyStore';
-import { loadValue, persistValue, setKeyReadable } from './persistence';
-import { commitWithPhoto, removeDroppedPhotos } from './photoFiles';
+import type { ColonyStore } from './colonyStore';
+import type { PhotoFiles } from './photoFiles';
 
-interface JournalState {
+export interface JournalState {
   /** By colony id. A journal may arrive from the cloud before its colony does. */
   journals: ReadonlyMap<string, Journal>;
 }
@@ -36,71 +35,68 @@ const EMPTY_ENTRY_FIELDS = {
   text: null,
 };
 
-export const useJournalStore = create<JournalState>(() => ({ journals: new Map() }));
-
 export function selectJournal({ journals }: JournalState, colonyId: string): Journal {
   return journals.get(colonyId) ?? EMPTY_JOURNAL;
-}
-
-export function getJournal(colonyId: string): Journal {
-  return selectJournal(useJournalStore.getState(), colonyId);
-}
-
-export async function loadJournals(): Promise<void> {
-  const keys = await listKeys(JOURNAL_KEY_PREFIX).catch(() => null);
-  setKeyReadable(JOURNAL_KEY_PREFIX, keys !== null);
-  const journals = await Promise.all(
-    (keys ?? []).map(async (key): Promise<[string, Journal]> => [
-      key.slice(JOURNAL_KEY_PREFIX.length),
-      await loadValue(key, EMPTY_JOURNAL),
-    ]),
-  );
-  useJournalStore.setState({ journals: new Map(journals) });
-}
-
-/** Call it inside `enqueueWrite`. */
-export async function commitEntries(
-  photoService: PhotoService,
-  colonyId: string,
-  changedRecords: readonly EntryRecord[],
-): Promise<void> {
-  const previousJournal = getJournal(colonyId);
-  const journal = sortJournal(mergeByUpdatedAt(previousJournal, changedRecords, ({ id }) => id));
-  await persistValue(getJournalKey(colonyId), journal);
-  useJournalStore.setState(({ journals }) => ({
-    journals: new Map(journals).set(colonyId, journal),
-  }));
-  await removeDroppedPhotos(photoService, previousJournal, journal);
-}
-
-/** Creates or updates the entry. A repeated call with the same `id` leaves one entry. */
-export function saveEntry(
-  photoService: PhotoService,
-  { id, colonyId }: EntryKey,
-  input: EntryInput,
-): Promise<void> {
-  const { photo, ...fields } = { ...EMPTY_ENTRY_FIELDS, ...input };
-  return enqueueWrite(async () => {
-    const currentEntry = getJournal(getColony(colonyId).id).find((record) => record.id === id);
-    if (currentEntry?.deleted)
-      throw new StorageError('recordDeleted', `entry id "${id}" is deleted`);
-    const version = createVersion(currentEntry);
-    const currentPath = currentEntry?.photoPath ?? null;
-    await commitWithPhoto(photoService, { colonyId, photo, currentPath }, (photoPath) =>
-      commitEntries(photoService, colonyId, [
-        { id, colonyId, ...fields, photoPath, ...version, deleted: false },
-      ]),
-    );
-  });
 }
 
 export function createEntryTombstone(record: EntryRecord): EntryRecord {
   return { id: record.id, colonyId: record.colonyId, ...createVersion(record), deleted: true };
 }
 
-export function deleteEntry(photoService: PhotoService, { id, colonyId }: EntryKey): Promise<void> {
-  return enqueueWrite(() => {
-    const records = getJournal(colonyId).filter((record) => record.id === id);
-    return commitEntries(photoService, colonyId, records.map(createEntryTombstone));
-  });
+export class JournalStore {
+  readonly state = createStore<JournalState>(() => ({ journals: new Map() }));
+
+  constructor(
+    private readonly storage: TypedStorage,
+    private readonly photoFiles: PhotoFiles,
+    private readonly colonies: ColonyStore,
+  ) {}
+
+  async loadRecords(): Promise<void> {
+    const colonyIds = await this.storage.listJournalIds();
+    const journals = await Promise.all(
+      colonyIds.map(async (colonyId): Promise<[string, Journal]> => [
+        colonyId,
+        (await this.storage.readValue(getJournalKey(colonyId))) ?? EMPTY_JOURNAL,
+      ]),
+    );
+    this.state.setState({ journals: new Map(journals) });
+  }
+
+  getJournal(colonyId: string): Journal {
+    return selectJournal(this.state.getState(), colonyId);
+  }
+
+  async mergeRecords(colonyId: string, incomingRecords: readonly EntryRecord[]): Promise<void> {
+    const previousJournal = this.getJournal(colonyId);
+    const journal = sortJournal(mergeByVersion(previousJournal, incomingRecords, ({ id }) => id));
+    await this.storage.writeValue(getJournalKey(colonyId), journal);
+    this.state.setState(({ journals }) => ({ journals: new Map(journals).set(colonyId, journal) }));
+    await this.photoFiles.removeDroppedPhotos(previousJournal, journal);
+  }
+
+  async saveEntry({ id, colonyId }: EntryKey, input: EntryInput): Promise<void> {
+    const { photo, ...fields } = { ...EMPTY_ENTRY_FIELDS, ...input };
+    this.colonies.requireColony(colonyId);
+    const entry = this.getJournal(colonyId).find((record) => record.id === id);
+    if (entry?.deleted) throw new StorageError('recordDeleted', `entry id "${id}" is deleted`);
+    const currentPath = entry?.photoPath ?? null;
+    await this.photoFiles.commitWithPhoto({ colonyId, photo, currentPath }, (photoPath) =>
+      this.mergeRecords(colonyId, [
+        { id, colonyId, ...fields, photoPath, ...createVersion(entry), deleted: false },
+      ]),
+    );
+  }
+
+  deleteEntry({ id, colonyId }: EntryKey): Promise<void> {
+    const records = this.getJournal(colonyId).filter((record) => record.id === id);
+    return this.mergeRecords(colonyId, records.map(createEntryTombstone));
+  }
+
+  /** Stores a downloaded photo, unless its record was deleted in the meantime. */
+  async storePhoto(path: string, bytes: Uint8Array): Promise<void> {
+    const journal = this.getJournal(getPhotoColonyId(path));
+    const paths = listPhotoPaths([...this.colonies.state.getState().records, ...journal]);
+    if (paths.includes(path)) await this.photoFiles.writeDownloadedPhoto(path, bytes);
+  }
 }

@@ -1,8 +1,9 @@
-import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
 
-import { getPhotoDirectory, listPhotoPaths } from '~/lib/journal/photoPaths';
-import type { PhotoSelection, PhotoService } from '~/types/photos';
-import type { ColonyRecord, EntryRecord } from '~/types/records';
+import { StorageError } from '~/db/storageError';
+import { getPhotoDirectory, listPhotoPaths, type PhotoOwner } from '~/lib/journal/photoPaths';
+import type { DataServices } from '~/services/services';
+import type { PhotoSelection } from '~/types/photos';
 
 interface PhotoChange {
   colonyId: string;
@@ -11,31 +12,51 @@ interface PhotoChange {
   currentPath: string | null;
 }
 
-/** Imports a picked photo and passes its path to `commit`. If that fails, the file is removed. */
-export async function commitWithPhoto(
-  photoService: PhotoService,
-  { colonyId, photo, currentPath }: PhotoChange,
-  commit: (photoPath: string | null) => Promise<void>,
-): Promise<void> {
-  if (photo?.kind !== 'picked') return commit(photo ? currentPath : null);
+/** Keeps the photo files in step with the records that reference them. */
+export class PhotoFiles {
+  readonly downloadCount = createStore(() => 0);
 
-  const photoPath = `${getPhotoDirectory(colonyId)}/${randomUUID()}.jpg`;
-  try {
-    await photoService.importPhoto(photo.uri, photoPath);
-    await commit(photoPath);
-  } catch (error) {
-    await photoService.removePhoto(photoPath);
-    throw error;
+  constructor(private readonly services: DataServices) {}
+
+  /** Imports a picked photo and passes its path to `commit`. If that fails, the file is removed. */
+  async commitWithPhoto(
+    { colonyId, photo, currentPath }: PhotoChange,
+    commit: (photoPath: string | null) => Promise<void>,
+  ): Promise<void> {
+    if (photo?.kind !== 'picked') return commit(photo ? currentPath : null);
+
+    const photoPath = `${getPhotoDirectory(colonyId)}/${this.services.createId()}.jpg`;
+    try {
+      await this.services.photoService.importPhoto(photo.uri, photoPath);
+      await commit(photoPath);
+    } catch (error) {
+      await this.removePhoto(photoPath);
+      throw error;
+    }
   }
-}
 
-/** Never rejects: the records are already saved, and a leftover file goes with its colony. */
-export async function removeDroppedPhotos(
-  photoService: PhotoService,
-  previousRecords: readonly (ColonyRecord | EntryRecord)[],
-  records: readonly (ColonyRecord | EntryRecord)[],
-): Promise<void> {
-  const referencedPaths = new Set(listPhotoPaths(records));
-  const droppedPaths = listPhotoPaths(previousRecords).filter((path) => !referencedPaths.has(path));
-  await Promise.allSettled(droppedPaths.map((path) => photoService.removePhoto(path)));
+  async writeDownloadedPhoto(path: string, bytes: Uint8Array): Promise<void> {
+    try {
+      await this.services.photoService.writePhoto(path, bytes);
+    } catch (cause) {
+      throw new StorageError('writeFailed', `cannot write photo "${path}"`, { cause });
+    }
+    this.downloadCount.setState((count) => count + 1);
+  }
+
+  async removeDroppedPhotos(
+    previousRecords: readonly PhotoOwner[],
+    records: readonly PhotoOwner[],
+  ): Promise<void> {
+    const referencedPaths = new Set(listPhotoPaths(records));
+    for (const path of listPhotoPaths(previousRecords)) {
+      if (!referencedPaths.has(path)) await this.removePhoto(path);
+    }
+  }
+
+  /** Never rejects: an orphaned file is removed with its colony's directory. */
+  private async removePhoto(path: string): Promise<void> {
+    const { photoService, logger } = this.services;
+    await photoService.removePhoto(path).catch((error) => logger.logError('removePhoto', error));
+  }
 }

@@ -46,3 +46,18 @@ export interface CloudStore {
   /** Also resolves when `id` does not exist. */
   remove(id: string): Promise<void>;
 }
+
+export interface SyncState {
+  /** The cloud account that this device backs up to; null before the first run. */
+  accountId: string | null;
+  /** The release that could not read `skippedVersions`. */
+  appVersion: string | null;
+  /** The version of each invalid or newer-format cloud record, by cloud id. */
+  skippedVersions: Record<string, string>;
+}
+
+export const INITIAL_SYNC_STATE: SyncState = {
+  accountId: null,
+  appVersion: null,
+  skippedVersions: {},
+};

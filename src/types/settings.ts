@@ -20,3 +20,8 @@ export interface Settings {
   shareNote: string;
   lastBackupAt: string | null;
 }
+
+export interface DeviceLocale {
+  regionCode: string | null;
+  temperatureUnit: TemperatureUnit | null;
+}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { SYNC_TIMEOUT_MS } from '~/lib/sync/timeoutCloudStore';
+import { SYNC_TIMEOUT_MS } from '~/sync/timeoutCloudStore';
 
 import { FakeCloudStore } from '../../dev/fakes/FakeCloudStore';
 import { createColony } from '../../dev/recordFactories';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { listPhotoPaths } from '~/lib/journal/photoPaths';
-import { isNewerVersion } from '~/lib/sync/versions';
+import { isNewerVersion } from '~/lib/records/versions';
 
 import { FakeCloudStore, SLOW_CALL_MS } from '../../dev/fakes/FakeCloudStore';
 import { applyEdit, editArbitrary } from '../support/randomEdits';
@@ -37,10 +37,12 @@ function injectFault(cloudStore, { fault, faultCallIndex }) {
 /** Advances time only until the run ends, so that its slow writes land during later steps. */
 async function syncWithFault(device, cloudStore, step) {
   let isFinished = false;
-  device.cloudStore = injectFault(cloudStore, step);
+  device.services.cloudStore = injectFault(cloudStore, step);
+  await device.restart();
   void device.sync().then(() => (isFinished = true));
   while (!isFinished) await jest.advanceTimersByTimeAsync(SLOW_CALL_MS / 4);
-  device.cloudStore = cloudStore;
+  device.services.cloudStore = cloudStore;
+  await device.restart();
   cloudStore.fault = null;
 }
 

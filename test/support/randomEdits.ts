@@ -25,7 +25,7 @@ export async function applyEdit(device, { kind, targetIndex, text, hasPhoto }) {
   const photo = hasPhoto ? createPickedPhoto(text) : null;
 
   if (kind === 'toggleFavorite')
-    return device.stores.toggleFavoriteSpecies(`species-${targetIndex % 2}`);
+    return device.repository.toggleFavorite(`species-${targetIndex % 2}`);
   if (kind === 'addColony' || !colony)
     return { id: await device.saveColony({ name: text, photo }), text };
   if (kind === 'editColony')

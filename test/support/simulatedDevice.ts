@@ -1,20 +1,9 @@
-import * as cloudTypes from '~/types/cloud';
+import { createRepository } from '~/stores/repository';
+import { getLocalItems } from '~/sync/localItems';
+import { createSyncEngine } from '~/sync/syncEngine';
 
-import { MemoryPhotoService } from '../../dev/fakes/MemoryPhotoService';
+import { createMemoryServices } from '../../dev/fakes/memoryServices';
 import { createSequentialId } from '../../dev/recordFactories';
-
-const STORE_MODULES = [
-  'colonyStore',
-  'deleteColony',
-  'favoriteStore',
-  'journalStore',
-  'loadStores',
-  'persistence',
-  'settingsStore',
-  'sync/localItems',
-  'sync/requestSync',
-  'sync/syncStore',
-];
 
 const COLONY_INPUT = {
   name: 'Q1',
@@ -29,82 +18,66 @@ export function createPickedPhoto(uri = 'picked.jpg') {
   return { kind: 'picked', uri };
 }
 
-/** The app's real stores in a module registry of their own, over their own storage and files. */
+/** The app's real repository and sync engine, over in-memory storage and files. */
 export class SimulatedDevice {
-  storage = new Map();
-  photoService = new MemoryPhotoService();
-  appVersion = '1.0.0';
+  services = createMemoryServices();
+  storage = this.services.keyValueStore.values;
+  photoService = this.services.photoService;
   /** Runs before each storage write, and may throw. */
   beforeWrite = () => {};
-  /** Runs before each storage read, and may throw. */
-  beforeRead = () => {};
 
   constructor(cloudStore) {
-    this.cloudStore = cloudStore;
-    jest.isolateModules(() => {
-      jest.doMock('@react-native-async-storage/async-storage', () => ({
-        getAllKeys: async () => [...this.storage.keys()],
-        getItem: async (key) => {
-          this.beforeRead(key);
-          return this.storage.get(key) ?? null;
-        },
-        setItem: async (key, value) => {
-          this.beforeWrite(key);
-          this.storage.set(key, value);
-        },
-      }));
-      // The fake cloud throws the CloudError class of the outer registry.
-      jest.doMock('~/types/cloud', () => cloudTypes);
-      jest.doMock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'DE' }] }));
-      this.stores = Object.assign(
-        {},
-        ...STORE_MODULES.map((name) => jest.requireActual(`~/stores/${name}`)),
-      );
-    });
+    this.services.cloudStore = cloudStore;
+    this.services.keyValueStore.setItem = async (key, value) => {
+      this.beforeWrite(key);
+      this.storage.set(key, value);
+    };
+    void this.restart();
   }
 
   restart() {
-    return this.stores.loadStores(this.photoService);
+    this.repository = createRepository(this.services);
+    this.syncEngine = createSyncEngine(this.repository, this.services);
+    return this.repository.loadStores();
   }
 
   async saveColony(fields = {}, id = createSequentialId()) {
-    await this.stores.saveColony(this.photoService, id, { ...COLONY_INPUT, ...fields });
+    await this.repository.saveColony(id, { ...COLONY_INPUT, ...fields });
     return id;
   }
 
   async saveEntry(colonyId, fields = {}, id = createSequentialId()) {
-    await this.stores.saveEntry(this.photoService, { id, colonyId }, { ...ENTRY_INPUT, ...fields });
+    await this.repository.saveEntry({ id, colonyId }, { ...ENTRY_INPUT, ...fields });
     return id;
   }
 
   deleteColony(id) {
-    return this.stores.deleteColony(this.photoService, id);
+    return this.repository.deleteColony(id);
   }
 
   deleteEntry(colonyId, id) {
-    return this.stores.deleteEntry(this.photoService, { id, colonyId });
+    return this.repository.deleteEntry({ id, colonyId });
   }
 
   /** Resolves to the outcome. */
   async sync() {
-    const { cloudStore, photoService, appVersion } = this;
-    await this.stores.requestSync({ cloudStore, photoService, appVersion });
-    return this.stores.useSyncStore.getState().outcome;
+    await this.syncEngine.requestSync();
+    return this.syncEngine.statusStore.getState().outcome;
   }
 
   /** Every record and tombstone, by cloud id. */
   get records() {
     return Object.fromEntries(
-      [...this.stores.getLocalItems()].map(([id, { item }]) => [id, item.record]),
+      [...getLocalItems(this.repository)].map(([id, { item }]) => [id, item.record]),
     );
   }
 
   get colonies() {
-    return this.stores.useColonyStore.getState().records.filter(({ deleted }) => !deleted);
+    return this.repository.colonyStore.getState().records.filter(({ deleted }) => !deleted);
   }
 
   get entries() {
-    const { journals } = this.stores.useJournalStore.getState();
+    const { journals } = this.repository.journalStore.getState();
     return [...journals.values()].flat().filter(({ deleted }) => !deleted);
   }
 
@@ -114,6 +87,6 @@ export class SimulatedDevice {
   }
 
   get lastBackupAt() {
-    return this.stores.useSettingsStore.getState().lastBackupAt;
+    return this.repository.settingsStore.getState().lastBackupAt;
   }
 }

@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 
 import { ScreenColumn } from '~/components/ui/ScreenColumn';
 import { ThemeScope } from '~/components/ui/ThemeScope';
-import { useSettingsStore } from '~/stores/settingsStore';
+import { useSettingsStore } from '~/hooks/useStores';
 import { PALETTES } from '~/theme/colors';
 
 /** Applies the appearance setting to the app, the status bar and the system's own dialogs. */

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { Icon } from '~/components/ui/Icon';
 import { TouchTarget } from '~/components/ui/TouchTarget';
+import { useFavoriteStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { playLightHaptic, reportSaveError } from '~/services/feedback';
-import { selectFavoriteIds, toggleFavoriteSpecies, useFavoriteStore } from '~/stores/favoriteStore';
+import { selectFavoriteIds } from '~/stores/favoriteStore';
 import type { Species } from '~/types/species';
 
 interface FavoriteToggleProps {
@@ -15,11 +16,12 @@ interface FavoriteToggleProps {
 }
 
 export function FavoriteToggle({ species, hasDisc = false }: FavoriteToggleProps): ReactNode {
+  const repository = useRepository();
   const isFavorite = useFavoriteStore((state) => selectFavoriteIds(state).includes(species.id));
 
   function toggleFavorite(): void {
     playLightHaptic();
-    toggleFavoriteSpecies(species.id).catch(reportSaveError);
+    repository.toggleFavorite(species.id).catch(reportSaveError);
   }
 
   return (

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
 import { useServices } from '~/hooks/useServices';
+import { useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
-import { listEntries } from '~/lib/journal/entries';
+import { listEntries, type Journal } from '~/lib/journal/entries';
 import { listPhotoPaths } from '~/lib/journal/photoPaths';
 import { reportSaveError, showToast } from '~/services/feedback';
-import { deleteColony } from '~/stores/deleteColony';
-import { getJournal } from '~/stores/journalStore';
+import { selectJournal } from '~/stores/journalStore';
 import type { Colony } from '~/types/records';
 
-function describeLoss(colony: Colony): string {
-  const entries = listEntries(getJournal(colony.id));
+function describeLoss(colony: Colony, journal: Journal): string {
+  const entries = listEntries(journal);
   const photoCount = listPhotoPaths([colony, ...entries]).length;
   if (entries.length + photoCount === 0) return t('colonies.deleteEmptyDetail');
   return t('colonies.deleteDetail', {
@@ -22,7 +22,8 @@ function describeLoss(colony: Colony): string {
 }
 
 export function DeleteColonyButton({ colony }: { colony: Colony }): ReactNode {
-  const { dialogService, photoService } = useServices();
+  const { dialogService } = useServices();
+  const { journalStore, deleteColony } = useRepository();
   const isJournalUnreadable = useIsJournalUnreadable(colony.id);
 
   async function confirmDeletion(): Promise<void> {
@@ -31,11 +32,11 @@ export function DeleteColonyButton({ colony }: { colony: Colony }): ReactNode {
     }
     const isConfirmed = await dialogService.requestConfirmation({
       title: t('colonies.deleteTitle', { name: colony.name }),
-      message: describeLoss(colony),
+      message: describeLoss(colony, selectJournal(journalStore.getState(), colony.id)),
       confirmLabel: t('common.delete'),
       cancelLabel: t('common.cancel'),
     });
-    if (isConfirmed) await deleteColony(photoService, colony.id).catch(reportSaveError);
+    if (isConfirmed) await deleteColony(colony.id).catch(reportSaveError);
   }
 
   return (

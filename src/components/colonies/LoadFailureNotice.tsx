@@ -3,21 +3,20 @@ import { View } from 'react-native';
 
 import { Button } from '~/components/ui/Button';
 import { Notice } from '~/components/ui/Notice';
-import { useServices } from '~/hooks/useServices';
+import { hasUnreadableKeys } from '~/db/storage';
+import { useRepository, useStorageStatus } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { showToast } from '~/services/feedback';
-import { loadStores } from '~/stores/loadStores';
-import { hasUnreadableKeys, usePersistenceStore } from '~/stores/persistence';
 
 /** Shows only while a stored value is unreadable. */
 export function LoadFailureNotice(): ReactNode {
-  const { photoService } = useServices();
-  const hasFailure = usePersistenceStore(hasUnreadableKeys);
+  const { loadStores, storageStatusStore } = useRepository();
+  const hasFailure = useStorageStatus(hasUnreadableKeys);
   if (!hasFailure) return null;
 
   async function retryLoad(): Promise<void> {
-    await loadStores(photoService);
-    if (hasUnreadableKeys(usePersistenceStore.getState()))
+    await loadStores();
+    if (hasUnreadableKeys(storageStatusStore.getState()))
       showToast('error', t('errors.loadRetryFailed'));
   }
 

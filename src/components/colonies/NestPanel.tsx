@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIs24HourClock, useMinuteClock } from '~/hooks/useClock';
+import { useSettingsStore } from '~/hooks/useStores';
 import { formatClockTime } from '~/lib/time/dates';
 import { getSeason, getSkyPhase } from '~/lib/time/seasons';
-import { useSettingsStore } from '~/stores/settingsStore';
 
 import { NestChambers, type ChamberSelection } from './NestChambers';
 import { NestSurface } from './NestSurface';

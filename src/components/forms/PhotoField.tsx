@@ -9,9 +9,9 @@ import { Notice } from '~/components/ui/Notice';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { useServices } from '~/hooks/useServices';
 import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { announceMessage, showToast } from '~/services/feedback';
-import { runWithFormDraft } from '~/stores/formDraft';
 import type { PhotoPickResult, PhotoSelection, PickerSource } from '~/types/photos';
 
 import { FieldFrame } from './FieldFrame';
@@ -21,7 +21,8 @@ interface PhotoFormValues {
 }
 
 export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode {
-  const { photoService } = useServices();
+  const { photoService, logger } = useServices();
+  const { saveFormDraft, removeFormDraft } = useRepository();
   const route = useRoute();
   const { getValues } = useFormContext<PhotoFormValues>();
   const { field, fieldState } = useController<PhotoFormValues, 'photo'>({ name: 'photo' });
@@ -40,10 +41,12 @@ export function PhotoField({ isOptional }: { isOptional?: boolean }): ReactNode 
     if (isPickerOpenRef.current) return;
     isPickerOpenRef.current = true;
     const draft = { name: route.name, params: { ...route.params, draftValues: getValues() } };
-    await runWithFormDraft(draft, () => photoService.requestPhoto(source)).then(
-      applyPickResult,
-      () => showToast('error', t('forms.photoFailed')),
-    );
+    await saveFormDraft(draft)
+      .then(() => photoService.requestPhoto(source).finally(removeFormDraft))
+      .then(applyPickResult, (error: unknown) => {
+        logger.logError('requestPhoto', error);
+        showToast('error', t('forms.photoFailed'));
+      });
     isPickerOpenRef.current = false;
   }
 

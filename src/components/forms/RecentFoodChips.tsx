@@ -2,17 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
+import { useRepository } from '~/hooks/useStores';
 import type { EntryFormValues } from '~/lib/forms/entryForm';
 import { listRecentFoods, type RecentFood } from '~/lib/journal/recentFoods';
-import { useJournalStore } from '~/stores/journalStore';
-
-function getRecentFoods(colonyId: string): RecentFood[] {
-  return listRecentFoods(useJournalStore.getState().journals, colonyId);
-}
 
 export function RecentFoodChips({ colonyId }: { colonyId: string }): ReactNode {
+  const { journalStore } = useRepository();
   // Read once, so that the chips do not reorder while the form closes after a save.
-  const [foods] = useState(() => getRecentFoods(colonyId));
+  const [foods] = useState(() => listRecentFoods(journalStore.getState().journals, colonyId));
   const { getValues, setValue } = useFormContext<EntryFormValues>();
   const selectedFood = useWatch<EntryFormValues, 'food'>({ name: 'food' });
 

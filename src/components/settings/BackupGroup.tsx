@@ -1,19 +1,19 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
 import { GroupRow } from '~/components/ui/GroupRow';
 import { RowGroup } from '~/components/ui/RowGroup';
-import { useSyncDependencies } from '~/hooks/useAutoSync';
+import { SyncEngineContext } from '~/hooks/useAutoSync';
 import { t } from '~/i18n';
 
 import { SyncActionRow } from './SyncActionRow';
 import { SyncStatusRow } from './SyncStatusRow';
 
 export function BackupGroup(): ReactNode {
-  const dependencies = useSyncDependencies();
-  return dependencies ? (
+  const syncEngine = use(SyncEngineContext);
+  return syncEngine ? (
     <RowGroup title={t('backup.title')} footer={t('backup.detail')}>
-      <SyncStatusRow />
-      <SyncActionRow dependencies={dependencies} />
+      <SyncStatusRow syncEngine={syncEngine} />
+      <SyncActionRow syncEngine={syncEngine} />
     </RowGroup>
   ) : (
     <RowGroup title={t('backup.title')}>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '~/components/ui/AppText';
 import { RowGroup } from '~/components/ui/RowGroup';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
+import { useRepository, useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { reportSaveError } from '~/services/feedback';
-import { updateSettings, useSettingsStore } from '~/stores/settingsStore';
 import { APPEARANCES, TEMPERATURE_UNITS, type Settings } from '~/types/settings';
 import { HEMISPHERES } from '~/types/time';
 
@@ -19,12 +19,14 @@ function ChoiceRow<T extends string>(props: ComponentProps<typeof SegmentedContr
   );
 }
 
-function saveSettings(changes: Partial<Settings>): void {
-  updateSettings(changes).catch(reportSaveError);
-}
-
 export function DisplayGroup(): ReactNode {
-  const settings = useSettingsStore();
+  const { updateSettings } = useRepository();
+  const settings = useSettingsStore((state) => state);
+
+  function saveSettings(changes: Partial<Settings>): void {
+    updateSettings(changes).catch(reportSaveError);
+  }
+
   return (
     <RowGroup title={t('settings.display')} footer={t('settings.hemisphereDetail')}>
       <ChoiceRow

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '~/components/ui/Button';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import { reportSaveError } from '~/services/feedback';
-import { confirmCloudAccount, requestSync } from '~/stores/sync/requestSync';
-import type { SyncDependencies } from '~/stores/sync/runSync';
-import { useSyncStore } from '~/stores/sync/syncStore';
+import type { SyncEngine } from '~/sync/syncEngine';
 
-export function SyncActionRow({ dependencies }: { dependencies: SyncDependencies }): ReactNode {
+export function SyncActionRow({ syncEngine }: { syncEngine: SyncEngine }): ReactNode {
   const { dialogService } = useServices();
-  const { isSyncing, outcome } = useSyncStore();
+  const { isSyncing, outcome } = useStore(syncEngine.statusStore);
 
   async function confirmAccount(accountId: string): Promise<void> {
     const isConfirmed = await dialogService.requestConfirmation({
@@ -19,13 +18,13 @@ export function SyncActionRow({ dependencies }: { dependencies: SyncDependencies
       confirmLabel: t('backup.confirmAction'),
       cancelLabel: t('common.cancel'),
     });
-    if (isConfirmed) await confirmCloudAccount(dependencies, accountId).catch(reportSaveError);
+    if (isConfirmed) await syncEngine.confirmCloudAccount(accountId).catch(reportSaveError);
   }
 
   const action =
     outcome?.status === 'accountChanged'
       ? { label: t('backup.confirmAction'), run: () => confirmAccount(outcome.accountId) }
-      : { label: t('backup.action'), run: () => requestSync(dependencies) };
+      : { label: t('backup.action'), run: syncEngine.requestSync };
 
   return (
     <Button

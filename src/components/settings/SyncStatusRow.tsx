@@ -1,11 +1,13 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { GroupRow } from '~/components/ui/GroupRow';
 import { useIs24HourClock, useToday } from '~/hooks/useClock';
+import { useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { formatRelativeDate, formatClockTime } from '~/lib/time/dates';
-import { useSettingsStore } from '~/stores/settingsStore';
-import { useSyncStore, type SyncOutcome } from '~/stores/sync/syncStore';
+import type { SyncOutcome } from '~/sync/runSync';
+import type { SyncEngine } from '~/sync/syncEngine';
 
 function describeOutcome(
   outcome: SyncOutcome | null,
@@ -15,7 +17,7 @@ function describeOutcome(
     return {
       icon: 'cloud-offline-outline',
       tone: 'warning',
-      title: t(outcome.reason === 'localStorage' ? 'backup.incomplete' : 'backup.unavailable'),
+      title: t(outcome.reason === 'deviceStorage' ? 'backup.incomplete' : 'backup.unavailable'),
       detail: t(`backup.reason.${outcome.reason}`),
     };
   }
@@ -34,8 +36,8 @@ function describeOutcome(
   };
 }
 
-export function SyncStatusRow(): ReactNode {
-  const outcome = useSyncStore((state) => state.outcome);
+export function SyncStatusRow({ syncEngine }: { syncEngine: SyncEngine }): ReactNode {
+  const outcome = useStore(syncEngine.statusStore, (state) => state.outcome);
   const lastBackupAt = useSettingsStore((state) => state.lastBackupAt);
   const today = useToday();
   const uses24HourClock = useIs24HourClock();

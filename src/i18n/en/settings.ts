@@ -31,7 +31,7 @@ export const backup = {
     offline: 'There is no internet connection.',
     timeout: 'iCloud took too long to answer.',
     unknown: 'iCloud is not answering right now.',
-    localStorage: 'Some data on this phone could not be read or saved.',
+    deviceStorage: 'Some data on this phone could not be read or saved.',
   },
   paused: 'Backup paused',
   pausedDetail: 'This phone is now signed in to a different iCloud account.',

@@ -1,4 +1,4 @@
-import { isNewerVersion } from '~/lib/sync/versions';
+import { isNewerVersion } from '~/lib/records/versions';
 import type { EntryRecord, EntryType, JournalEntry } from '~/types/records';
 
 /** A colony's records in the order of `sortJournal`. The functions below rely on that order. */

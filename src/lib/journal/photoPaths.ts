@@ -1,6 +1,6 @@
 import type { ColonyRecord, EntryRecord } from '~/types/records';
 
-type PhotoOwner = ColonyRecord | EntryRecord;
+export type PhotoOwner = ColonyRecord | EntryRecord;
 
 export function getPhotoDirectory(colonyId: string): string {
   return `photos/${colonyId}`;

@@ -10,11 +10,12 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { TabScreen } from '~/components/ui/Screen';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SPECIES_LIST } from '~/generated/speciesList';
+import { useFavoriteStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { EMPTY_FILTERS, matchesFilters } from '~/lib/catalog/filters';
 import { searchCatalog } from '~/lib/catalog/searchCatalog';
 import { useStackNavigation } from '~/navigation/routes';
-import { selectFavoriteIds, useFavoriteStore } from '~/stores/favoriteStore';
+import { selectFavoriteIds } from '~/stores/favoriteStore';
 
 export function CatalogScreen(): ReactNode {
   const navigation = useStackNavigation();

@@ -12,21 +12,20 @@ import { SecondaryText } from '~/components/ui/SecondaryText';
 import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { useSheetModel } from '~/hooks/useSheetModel';
 import { useSheetSharing } from '~/hooks/useSheetSharing';
+import { useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import type { StackScreenProps } from '~/navigation/routes';
 import { reportSaveError } from '~/services/feedback';
-import { updateSettings, useSettingsStore } from '~/stores/settingsStore';
 import { SHEET_FORMATS, IMAGE_LAYOUTS, type Settings } from '~/types/settings';
 
 type ShareChoices = Pick<Settings, 'exportFormat' | 'imageLayout'>;
 
-function getStoredChoices(): ShareChoices {
-  return useSettingsStore.getState();
-}
-
 export function ShareCareSheetScreen({ route }: StackScreenProps<'ShareCareSheet'>): ReactNode {
+  const { settingsStore, updateSettings } = useRepository();
   // The screen holds its own copy, so that sharing works even when the choices cannot be stored.
-  const [{ exportFormat, imageLayout }, setChoices] = useState(getStoredChoices);
+  const [{ exportFormat, imageLayout }, setChoices] = useState<ShareChoices>(
+    settingsStore.getState,
+  );
   const model = useSheetModel(route.params.speciesId, exportFormat);
   const { isCreatingFile, captureRequest, shareCareSheet } = useSheetSharing(model, exportFormat);
   const isImage = exportFormat === 'image';

@@ -9,18 +9,17 @@ import { StageFilterBar } from '~/components/colonies/StageFilterBar';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { TabScreen } from '~/components/ui/Screen';
-import { COLONIES_KEY } from '~/db/keys';
+import { isKeyUnreadable } from '~/db/storage';
+import { useColonyStore, useStorageStatus } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { countColoniesByStage, listColonies } from '~/lib/journal/colonies';
 import { useStackNavigation } from '~/navigation/routes';
-import { useColonyStore } from '~/stores/colonyStore';
-import { isKeyUnreadable, usePersistenceStore } from '~/stores/persistence';
 import type { Colony, Stage } from '~/types/records';
 
 export function ColoniesScreen(): ReactNode {
   const navigation = useStackNavigation();
   const records = useColonyStore((state) => state.records);
-  const isListUnreadable = usePersistenceStore((state) => isKeyUnreadable(state, COLONIES_KEY));
+  const isListUnreadable = useStorageStatus((state) => isKeyUnreadable(state, 'colonies'));
   const [stage, setStage] = useState<Stage | null>(null);
   const listRef = useRef<FlatList<Colony>>(null);
   useScrollToTop(listRef);

@@ -16,15 +16,15 @@ import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
 import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
 import { useScrollTitle } from '~/hooks/useScrollTitle';
-import { useServices } from '~/hooks/useServices';
+import { useColonyStore, useJournalStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { needsNoFood } from '~/lib/journal/colonyStatus';
 import { listEntries } from '~/lib/journal/entries';
 import { listWorkerCounts } from '~/lib/journal/workerCounts';
 import type { StackScreenProps } from '~/navigation/routes';
 import { playLightHaptic, reportSaveError } from '~/services/feedback';
-import { selectColony, setColonyStage, useColonyStore } from '~/stores/colonyStore';
-import { selectJournal, useJournalStore } from '~/stores/journalStore';
+import { selectColony } from '~/stores/colonyStore';
+import { selectJournal } from '~/stores/journalStore';
 import type { EntryType, Stage } from '~/types/records';
 
 const NAME_OFFSET = 40;
@@ -34,7 +34,7 @@ export function ColonyDetailScreen({
   navigation,
 }: StackScreenProps<'ColonyDetail'>): ReactNode {
   const { colonyId } = route.params;
-  const { photoService } = useServices();
+  const { setColonyStage } = useRepository();
   const colony = useColonyStore((state) => selectColony(state, colonyId));
   const journal = useJournalStore((state) => selectJournal(state, colonyId));
   const workerCounts = useMemo(() => listWorkerCounts(journal), [journal]);
@@ -51,7 +51,7 @@ export function ColonyDetailScreen({
   if (!colony) return null;
 
   function changeStage(stage: Stage): void {
-    setColonyStage(photoService, colonyId, stage).then(playLightHaptic, reportSaveError);
+    setColonyStage(colonyId, stage).then(playLightHaptic, reportSaveError);
   }
 
   function addEntry(type: EntryType): void {

@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import { StackScreen } from '~/components/ui/Screen';
 import { useFormExit } from '~/hooks/useFormExit';
 import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
 import { useServices } from '~/hooks/useServices';
+import { useColonyStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import {
   colonyFormSchema,
@@ -23,20 +23,22 @@ import {
   type ColonyInput,
 } from '~/lib/forms/colonyForm';
 import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
-import { saveColony, selectColony, useColonyStore } from '~/stores/colonyStore';
+import { selectColony } from '~/stores/colonyStore';
+import type { Colony } from '~/types/records';
 
-function getInitialValues(params: StackRoutes['ColonyForm']): ColonyFormValues {
+function getInitialValues(params: StackRoutes['ColonyForm'], colony?: Colony): ColonyFormValues {
   if (params.draftValues) return params.draftValues;
-  const colony = selectColony(useColonyStore.getState(), params.colonyId);
   return colony ? toColonyFormValues(colony) : createColonyFormValues(params.speciesId ?? null);
 }
 
 export function ColonyFormScreen({ route, navigation }: StackScreenProps<'ColonyForm'>): ReactNode {
   const { params } = route;
   const isNew = params.colonyId === undefined;
-  const { photoService, analytics } = useServices();
-  const [colonyId] = useState(() => params.colonyId ?? randomUUID());
-  const [defaultValues] = useState(() => getInitialValues(params));
+  const { createId, analytics } = useServices();
+  const { saveColony } = useRepository();
+  const colony = useColonyStore((state) => selectColony(state, params.colonyId));
+  const [colonyId] = useState(() => params.colonyId ?? createId());
+  const [defaultValues] = useState(() => getInitialValues(params, colony));
 
   const form = useForm<ColonyFormValues, unknown, ColonyInput>({
     defaultValues,
@@ -55,7 +57,7 @@ export function ColonyFormScreen({ route, navigation }: StackScreenProps<'Colony
   }
 
   function submitColony(input: ColonyInput): Promise<void> {
-    return commitForm(() => saveColony(photoService, colonyId, input), showColony);
+    return commitForm(() => saveColony(colonyId, input), showColony);
   }
 
   return (

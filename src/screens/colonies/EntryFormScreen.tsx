@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 
@@ -12,6 +11,7 @@ import { SegmentedControl } from '~/components/ui/SegmentedControl';
 import { useFormExit } from '~/hooks/useFormExit';
 import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
 import { useServices } from '~/hooks/useServices';
+import { useColonyStore, useJournalStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import {
   createEntryFormValues,
@@ -21,15 +21,14 @@ import {
   type EntryFormValues,
   type EntryInput,
 } from '~/lib/forms/entryForm';
-import { listEntries } from '~/lib/journal/entries';
+import { listEntries, type Journal } from '~/lib/journal/entries';
 import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
-import { selectColony, useColonyStore } from '~/stores/colonyStore';
-import { deleteEntry, getJournal, saveEntry } from '~/stores/journalStore';
+import { selectColony } from '~/stores/colonyStore';
+import { selectJournal } from '~/stores/journalStore';
 import { ENTRY_TYPES } from '~/types/records';
 
-function getInitialValues(params: StackRoutes['EntryForm']): EntryFormValues {
+function getInitialValues(params: StackRoutes['EntryForm'], journal: Journal): EntryFormValues {
   if (params.draftValues) return params.draftValues;
-  const journal = getJournal(params.colonyId);
   const entry = listEntries(journal).find(({ id }) => id === params.entryId);
   return entry
     ? toEntryFormValues(entry)
@@ -40,10 +39,12 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
   const { params } = route;
   const { colonyId } = params;
   const isNew = params.entryId === undefined;
-  const { photoService, dialogService, analytics } = useServices();
+  const { createId, dialogService, analytics } = useServices();
+  const { saveEntry, deleteEntry } = useRepository();
+  const journal = useJournalStore((state) => selectJournal(state, colonyId));
   const colonyName = useColonyStore((state) => selectColony(state, colonyId)?.name);
-  const [id] = useState(() => params.entryId ?? randomUUID());
-  const [defaultValues] = useState(() => getInitialValues(params));
+  const [id] = useState(() => params.entryId ?? createId());
+  const [defaultValues] = useState(() => getInitialValues(params, journal));
 
   const form = useForm<EntryFormValues, unknown, EntryInput>({
     defaultValues,
@@ -74,7 +75,7 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
   async function submitEntry(input: EntryInput): Promise<void> {
     if (!(await confirmDroppedInput(input))) return;
     await commitForm(async () => {
-      await saveEntry(photoService, { id, colonyId }, input);
+      await saveEntry({ id, colonyId }, input);
       if (isNew) analytics.track('entry_created');
     }, navigation.goBack);
   }
@@ -87,7 +88,7 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
       cancelLabel: t('common.cancel'),
     });
     if (isConfirmed) {
-      await commitForm(() => deleteEntry(photoService, { id, colonyId }), navigation.goBack);
+      await commitForm(() => deleteEntry({ id, colonyId }), navigation.goBack);
     }
   }
 

@@ -1,4 +1,4 @@
-import { getAvailability } from './availability';
+import { getAvailability } from './cloudKitStore';
 import { createNativeError, createNativeStoreMock } from './nativeCloudStore.mock';
 
 describe('getAvailability', () => {

@@ -1,12 +1,33 @@
 import { requireNativeModule } from 'expo';
 
-import type { CloudStore } from '~/types/cloud';
+import type { CloudAvailability, CloudStore } from '~/types/cloud';
 
-import { getAvailability } from './availability';
-import { isRecordMissing, isZoneMissing, throwCloudError } from './cloudKitErrors';
+import {
+  getFailureReason,
+  isRecordMissing,
+  isZoneMissing,
+  throwCloudError,
+} from './cloudKitErrors';
 import type { NativeCloudStore, RecordInput, RecordResult } from './nativeCloudStore';
 import { createRecordBatcher } from './recordBatcher';
 import { createZoneIndex } from './zoneIndex';
+
+export async function getAvailability(nativeStore: NativeCloudStore): Promise<CloudAvailability> {
+  try {
+    switch (await nativeStore.getAccountStatus()) {
+      case 'available':
+        return { available: true, accountId: await nativeStore.getAccountId() };
+      case 'restricted':
+        return { available: false, reason: 'restricted' };
+      case 'noAccount':
+        return { available: false, reason: 'signedOut' };
+      default:
+        return { available: false, reason: 'unknown' };
+    }
+  } catch (error) {
+    return { available: false, reason: getFailureReason(error) };
+  }
+}
 
 function ignoreMissingRecord(error: unknown): null {
   return isRecordMissing(error) ? null : throwCloudError(error);

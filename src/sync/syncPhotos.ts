@@ -4,8 +4,9 @@ import { applyTimeout, TimeoutError } from '~/lib/async/applyTimeout';
 import { getPhotoPath } from '~/lib/journal/photoPaths';
 import { isQuotaError } from '~/types/cloud';
 
-import { getCloudPhotoId, getPhotoOwnerId, isCloudPhotoId } from './cloudPhotoIds';
-import type { LocalItems, SyncContext } from './syncContext';
+import { getCloudPhotoId, getPhotoOwnerId, isCloudPhotoId } from './cloudRecords';
+import { getLocalItems } from './localItems';
+import { verifyAccount, type SyncContext } from './syncContext';
 import { SYNC_TIMEOUT_MS } from './timeoutCloudStore';
 
 const PHOTO_CONCURRENCY = 3;
@@ -24,7 +25,7 @@ async function downloadCloudPhoto(
   path: string,
 ): Promise<void> {
   const bytes = await context.cloudStore.readPhoto(photoId);
-  if (bytes) await context.storePhoto(path, bytes);
+  if (bytes) await context.repository.storePhoto(path, bytes);
 }
 
 /** A photo carries the version that its record had when the photo was uploaded. */
@@ -37,16 +38,17 @@ async function uploadCloudPhoto(
   // The user may have deleted the photo since the task was planned.
   if (!context.photoService.hasPhoto(path)) return;
   const bytes = await context.photoService.readPhoto(path);
-  await context.verifyAccount();
+  await verifyAccount(context);
   await context.cloudStore.writePhoto(photoId, bytes, ownerVersion);
 }
 
 /** A cloud photo is removed only once a newer version of its own record has dropped it. */
-export function planPhotoTasks(context: SyncContext, localItems: LocalItems): PhotoTasks {
+export function planPhotoTasks(context: SyncContext): PhotoTasks {
   const { cloudStore, cloudVersions, skippedVersions, photoService } = context;
   const tasks: PhotoTasks = { removals: [], downloads: [], uploads: [] };
   const referencedIds = new Set<string>();
 
+  const localItems = getLocalItems(context.repository);
   localItems.forEach(({ item, version }, ownerId) => {
     const path = item.kind === 'favorite' ? null : getPhotoPath(item.record);
     if (path === null) return;

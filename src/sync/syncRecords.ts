@@ -1,9 +1,14 @@
 import { settleAll } from '~/lib/async/settleAll';
+import { isNewerVersion } from '~/lib/records/versions';
 
-import { isCloudPhotoId } from './cloudPhotoIds';
-import { parseCloudRecord, serializeCloudRecord, type SyncItem } from './cloudRecords';
-import type { LocalItems, SyncContext } from './syncContext';
-import { isNewerVersion } from './versions';
+import {
+  isCloudPhotoId,
+  parseCloudRecord,
+  serializeCloudRecord,
+  type SyncItem,
+} from './cloudRecords';
+import { getLocalItems, mergeCloudItems } from './localItems';
+import { verifyAccount, type SyncContext } from './syncContext';
 
 /** The number of concurrent cloud calls, and of downloaded records in one local write. */
 const BATCH_SIZE = 100;
@@ -18,7 +23,8 @@ function splitIntoBatches<T>(values: readonly T[]): T[][] {
  * Includes records whose cloud version is the older one: a record must be read before it is
  * overwritten, because it may be in a newer format.
  */
-function findDifferingIds(context: SyncContext, localItems: LocalItems): string[] {
+function findDifferingIds(context: SyncContext): string[] {
+  const localItems = getLocalItems(context.repository);
   const cloudIds: string[] = [];
   context.cloudVersions.forEach((cloudVersion, cloudId) => {
     if (localItems.get(cloudId)?.version === cloudVersion) return;
@@ -31,8 +37,9 @@ function findDifferingIds(context: SyncContext, localItems: LocalItems): string[
  * Stores each batch once it is complete, so an interrupted restore resumes at that batch, and an
  * entry is never stored ahead of a newer version of its colony.
  */
-export async function downloadRecords(context: SyncContext, localItems: LocalItems): Promise<void> {
-  for (const batch of splitIntoBatches(findDifferingIds(context, localItems))) {
+export async function downloadRecords(context: SyncContext): Promise<void> {
+  const localItems = getLocalItems(context.repository);
+  for (const batch of splitIntoBatches(findDifferingIds(context))) {
     const newerItems: SyncItem[] = [];
     await settleAll(
       batch.map(async (cloudId) => {
@@ -44,19 +51,22 @@ export async function downloadRecords(context: SyncContext, localItems: LocalIte
           newerItems.push(item);
       }),
     );
-    await context.verifyAccount();
-    await context.mergeItems(newerItems);
+    await verifyAccount(context);
+    await mergeCloudItems(context.repository, newerItems).catch((error) =>
+      context.deferredErrors.push(error),
+    );
   }
 }
 
-export async function uploadRecords(context: SyncContext, localItems: LocalItems): Promise<void> {
+export async function uploadRecords(context: SyncContext): Promise<void> {
+  const localItems = getLocalItems(context.repository);
   const uploads = [...localItems.values()].filter(({ cloudId, version }) => {
     const cloudVersion = context.cloudVersions.get(cloudId) ?? '';
     return version > cloudVersion && !context.skippedVersions.has(cloudId);
   });
 
   for (const batch of splitIntoBatches(uploads)) {
-    await context.verifyAccount();
+    await verifyAccount(context);
     await settleAll(
       batch.map(({ cloudId, item, version }) =>
         context.cloudStore.write(cloudId, serializeCloudRecord(item), version),

@@ -25,11 +25,11 @@ describe('format version 1', () => {
   });
 
   test('opens with its settings', () => {
-    expect(device.stores.useSettingsStore.getState()).toMatchObject(storageV1.settings.data);
+    expect(device.repository.settingsStore.getState()).toMatchObject(storageV1.settings.data);
   });
 
   test('restores whole on another device', async () => {
-    const otherDevice = new SimulatedDevice(device.cloudStore);
+    const otherDevice = new SimulatedDevice(device.services.cloudStore);
 
     await device.sync();
     await otherDevice.sync();
@@ -54,9 +54,7 @@ test.each([
 
 test('a value whose read fails is never overwritten', async () => {
   await device.saveColony({ name: 'Q1' });
-  device.beforeRead = () => {
-    throw new Error('read failed');
-  };
+  jest.spyOn(device.services.keyValueStore, 'getItem').mockRejectedValue(new Error('read failed'));
   await device.restart();
 
   await expect(device.saveColony({ name: 'Q2' })).rejects.toMatchObject({ code: 'unreadable' });

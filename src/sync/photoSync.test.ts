@@ -1,8 +1,7 @@
-import { SYNC_TIMEOUT_MS } from '~/lib/sync/timeoutCloudStore';
-
-import { FakeCloudStore } from '../../../dev/fakes/FakeCloudStore';
-import { createDeferred } from '../../../test/support/deferred';
-import { createPickedPhoto, SimulatedDevice } from '../../../test/support/simulatedDevice';
+import { SYNC_TIMEOUT_MS } from './timeoutCloudStore';
+import { FakeCloudStore } from '../../dev/fakes/FakeCloudStore';
+import { createDeferred } from '../../test/support/deferred';
+import { createPickedPhoto, SimulatedDevice } from '../../test/support/simulatedDevice';
 
 let cloudStore;
 let device;
@@ -86,7 +85,7 @@ test('lastBackupAt does not advance when a photo times out', async () => {
 
   await jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS);
 
-  expect(otherDevice.stores.useSyncStore.getState().outcome).toEqual({
+  expect(otherDevice.syncEngine.statusStore.getState().outcome).toEqual({
     status: 'failed',
     reason: 'timeout',
   });

@@ -19,7 +19,7 @@ export function isNewerVersion(version: RecordVersion, otherVersion?: RecordVers
 }
 
 /** Last write wins: keeps the newest version of each key. */
-export function mergeByUpdatedAt<T extends RecordVersion>(
+export function mergeByVersion<T extends RecordVersion>(
   currentRecords: readonly T[],
   incomingRecords: readonly T[],
   getKey: (record: T) => string,

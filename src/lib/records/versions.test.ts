@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createVersion, mergeByUpdatedAt } from './versions';
+import { createVersion, mergeByVersion } from './versions';
 
 test('createVersion supersedes a version from the future by 1 ms', () => {
   const { updatedAt } = createVersion({ updatedAt: '2999-01-01T00:00:00.000Z', revision: 'a' });
@@ -16,8 +16,8 @@ test('merging gives one result in either order, also for equal timestamps', () =
 
   fc.assert(
     fc.property(record, record, (first, second) => {
-      expect(mergeByUpdatedAt([first], [second], () => 'key')).toEqual(
-        mergeByUpdatedAt([second], [first], () => 'key'),
+      expect(mergeByVersion([first], [second], () => 'key')).toEqual(
+        mergeByVersion([second], [first], () => 'key'),
       );
     }),
     { seed: 1 },

@@ -1,7 +1,7 @@
 import { CloudError } from '~/types/cloud';
 
-import { FakeCloudStore } from '../../../dev/fakes/FakeCloudStore';
-import { SimulatedDevice } from '../../../test/support/simulatedDevice';
+import { FakeCloudStore } from '../../dev/fakes/FakeCloudStore';
+import { SimulatedDevice } from '../../test/support/simulatedDevice';
 
 let cloudStore;
 let device;
@@ -140,7 +140,7 @@ test('an unreadable journal fails the run, but other records still sync', async 
   await device.restart();
   const newColonyId = await device.saveColony();
 
-  expect(await device.sync()).toEqual({ status: 'failed', reason: 'localStorage' });
+  expect(await device.sync()).toEqual({ status: 'failed', reason: 'deviceStorage' });
   expect(cloudStore.items.has(`colony.${newColonyId}`)).toBe(true);
 });
 
@@ -181,7 +181,7 @@ describe.each([
     await device.sync();
     expect(read).not.toHaveBeenCalled();
 
-    device.appVersion = '1.1.0';
+    device.services.appVersion = '9.0.0';
     await device.sync();
     expect(read.mock.calls).toEqual([[cloudId]]);
   });

@@ -1,0 +1,14 @@
+import { getRegionHemisphere } from '~/lib/time/hemisphere';
+import type { DeviceLocale, Settings } from '~/types/settings';
+
+export function getDefaultSettings({ regionCode, temperatureUnit }: DeviceLocale): Settings {
+  return {
+    appearance: 'system',
+    hemisphere: getRegionHemisphere(regionCode),
+    temperatureUnit: temperatureUnit ?? 'celsius',
+    exportFormat: 'image',
+    imageLayout: 'whole',
+    shareNote: '',
+    lastBackupAt: null,
+  };
+}

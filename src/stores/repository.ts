@@ -1,0 +1,104 @@
+import pLimit from 'p-limit';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { TypedStorage, type StorageStatus } from '~/db/storage';
+import type { DataServices } from '~/services/services';
+import { INITIAL_SYNC_STATE, type SyncState } from '~/types/cloud';
+import type { FormDraft } from '~/types/formDraft';
+import type { Settings } from '~/types/settings';
+
+import { ColonyDeletion } from './colonyDeletion';
+import { ColonyStore, type ColonyState } from './colonyStore';
+import { getDefaultSettings } from './defaultSettings';
+import { FavoriteStore, type FavoriteState } from './favoriteStore';
+import { JournalStore, type JournalState } from './journalStore';
+import { ObjectStore } from './objectStore';
+import { PhotoFiles } from './photoFiles';
+
+/** The data of one device. A store changes only after its write succeeds. */
+export interface Repository
+  extends
+    Pick<ColonyStore, 'saveColony' | 'setColonyStage'>,
+    Pick<JournalStore, 'saveEntry' | 'deleteEntry' | 'storePhoto'>,
+    Pick<ColonyDeletion, 'deleteColony' | 'purgeDeletedColonies'>,
+    Pick<FavoriteStore, 'toggleFavorite'> {
+  colonyStore: StoreApi<ColonyState>;
+  journalStore: StoreApi<JournalState>;
+  favoriteStore: StoreApi<FavoriteState>;
+  settingsStore: StoreApi<Settings>;
+  syncStateStore: StoreApi<SyncState>;
+  storageStatusStore: StoreApi<StorageStatus>;
+  /** Calls `listener` after each downloaded photo is stored. Returns the unsubscribe function. */
+  subscribeToPhotoFiles(listener: () => void): () => void;
+
+  /** Never rejects: `storageStatusStore` lists the values that failed to load. */
+  loadStores(): Promise<void>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+  readFormDraft(): Promise<FormDraft | null>;
+  saveFormDraft(draft: FormDraft): Promise<void>;
+  removeFormDraft(): Promise<void>;
+
+  mergeColonies: ColonyStore['commitRecords'];
+  mergeEntries: JournalStore['mergeRecords'];
+  mergeFavorites: FavoriteStore['mergeRecords'];
+  updateSyncState(changes: Partial<SyncState>): Promise<void>;
+}
+
+export function createRepository(services: DataServices): Repository {
+  const storage = new TypedStorage(services.keyValueStore, services.logger);
+  const photoFiles = new PhotoFiles(services);
+  const colonies = new ColonyStore(storage, photoFiles);
+  const journals = new JournalStore(storage, photoFiles, colonies);
+  const deletion = new ColonyDeletion(storage, colonies, journals, services);
+  const favorites = new FavoriteStore(storage);
+  const settings = new ObjectStore(storage, 'settings', getDefaultSettings(services.locale));
+  const syncState = new ObjectStore(storage, 'syncState', INITIAL_SYNC_STATE);
+  const writeQueue = pLimit(1);
+
+  /** Actions run serially, so each reads the state that the previous one wrote. */
+  function runAction<T>(operation: string, action: () => Promise<T>): Promise<T> {
+    return writeQueue(action).catch((error: unknown) => {
+      services.logger.logError(operation, error);
+      throw error;
+    });
+  }
+
+  async function loadStores(): Promise<void> {
+    await Promise.all([
+      ...[colonies, journals, favorites].map((store) => store.loadRecords()),
+      ...[settings, syncState].map((store) => store.loadValue()),
+    ]);
+    await deletion.purgeDeletedColonies();
+  }
+
+  return {
+    colonyStore: colonies.state,
+    journalStore: journals.state,
+    favoriteStore: favorites.state,
+    settingsStore: settings.state,
+    syncStateStore: syncState.state,
+    storageStatusStore: storage.status,
+    subscribeToPhotoFiles: photoFiles.downloadCount.subscribe,
+
+    loadStores: () => runAction('loadStores', loadStores),
+    saveColony: (...args) => runAction('saveColony', () => colonies.saveColony(...args)),
+    setColonyStage: (...args) => runAction('setStage', () => colonies.setColonyStage(...args)),
+    deleteColony: (id) => runAction('deleteColony', () => deletion.deleteColony(id)),
+    saveEntry: (...args) => runAction('saveEntry', () => journals.saveEntry(...args)),
+    deleteEntry: (key) => runAction('deleteEntry', () => journals.deleteEntry(key)),
+    toggleFavorite: (id) => runAction('toggleFavorite', () => favorites.toggleFavorite(id)),
+    updateSettings: (changes) => runAction('updateSettings', () => settings.updateValue(changes)),
+    readFormDraft: () => runAction('readFormDraft', () => storage.readValue('formDraft')),
+    saveFormDraft: (draft) =>
+      runAction('saveFormDraft', () => storage.writeValue('formDraft', draft)),
+    removeFormDraft: () => runAction('removeFormDraft', () => storage.removeValue('formDraft')),
+
+    mergeColonies: (records) => runAction('mergeColonies', () => colonies.commitRecords(records)),
+    mergeEntries: (...args) => runAction('mergeEntries', () => journals.mergeRecords(...args)),
+    mergeFavorites: (records) => runAction('mergeFavorites', () => favorites.mergeRecords(records)),
+    purgeDeletedColonies: () => runAction('purgeColonies', () => deletion.purgeDeletedColonies()),
+    storePhoto: (...args) => runAction('storePhoto', () => journals.storePhoto(...args)),
+    updateSyncState: (changes) =>
+      runAction('updateSyncState', () => syncState.updateValue(changes)),
+  };
+}
