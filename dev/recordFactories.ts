@@ -1,7 +1,9 @@
 import { getJournalKey } from '~/db/keys';
+import { serializeStoredValue } from '~/db/storedValue';
 import { sortJournal } from '~/lib/journal/entries';
+import { buildColony } from '~/lib/records/colonyFields';
 import {
-  FORMAT_VERSION,
+  type EntryType,
   type Colony,
   type ColonyRecord,
   type EntryRecord,
@@ -9,6 +11,16 @@ import {
 } from '~/types/records';
 
 const TIMESTAMP = '2026-06-01T12:00:00.000Z';
+const VERSION = { updatedAt: TIMESTAMP, revision: '00000000' };
+
+const COLONY_VALUES = {
+  name: 'Q1',
+  speciesId: 'lasius-niger',
+  speciesName: null,
+  foundedOn: '2026-06-01',
+  stage: 'Growing',
+  coverPhotoPath: null,
+} as const;
 
 let idCount = 0;
 
@@ -19,47 +31,23 @@ export function createSequentialId(): string {
 }
 
 export function createColony(overrides: Partial<Colony> = {}): Colony {
-  return {
-    id: createSequentialId(),
-    name: 'Q1',
-    speciesId: 'lasius-niger',
-    foundedOn: '2026-06-01',
-    stage: 'Growing',
-    coverPhotoPath: null,
-    createdAt: TIMESTAMP,
-    updatedAt: TIMESTAMP,
-    revision: '00000000',
-    deleted: false,
-    ...overrides,
-  };
+  return { ...buildColony(createSequentialId(), COLONY_VALUES, VERSION), ...overrides };
 }
 
+/** A note, unless `overrides` has a `type`. */
 export function createEntry(colonyId: string, overrides: Partial<JournalEntry> = {}): JournalEntry {
-  return {
-    id: createSequentialId(),
-    colonyId,
-    type: 'note',
-    at: TIMESTAMP,
-    food: null,
-    amount: null,
-    workers: null,
-    eggs: null,
-    larvae: null,
-    pupae: null,
-    photoPath: null,
-    caption: null,
-    fromNest: null,
-    toNest: null,
-    text: null,
-    updatedAt: TIMESTAMP,
-    revision: '00000000',
-    deleted: false,
-    ...overrides,
+  const id = createSequentialId();
+  const type = overrides.type ?? 'note';
+  const fieldsByType: Record<EntryType, object> = {
+    feeding: { food: 'Honey', amount: null },
+    watering: {},
+    count: { workers: null, eggs: null, larvae: null, pupae: null },
+    photo: { photoPath: `photos/${colonyId}/${id}.jpg`, caption: null },
+    move: { fromNest: null, toNest: 'Plaster nest' },
+    note: { text: 'Eggs' },
   };
-}
-
-export function serializeStoredValue(data: object): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, data });
+  const baseFields = { id, colonyId, type, at: TIMESTAMP, ...VERSION, deleted: false };
+  return { ...baseFields, ...fieldsByType[type], ...overrides } as JournalEntry;
 }
 
 /** The AsyncStorage keys and values that hold the records. */

@@ -18,16 +18,18 @@ export class MemoryPhotoService implements PhotoService {
     this.urisByPath.set(path, uri);
   }
 
-  getPhotoUri(path: string): string {
-    return this.urisByPath.get(path) ?? '';
+  findPhotoUri(path: string): string | null {
+    return this.urisByPath.get(path) ?? null;
   }
+
+  async sharePhoto(_uri: string): Promise<void> {}
 
   hasPhoto(path: string): boolean {
     return this.urisByPath.has(path);
   }
 
   async readPhoto(path: string): Promise<Uint8Array> {
-    return new TextEncoder().encode(this.getPhotoUri(path));
+    return new TextEncoder().encode(this.urisByPath.get(path));
   }
 
   writePhoto(path: string, bytes: Uint8Array): Promise<void> {

@@ -25,3 +25,7 @@ export type StorageKey = keyof StoredValues;
 export function getJournalKey(colonyId: string): JournalKey {
   return `${JOURNAL_KEY_PREFIX}${colonyId}`;
 }
+
+export function isJournalKey(key: string): key is JournalKey {
+  return key.startsWith(JOURNAL_KEY_PREFIX);
+}

@@ -1,21 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Logger } from '~/types/logger';
-import { FORMAT_VERSION } from '~/types/records';
 import type { KeyValueStore } from '~/types/storage';
 
-import { JOURNAL_KEY_PREFIX, type StorageKey, type StoredValues } from './keys';
+import { isJournalKey, JOURNAL_KEY_PREFIX, type StorageKey, type StoredValues } from './keys';
+import { NewerFormatError } from './migrations';
 import { StorageError } from './storageError';
+import { parseStoredValue, serializeStoredValue } from './storedValue';
 
 /** Android writes a value over about 2 MB, but cannot read it back. */
 const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export interface StorageStatus {
-  /** The keys whose read failed. They are write-protected. */
+  /** The keys with an I/O error or a newer format. They are write-protected. */
   unreadableKeys: readonly StorageKey[];
   /** True when `getAllKeys` failed, which write-protects every journal. */
   isKeyListUnreadable: boolean;
+  /** Whether a corrupt value was moved to a quarantine key since launch. */
+  hasQuarantinedValue: boolean;
 }
 
 export function hasUnreadableKeys(status: StorageStatus): boolean {
@@ -23,7 +26,7 @@ export function hasUnreadableKeys(status: StorageStatus): boolean {
 }
 
 export function isKeyUnreadable(status: StorageStatus, key: StorageKey): boolean {
-  const isUnlistedJournal = status.isKeyListUnreadable && key.startsWith(JOURNAL_KEY_PREFIX);
+  const isUnlistedJournal = status.isKeyListUnreadable && isJournalKey(key);
   return isUnlistedJournal || status.unreadableKeys.includes(key);
 }
 
@@ -32,18 +35,12 @@ function exceedsSizeLimit(json: string): boolean {
   return new TextEncoder().encode(json).length > MAX_VALUE_BYTES;
 }
 
-function parseValue<Key extends StorageKey>(key: Key, json: string): StoredValues[Key] {
-  const { formatVersion, data } = JSON.parse(json);
-  const isList = key === 'colonies' || key === 'favorites' || key.startsWith(JOURNAL_KEY_PREFIX);
-  if (formatVersion === FORMAT_VERSION && Array.isArray(data) === isList) return data;
-  throw new Error(`key "${key}" has formatVersion ${formatVersion} or data of the wrong type`);
-}
-
 /** Typed, versioned values in a key-value store. */
 export class TypedStorage {
   readonly status = createStore<StorageStatus>(() => ({
     unreadableKeys: [],
     isKeyListUnreadable: false,
+    hasQuarantinedValue: false,
   }));
 
   constructor(
@@ -51,11 +48,13 @@ export class TypedStorage {
     private readonly logger: Logger,
   ) {}
 
-  /** Resolves to null when `key` is absent or unreadable. */
+  /** Resolves to null when `key` is absent, unreadable or corrupt. */
   async readValue<Key extends StorageKey>(key: Key): Promise<StoredValues[Key] | null> {
     try {
       const json = await this.keyValueStore.getItem(key);
-      const value = json === null ? null : parseValue(key, json);
+      // After one failed read, iOS reports the key as absent although its file still exists.
+      if (json === null) return null;
+      const value = await this.parseOrQuarantine(key, json);
       this.setKeyReadable(key, true);
       return value;
     } catch (cause) {
@@ -70,9 +69,7 @@ export class TypedStorage {
     try {
       const keys = await this.keyValueStore.getAllKeys();
       this.status.setState({ isKeyListUnreadable: false });
-      return keys
-        .filter((key) => key.startsWith(JOURNAL_KEY_PREFIX))
-        .map((key) => key.slice(JOURNAL_KEY_PREFIX.length));
+      return keys.filter(isJournalKey).map((key) => key.slice(JOURNAL_KEY_PREFIX.length));
     } catch (error) {
       this.logger.logError('listJournalIds', error);
       this.status.setState({ isKeyListUnreadable: true });
@@ -82,7 +79,7 @@ export class TypedStorage {
 
   async writeValue<Key extends StorageKey>(key: Key, data: StoredValues[Key]): Promise<void> {
     this.assertWritable(key);
-    const json = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
+    const json = serializeStoredValue(data);
     if (exceedsSizeLimit(json)) {
       throw new StorageError('tooLarge', `value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes`);
     }
@@ -105,6 +102,22 @@ export class TypedStorage {
   assertWritable(key: StorageKey): void {
     if (!this.isWritable(key)) {
       throw new StorageError('unreadable', `key "${key}" failed to load and is write-protected`);
+    }
+  }
+
+  private async parseOrQuarantine<Key extends StorageKey>(
+    key: Key,
+    json: string,
+  ): Promise<StoredValues[Key] | null> {
+    try {
+      return parseStoredValue(key, json);
+    } catch (cause) {
+      if (cause instanceof NewerFormatError) throw cause;
+      this.logger.logError('parseStoredValue', new Error(`key "${key}" is corrupt`, { cause }));
+      await this.keyValueStore.setItem(`quarantine:${new Date().toISOString()}:${key}`, json);
+      await this.keyValueStore.removeItem(key);
+      this.status.setState({ hasQuarantinedValue: true });
+      return null;
     }
   }
 

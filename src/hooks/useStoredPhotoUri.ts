@@ -7,6 +7,6 @@ import { useRepository } from './useStores';
 export function useStoredPhotoUri(path: string | null): string | null {
   const { photoService } = useServices();
   return useSyncExternalStore(useRepository().subscribeToPhotoFiles, () =>
-    path !== null && photoService.hasPhoto(path) ? photoService.getPhotoUri(path) : null,
+    path === null ? null : photoService.findPhotoUri(path),
   );
 }

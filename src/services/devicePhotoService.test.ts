@@ -39,7 +39,7 @@ test.each([
 
     await devicePhotoService.importPhoto(uri, PHOTO_PATH);
 
-    expect(readImage(devicePhotoService.getPhotoUri(PHOTO_PATH))).toEqual({
+    expect(readImage(devicePhotoService.findPhotoUri(PHOTO_PATH))).toEqual({
       width: expectedWidth,
       height: expectedHeight,
       format: 'jpeg',
@@ -51,8 +51,9 @@ test('a photo resolves against the current document directory', () => {
   const getDocumentDirectory = jest
     .spyOn(Paths, 'document', 'get')
     .mockReturnValue(new Directory('file:///updated/'));
+  new File(Paths.document, PHOTO_PATH).create({ intermediates: true });
 
-  expect(devicePhotoService.getPhotoUri(PHOTO_PATH)).toBe(`file:///updated/${PHOTO_PATH}`);
+  expect(devicePhotoService.findPhotoUri(PHOTO_PATH)).toBe(`file:///updated/${PHOTO_PATH}`);
   getDocumentDirectory.mockRestore();
 });
 

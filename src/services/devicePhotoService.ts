@@ -1,5 +1,6 @@
 import { File, Directory, Paths } from 'expo-file-system';
 import { SaveFormat } from 'expo-image-manipulator';
+import { shareAsync } from 'expo-sharing';
 
 import type { PhotoService } from '~/types/photos';
 
@@ -36,7 +37,8 @@ function encodePhoto(uri: string): Promise<string> {
 export const devicePhotoService: PhotoService = {
   requestPhoto,
   getPendingPhoto,
-  getPhotoUri: (path) => getPhotoFile(path).uri,
+  findPhotoUri: (path) => (getPhotoFile(path).exists ? getPhotoFile(path).uri : null),
+  sharePhoto: (uri) => shareAsync(uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' }),
   hasPhoto: (path) => getPhotoFile(path).exists,
   readPhoto: (path) => getPhotoFile(path).bytes(),
 

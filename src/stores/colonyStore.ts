@@ -3,8 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import type { TypedStorage } from '~/db/storage';
 import { StorageError } from '~/db/storageError';
 import type { ColonyInput } from '~/lib/forms/colonyForm';
-import { createVersion, mergeByVersion } from '~/lib/records/versions';
-import type { Colony, ColonyRecord, Stage } from '~/types/records';
+import { buildColony, editColonyFields } from '~/lib/records/colonyFields';
+import { mergeByVersion } from '~/lib/records/versions';
+import type { PhotoSelection } from '~/types/photos';
+import type { Colony, ColonyRecord } from '~/types/records';
 
 import type { PhotoFiles } from './photoFiles';
 
@@ -30,6 +32,10 @@ export class ColonyStore {
     this.state.setState({ records: (await this.storage.readValue('colonies')) ?? [] });
   }
 
+  findRecord(colonyId: string): ColonyRecord | undefined {
+    return this.state.getState().records.find(({ id }) => id === colonyId);
+  }
+
   requireColony(colonyId: string): Colony {
     const colony = selectColony(this.state.getState(), colonyId);
     if (colony) return colony;
@@ -39,26 +45,40 @@ export class ColonyStore {
   async commitRecords(changedRecords: readonly ColonyRecord[]): Promise<void> {
     const previousRecords = this.state.getState().records;
     const records = mergeByVersion(previousRecords, changedRecords, (record) => record.id);
+    if (records === previousRecords) return;
     await this.storage.writeValue('colonies', records);
     this.state.setState({ records });
     await this.photoFiles.removeDroppedPhotos(previousRecords, records);
   }
 
-  async saveColony(colonyId: string, { photo, ...fields }: ColonyInput): Promise<void> {
-    const isNew = this.state.getState().records.every(({ id }) => id !== colonyId);
-    const currentColony = isNew ? undefined : this.requireColony(colonyId);
-    const version = createVersion(currentColony);
-    const createdAt = currentColony?.createdAt ?? version.updatedAt;
-    const currentPath = currentColony?.coverPhotoPath ?? null;
-    await this.photoFiles.commitWithPhoto({ colonyId, photo, currentPath }, (coverPhotoPath) =>
-      this.commitRecords([
-        { id: colonyId, ...fields, coverPhotoPath, createdAt, ...version, deleted: false },
-      ]),
+  /** A repeated call with the same `colonyId` updates that colony. */
+  async addColony(colonyId: string, input: ColonyInput): Promise<void> {
+    if (this.findRecord(colonyId)) return this.updateColony(colonyId, input);
+    const { photo, ...values } = input;
+    await this.commitWithCover(colonyId, photo, (cover) =>
+      buildColony(colonyId, { ...values, coverPhotoPath: null, ...cover }),
     );
   }
 
-  async setColonyStage(colonyId: string, stage: Stage): Promise<void> {
+  /** Writes nothing when `changes` equal the stored values. */
+  async updateColony(colonyId: string, { photo, ...changes }: Partial<ColonyInput>): Promise<void> {
     const colony = this.requireColony(colonyId);
-    await this.commitRecords([{ ...colony, stage, ...createVersion(colony) }]);
+    await this.commitWithCover(colonyId, photo, (cover) =>
+      editColonyFields(colony, { ...changes, ...cover }),
+    );
+  }
+
+  /** A `stored` photo is no change, since a sync may have replaced the cover that the form saw. */
+  private commitWithCover(
+    colonyId: string,
+    photo: PhotoSelection | null | undefined,
+    buildRecord: (cover: { coverPhotoPath?: string | null }) => Colony,
+  ): Promise<void> {
+    if (photo?.kind !== 'picked') {
+      return this.commitRecords([buildRecord(photo === null ? { coverPhotoPath: null } : {})]);
+    }
+    return this.photoFiles.commitWithPhoto(colonyId, photo.uri, (coverPhotoPath) =>
+      this.commitRecords([buildRecord({ coverPhotoPath })]),
+    );
   }
 }

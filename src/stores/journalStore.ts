@@ -1,13 +1,15 @@
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { getJournalKey } from '~/db/keys';
 import type { TypedStorage } from '~/db/storage';
 import { StorageError } from '~/db/storageError';
 import type { EntryInput } from '~/lib/forms/entryForm';
-import { sortJournal, type Journal } from '~/lib/journal/entries';
+import type { Journal } from '~/lib/journal/entries';
 import { getPhotoColonyId, listPhotoPaths } from '~/lib/journal/photoPaths';
-import { createVersion, mergeByVersion } from '~/lib/records/versions';
-import type { EntryRecord } from '~/types/records';
+import { mergeJournal } from '~/lib/records/mergeJournal';
+import { createVersion } from '~/lib/records/versions';
+import type { EntryRecord, JournalEntry } from '~/types/records';
 
 import type { ColonyStore } from './colonyStore';
 import type { PhotoFiles } from './photoFiles';
@@ -17,30 +19,22 @@ export interface JournalState {
   journals: ReadonlyMap<string, Journal>;
 }
 
-type EntryKey = Pick<EntryRecord, 'id' | 'colonyId'>;
+export type EntryKey = Pick<EntryRecord, 'id' | 'colonyId'>;
 
 const EMPTY_JOURNAL: Journal = [];
-
-const EMPTY_ENTRY_FIELDS = {
-  food: null,
-  amount: null,
-  workers: null,
-  eggs: null,
-  larvae: null,
-  pupae: null,
-  photo: null,
-  caption: null,
-  fromNest: null,
-  toNest: null,
-  text: null,
-};
 
 export function selectJournal({ journals }: JournalState, colonyId: string): Journal {
   return journals.get(colonyId) ?? EMPTY_JOURNAL;
 }
 
-export function createEntryTombstone(record: EntryRecord): EntryRecord {
+function createEntryTombstone(record: EntryRecord): EntryRecord {
   return { id: record.id, colonyId: record.colonyId, ...createVersion(record), deleted: true };
+}
+
+/** The first millisecond from `at` on that no entry has, so that entries keep their order. */
+function findUnusedTime(journal: Journal, at: string): string {
+  const isUsed = journal.some((record) => !record.deleted && record.at === at);
+  return isUsed ? findUnusedTime(journal, new Date(Date.parse(at) + 1).toISOString()) : at;
 }
 
 export class JournalStore {
@@ -50,6 +44,7 @@ export class JournalStore {
     private readonly storage: TypedStorage,
     private readonly photoFiles: PhotoFiles,
     private readonly colonies: ColonyStore,
+    private readonly createId: () => string,
   ) {}
 
   async loadRecords(): Promise<void> {
@@ -69,28 +64,68 @@ export class JournalStore {
 
   async mergeRecords(colonyId: string, incomingRecords: readonly EntryRecord[]): Promise<void> {
     const previousJournal = this.getJournal(colonyId);
-    const journal = sortJournal(mergeByVersion(previousJournal, incomingRecords, ({ id }) => id));
-    await this.storage.writeValue(getJournalKey(colonyId), journal);
-    this.state.setState(({ journals }) => ({ journals: new Map(journals).set(colonyId, journal) }));
-    await this.photoFiles.removeDroppedPhotos(previousJournal, journal);
+    const { journal, replacedRecords } = mergeJournal(previousJournal, incomingRecords);
+    if (journal === previousJournal) return;
+    await this.writeJournal(colonyId, journal);
+    if (listPhotoPaths(replacedRecords).length > 0) {
+      await this.photoFiles.removeDroppedPhotos(replacedRecords, journal);
+    }
   }
 
-  async saveEntry({ id, colonyId }: EntryKey, input: EntryInput): Promise<void> {
-    const { photo, ...fields } = { ...EMPTY_ENTRY_FIELDS, ...input };
+  /** Resolves to the entry's id. A repeated call with the same `key` updates that entry. */
+  async addEntry(key: EntryKey, input: EntryInput): Promise<string> {
+    const { id, colonyId } = key;
+    if (this.findRecord(key)) return this.updateEntry(key, input);
     this.colonies.requireColony(colonyId);
-    const entry = this.getJournal(colonyId).find((record) => record.id === id);
-    if (entry?.deleted) throw new StorageError('recordDeleted', `entry id "${id}" is deleted`);
-    const currentPath = entry?.photoPath ?? null;
-    await this.photoFiles.commitWithPhoto({ colonyId, photo, currentPath }, (photoPath) =>
-      this.mergeRecords(colonyId, [
-        { id, colonyId, ...fields, photoPath, ...createVersion(entry), deleted: false },
-      ]),
+    const at = findUnusedTime(this.getJournal(colonyId), input.at);
+    const baseFields = { id, colonyId, at, ...createVersion(), deleted: false } as const;
+    if (input.type !== 'photo') return this.commitEntry({ ...input, ...baseFields });
+
+    const { photo, ...fields } = input;
+    if (photo.kind !== 'picked') throw new Error(`new entry id "${id}" has a stored photo`);
+    return this.photoFiles.commitWithPhoto(colonyId, photo.uri, (photoPath) =>
+      this.commitEntry({ ...fields, photoPath, ...baseFields }),
     );
   }
 
-  deleteEntry({ id, colonyId }: EntryKey): Promise<void> {
-    const records = this.getJournal(colonyId).filter((record) => record.id === id);
-    return this.mergeRecords(colonyId, records.map(createEntryTombstone));
+  /**
+   * Writes nothing when `changes` equal the stored values. Resolves to the entry's id, which is new
+   * when the photo is replaced: a concurrent edit of the old entry then cannot drop the new photo.
+   */
+  async updateEntry(key: EntryKey, changes: Partial<EntryInput>): Promise<string> {
+    const entry = this.requireEntry(key);
+    const { photo, ...fields } = { photo: undefined, ...changes };
+    const editedEntry = { ...entry, ...fields } as JournalEntry;
+    if (editedEntry.type !== entry.type) {
+      throw new Error(`entry id "${key.id}" has type "${entry.type}", not "${editedEntry.type}"`);
+    }
+    if (editedEntry.at !== entry.at) {
+      editedEntry.at = findUnusedTime(this.getJournal(key.colonyId), editedEntry.at);
+    }
+
+    if (editedEntry.type === 'photo' && photo?.kind === 'picked') {
+      const newEntry = { ...editedEntry, id: this.createId(), ...createVersion(entry) };
+      await this.photoFiles.commitWithPhoto(key.colonyId, photo.uri, (photoPath) =>
+        this.mergeRecords(key.colonyId, [{ ...newEntry, photoPath }, createEntryTombstone(entry)]),
+      );
+      return newEntry.id;
+    }
+    if (shallow(editedEntry, entry)) return entry.id;
+    return this.commitEntry({ ...editedEntry, ...createVersion(entry) });
+  }
+
+  /** Does nothing when the entry is deleted or absent. */
+  async deleteEntry(key: EntryKey): Promise<void> {
+    const record = this.findRecord(key);
+    if (record?.deleted === false)
+      await this.mergeRecords(key.colonyId, [createEntryTombstone(record)]);
+  }
+
+  /** Writes no tombstones, so that the entries can return with their colony. */
+  async removeLiveEntries(colonyId: string): Promise<void> {
+    const journal = this.getJournal(colonyId);
+    const tombstones = journal.filter((record) => record.deleted);
+    if (tombstones.length < journal.length) await this.writeJournal(colonyId, tombstones);
   }
 
   /** Stores a downloaded photo, unless its record was deleted in the meantime. */
@@ -98,5 +133,26 @@ export class JournalStore {
     const journal = this.getJournal(getPhotoColonyId(path));
     const paths = listPhotoPaths([...this.colonies.state.getState().records, ...journal]);
     if (paths.includes(path)) await this.photoFiles.writeDownloadedPhoto(path, bytes);
+  }
+
+  private findRecord({ id, colonyId }: EntryKey): EntryRecord | undefined {
+    return this.getJournal(colonyId).find((record) => record.id === id);
+  }
+
+  private requireEntry(key: EntryKey): JournalEntry {
+    this.colonies.requireColony(key.colonyId);
+    const record = this.findRecord(key);
+    if (record?.deleted === false) return record;
+    throw new StorageError('recordDeleted', `entry id "${key.id}" is deleted or absent`);
+  }
+
+  private async commitEntry(entry: JournalEntry): Promise<string> {
+    await this.mergeRecords(entry.colonyId, [entry]);
+    return entry.id;
+  }
+
+  private async writeJournal(colonyId: string, journal: Journal): Promise<void> {
+    await this.storage.writeValue(getJournalKey(colonyId), journal);
+    this.state.setState(({ journals }) => ({ journals: new Map(journals).set(colonyId, journal) }));
   }
 }

@@ -3,14 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { StorageError } from '~/db/storageError';
 import { getPhotoDirectory, listPhotoPaths, type PhotoOwner } from '~/lib/journal/photoPaths';
 import type { DataServices } from '~/services/services';
-import type { PhotoSelection } from '~/types/photos';
-
-interface PhotoChange {
-  colonyId: string;
-  photo: PhotoSelection | null;
-  /** A `stored` photo keeps this path, since a sync may have replaced the one that the form saw. */
-  currentPath: string | null;
-}
 
 /** Keeps the photo files in step with the records that reference them. */
 export class PhotoFiles {
@@ -18,17 +10,16 @@ export class PhotoFiles {
 
   constructor(private readonly services: DataServices) {}
 
-  /** Imports a picked photo and passes its path to `commit`. If that fails, the file is removed. */
-  async commitWithPhoto(
-    { colonyId, photo, currentPath }: PhotoChange,
-    commit: (photoPath: string | null) => Promise<void>,
-  ): Promise<void> {
-    if (photo?.kind !== 'picked') return commit(photo ? currentPath : null);
-
+  /** Imports the photo at `uri` and passes its path to `commit`. If that fails, the file is removed. */
+  async commitWithPhoto<T>(
+    colonyId: string,
+    uri: string,
+    commit: (photoPath: string) => Promise<T>,
+  ): Promise<T> {
     const photoPath = `${getPhotoDirectory(colonyId)}/${this.services.createId()}.jpg`;
     try {
-      await this.services.photoService.importPhoto(photo.uri, photoPath);
-      await commit(photoPath);
+      await this.services.photoService.importPhoto(uri, photoPath);
+      return await commit(photoPath);
     } catch (error) {
       await this.removePhoto(photoPath);
       throw error;

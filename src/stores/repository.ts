@@ -18,8 +18,8 @@ import { PhotoFiles } from './photoFiles';
 /** The data of one device. A store changes only after its write succeeds. */
 export interface Repository
   extends
-    Pick<ColonyStore, 'saveColony' | 'setColonyStage'>,
-    Pick<JournalStore, 'saveEntry' | 'deleteEntry' | 'storePhoto'>,
+    Pick<ColonyStore, 'addColony' | 'updateColony'>,
+    Pick<JournalStore, 'addEntry' | 'updateEntry' | 'deleteEntry' | 'storePhoto'>,
     Pick<ColonyDeletion, 'deleteColony' | 'purgeDeletedColonies'>,
     Pick<FavoriteStore, 'toggleFavorite'> {
   colonyStore: StoreApi<ColonyState>;
@@ -48,7 +48,7 @@ export function createRepository(services: DataServices): Repository {
   const storage = new TypedStorage(services.keyValueStore, services.logger);
   const photoFiles = new PhotoFiles(services);
   const colonies = new ColonyStore(storage, photoFiles);
-  const journals = new JournalStore(storage, photoFiles, colonies);
+  const journals = new JournalStore(storage, photoFiles, colonies, services.createId);
   const deletion = new ColonyDeletion(storage, colonies, journals, services);
   const favorites = new FavoriteStore(storage);
   const settings = new ObjectStore(storage, 'settings', getDefaultSettings(services.locale));
@@ -81,10 +81,11 @@ export function createRepository(services: DataServices): Repository {
     subscribeToPhotoFiles: photoFiles.downloadCount.subscribe,
 
     loadStores: () => runAction('loadStores', loadStores),
-    saveColony: (...args) => runAction('saveColony', () => colonies.saveColony(...args)),
-    setColonyStage: (...args) => runAction('setStage', () => colonies.setColonyStage(...args)),
+    addColony: (...args) => runAction('addColony', () => colonies.addColony(...args)),
+    updateColony: (...args) => runAction('updateColony', () => colonies.updateColony(...args)),
     deleteColony: (id) => runAction('deleteColony', () => deletion.deleteColony(id)),
-    saveEntry: (...args) => runAction('saveEntry', () => journals.saveEntry(...args)),
+    addEntry: (...args) => runAction('addEntry', () => journals.addEntry(...args)),
+    updateEntry: (...args) => runAction('updateEntry', () => journals.updateEntry(...args)),
     deleteEntry: (key) => runAction('deleteEntry', () => journals.deleteEntry(key)),
     toggleFavorite: (id) => runAction('toggleFavorite', () => favorites.toggleFavorite(id)),
     updateSettings: (changes) => runAction('updateSettings', () => settings.updateValue(changes)),

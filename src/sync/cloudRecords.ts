@@ -1,11 +1,7 @@
 import { z } from 'zod/v3';
 
-import {
-  colonyRecordSchema,
-  entryRecordSchema,
-  favoriteRecordSchema,
-  FORMAT_VERSION,
-} from '~/types/records';
+import { FORMAT_VERSION, getMigration } from '~/db/migrations';
+import { colonyRecordSchema, entryRecordSchema, favoriteRecordSchema } from '~/types/records';
 
 const syncItemSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('colony'), record: colonyRecordSchema }),
@@ -34,9 +30,9 @@ export function serializeCloudRecord(item: SyncItem): string {
 /** Returns null when `json` is invalid, has another formatVersion or belongs to another id. */
 export function parseCloudRecord(cloudId: string, json: string): SyncItem | null {
   try {
-    const envelope = JSON.parse(json);
-    const item = syncItemSchema.parse(envelope);
-    return envelope.formatVersion === FORMAT_VERSION && getCloudId(item) === cloudId ? item : null;
+    const { formatVersion, kind, record } = JSON.parse(json);
+    const item = syncItemSchema.parse({ kind, record: getMigration(kind, formatVersion)(record) });
+    return getCloudId(item) === cloudId ? item : null;
   } catch {
     return null;
   }

@@ -14,7 +14,10 @@ export interface PhotoService {
   discardPickedPhoto(uri: string): Promise<void>;
   /** Re-encodes the picked file and writes the result to `path`. */
   importPhoto(uri: string, path: string): Promise<void>;
-  getPhotoUri(path: string): string;
+  /** Null while the photo is not on this device. */
+  findPhotoUri(path: string): string | null;
+  /** Opens the system share sheet for a URI from `findPhotoUri`. */
+  sharePhoto(uri: string): Promise<void>;
   hasPhoto(path: string): boolean;
   readPhoto(path: string): Promise<Uint8Array>;
   writePhoto(path: string, bytes: Uint8Array): Promise<void>;

@@ -42,13 +42,15 @@ export class SimulatedDevice {
   }
 
   async saveColony(fields = {}, id = createSequentialId()) {
-    await this.repository.saveColony(id, { ...COLONY_INPUT, ...fields });
+    await this.repository.addColony(id, { ...COLONY_INPUT, ...fields });
     return id;
   }
 
   async saveEntry(colonyId, fields = {}, id = createSequentialId()) {
-    await this.repository.saveEntry({ id, colonyId }, { ...ENTRY_INPUT, ...fields });
-    return id;
+    const input = fields.photo
+      ? { type: 'photo', at: ENTRY_INPUT.at, caption: fields.text ?? null, photo: fields.photo }
+      : { ...ENTRY_INPUT, ...fields };
+    return this.repository.addEntry({ id, colonyId }, input);
   }
 
   deleteColony(id) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '~/i18n';
@@ -16,7 +16,8 @@ interface EntryFieldsProps {
   isNew: boolean;
 }
 
-export function EntryFields({ type, colonyId, isNew }: EntryFieldsProps): ReactNode {
+/** The return type excludes undefined, so an entry type without a case fails to compile. */
+export function EntryFields({ type, colonyId, isNew }: EntryFieldsProps): ReactElement | null {
   switch (type) {
     case 'feeding':
       return (
@@ -28,6 +29,8 @@ export function EntryFields({ type, colonyId, isNew }: EntryFieldsProps): ReactN
           <TextField name="amount" placeholder={t('forms.placeholder.amount')} isOptional />
         </>
       );
+    case 'watering':
+      return null;
     case 'count':
       return (
         <>

@@ -12,6 +12,7 @@ import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
 import { t } from '~/i18n';
 import { describeEntry } from '~/lib/journal/describeEntry';
+import { getPhotoPath } from '~/lib/journal/photoPaths';
 import { formatRelativeDate } from '~/lib/time/dates';
 import { useStackNavigation } from '~/navigation/routes';
 import type { EntryType, JournalEntry } from '~/types/records';
@@ -20,6 +21,7 @@ import { PhotoButton } from './PhotoButton';
 
 const ENTRY_ICONS: Record<EntryType, IconName> = {
   feeding: 'restaurant-outline',
+  watering: 'water-outline',
   count: 'stats-chart-outline',
   photo: 'camera-outline',
   move: 'swap-horizontal',
@@ -29,7 +31,7 @@ const ENTRY_ICONS: Record<EntryType, IconName> = {
 export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry }): ReactNode {
   const navigation = useStackNavigation();
   const isLargeText = useIsLargeText();
-  const photoUri = useStoredPhotoUri(entry.photoPath);
+  const photoUri = useStoredPhotoUri(getPhotoPath(entry));
   const date = formatRelativeDate(new Date(entry.at), useToday());
   const { title, detail } = describeEntry(entry);
   const labelParts = new Set([t(`journal.type.${entry.type}`), title, detail, date]);
@@ -54,7 +56,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: JournalEntry 
           {detail !== null && <SecondaryText numberOfLines={4}>{detail}</SecondaryText>}
         </View>
       </TouchTarget>
-      {entry.photoPath !== null && (
+      {entry.type === 'photo' && (
         <View className="px-3 pb-3">
           <PhotoButton uri={photoUri} caption={entry.caption ?? ''} />
         </View>

@@ -9,6 +9,7 @@ import { createRequiredTextSchema, MAX_NAME_LENGTH, optionalPhotoSchema } from '
 export const colonyFormSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, t('forms.nameRequired')),
   speciesId: z.string().nullable(),
+  speciesName: z.string().nullable(),
   foundedOn: z
     .string()
     .refine((foundedOn) => foundedOn <= toCalendarDate(new Date()), t('forms.futureFoundingDate')),
@@ -22,14 +23,15 @@ export type ColonyInput = z.output<typeof colonyFormSchema>;
 
 export function createColonyFormValues(speciesId: string | null): ColonyFormValues {
   const foundedOn = toCalendarDate(new Date());
-  return { name: '', speciesId, foundedOn, stage: 'Founding', photo: null };
+  return { name: '', speciesId, speciesName: null, foundedOn, stage: 'Founding', photo: null };
 }
 
 export function toColonyFormValues(colony: Colony): ColonyFormValues {
-  const { name, speciesId, foundedOn, stage, coverPhotoPath } = colony;
+  const { name, speciesId, speciesName, foundedOn, stage, coverPhotoPath } = colony;
   return {
     name,
     speciesId,
+    speciesName,
     foundedOn,
     stage,
     photo: coverPhotoPath === null ? null : { kind: 'stored', path: coverPhotoPath },

@@ -47,6 +47,7 @@ export const entryFormSchema = z.custom<EntryFormValues>().pipe(
       food: createRequiredTextSchema(MAX_TEXT_LENGTH, t('forms.foodRequired')),
       amount: optionalTextSchema,
     }),
+    datedSchema.extend({ type: z.literal('watering') }),
     datedSchema.extend({
       type: z.literal('count'),
       workers: optionalCountSchema.refine((count) => count !== null, t('forms.workersRequired')),
@@ -73,36 +74,59 @@ export const entryFormSchema = z.custom<EntryFormValues>().pipe(
 
 export type EntryInput = z.output<typeof entryFormSchema>;
 
-export function toEntryFormValues(
-  entry: Pick<JournalEntry, 'type' | 'at'> & Partial<JournalEntry>,
-): EntryFormValues {
-  return {
-    type: entry.type,
-    at: entry.at,
-    food: entry.food ?? '',
-    amount: entry.amount ?? '',
-    workers: String(entry.workers ?? ''),
-    eggs: String(entry.eggs ?? ''),
-    larvae: String(entry.larvae ?? ''),
-    pupae: String(entry.pupae ?? ''),
-    photo: entry.photoPath ? { kind: 'stored', path: entry.photoPath } : null,
-    caption: entry.caption ?? '',
-    fromNest: entry.fromNest ?? '',
-    toNest: entry.toNest ?? '',
-    text: entry.text ?? '',
-  };
+const EMPTY_FIELDS = {
+  food: '',
+  amount: '',
+  workers: '',
+  eggs: '',
+  larvae: '',
+  pupae: '',
+  photo: null,
+  caption: '',
+  fromNest: '',
+  toNest: '',
+  text: '',
+};
+
+function toFieldValues(entry: JournalEntry): Partial<EntryFormValues> {
+  switch (entry.type) {
+    case 'feeding':
+      return { food: entry.food, amount: entry.amount ?? '' };
+    case 'watering':
+      return {};
+    case 'count':
+      return {
+        workers: String(entry.workers ?? ''),
+        eggs: String(entry.eggs ?? ''),
+        larvae: String(entry.larvae ?? ''),
+        pupae: String(entry.pupae ?? ''),
+      };
+    case 'photo':
+      return { photo: { kind: 'stored', path: entry.photoPath }, caption: entry.caption ?? '' };
+    case 'move':
+      return { fromNest: entry.fromNest ?? '', toNest: entry.toNest };
+    case 'note':
+      return { text: entry.text };
+  }
+}
+
+export function toEntryFormValues(entry: JournalEntry): EntryFormValues {
+  // An entry type that `entryFormSchema` lacks fails to compile here.
+  const type: EntryInput['type'] = entry.type;
+  return { ...EMPTY_FIELDS, ...toFieldValues(entry), type, at: entry.at };
 }
 
 /** A new feeding repeats the last one, and a new move starts from the last nest. */
 export function createEntryFormValues(type: EntryType, journal: Journal): EntryFormValues {
   const lastFeeding = findLatestEntry(journal, 'feeding');
-  return toEntryFormValues({
+  return {
+    ...EMPTY_FIELDS,
     type,
     at: new Date().toISOString(),
-    food: lastFeeding?.food,
-    amount: lastFeeding?.amount,
-    fromNest: findLatestEntry(journal, 'move')?.toNest,
-  });
+    food: lastFeeding?.food ?? '',
+    amount: lastFeeding?.amount ?? '',
+    fromNest: findLatestEntry(journal, 'move')?.toNest ?? '',
+  };
 }
 
 /** Leaves out `type`, since a change of type alone is nothing that the user could lose. */

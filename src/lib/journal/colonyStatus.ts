@@ -6,7 +6,7 @@ import { shiftMonth } from '~/lib/time/seasons';
 import type { Colony } from '~/types/records';
 import type { Hemisphere } from '~/types/time';
 
-import { findLatestEntry, type Journal } from './entries';
+import { findLatestEntry, listEntries, type Journal } from './entries';
 
 function describeWorkers(journal: Journal): string | null {
   const workerCount = findLatestEntry(journal, 'count')?.workers ?? null;
@@ -18,7 +18,7 @@ export function needsNoFood(colony: Colony, journal: Journal): boolean {
   return (
     colony.stage === 'Founding' &&
     findSpecies(colony.speciesId)?.foundingType === 'claustral' &&
-    !journal.some((record) => !record.deleted && (record.workers ?? 0) > 0)
+    listEntries(journal, 'count').every(({ workers }) => !workers)
   );
 }
 

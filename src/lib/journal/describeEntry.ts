@@ -1,5 +1,5 @@
 import { t } from '~/i18n';
-import type { JournalEntry } from '~/types/records';
+import type { EntryOfType, JournalEntry } from '~/types/records';
 
 export const BROOD_FIELDS = ['eggs', 'larvae', 'pupae'] as const;
 
@@ -8,7 +8,7 @@ export interface EntryDescription {
   detail: string | null;
 }
 
-function describeBrood(entry: JournalEntry): string | null {
+function describeBrood(entry: EntryOfType<'count'>): string | null {
   const counts = BROOD_FIELDS.flatMap((field) => {
     const count = entry[field];
     return count === null ? [] : [t(`journal.${field}`, { count })];
@@ -16,7 +16,7 @@ function describeBrood(entry: JournalEntry): string | null {
   return counts.length > 0 ? counts.join(' · ') : null;
 }
 
-function describeMove({ fromNest, toNest }: JournalEntry): string {
+function describeMove({ fromNest, toNest }: EntryOfType<'move'>): string {
   return t(fromNest === null ? 'journal.moveTo' : 'journal.moveFromTo', { fromNest, toNest });
 }
 
@@ -24,7 +24,9 @@ export function describeEntry(entry: JournalEntry): EntryDescription {
   const typeName = t(`journal.type.${entry.type}`);
   switch (entry.type) {
     case 'feeding':
-      return { title: entry.food ?? typeName, detail: entry.amount };
+      return { title: entry.food, detail: entry.amount };
+    case 'watering':
+      return { title: t('journal.watered'), detail: null };
     case 'count':
       return {
         title: entry.workers === null ? typeName : t('journal.workers', { count: entry.workers }),

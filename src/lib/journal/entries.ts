@@ -1,10 +1,10 @@
 import { isNewerVersion } from '~/lib/records/versions';
-import type { EntryRecord, EntryType, JournalEntry } from '~/types/records';
+import type { EntryOfType, EntryRecord, EntryType } from '~/types/records';
 
 /** A colony's records in the order of `sortJournal`. The functions below rely on that order. */
 export type Journal = readonly EntryRecord[];
 
-function compareRecords(a: EntryRecord, b: EntryRecord): number {
+export function compareRecords(a: EntryRecord, b: EntryRecord): number {
   if (a.deleted || b.deleted) return Number(a.deleted) - Number(b.deleted);
   if (a.at !== b.at) return a.at < b.at ? 1 : -1;
   return isNewerVersion(a, b) ? -1 : 1;
@@ -15,15 +15,24 @@ export function sortJournal(records: readonly EntryRecord[]): Journal {
   return [...records].sort(compareRecords);
 }
 
-function matchesType(record: EntryRecord, type: EntryType | null): record is JournalEntry {
+function matchesType<Type extends EntryType>(
+  record: EntryRecord,
+  type: Type | null,
+): record is EntryOfType<Type> {
   return !record.deleted && (type === null || record.type === type);
 }
 
 /** The entries of `type`, or of every type when it is null. */
-export function listEntries(journal: Journal, type: EntryType | null = null): JournalEntry[] {
+export function listEntries<Type extends EntryType>(
+  journal: Journal,
+  type: Type | null = null,
+): EntryOfType<Type>[] {
   return journal.filter((record) => matchesType(record, type));
 }
 
-export function findLatestEntry(journal: Journal, type: EntryType): JournalEntry | undefined {
+export function findLatestEntry<Type extends EntryType>(
+  journal: Journal,
+  type: Type,
+): EntryOfType<Type> | undefined {
   return journal.find((record) => matchesType(record, type));
 }

@@ -8,7 +8,8 @@ export function getPhotoDirectory(colonyId: string): string {
 
 export function getPhotoPath(record: PhotoOwner): string | null {
   if (record.deleted) return null;
-  return 'photoPath' in record ? record.photoPath : record.coverPhotoPath;
+  if ('coverPhotoPath' in record) return record.coverPhotoPath;
+  return record.type === 'photo' ? record.photoPath : null;
 }
 
 export function listPhotoPaths(records: readonly PhotoOwner[]): string[] {

@@ -24,7 +24,7 @@ export function listRecentFoods(
   const foodsByKey = new Map<string, RecentFood>();
   for (const entry of listEntries([...ownRecords, ...otherRecords], 'feeding')) {
     const { food } = entry;
-    if (food === null || foodsByKey.has(food.toLowerCase())) continue;
+    if (foodsByKey.has(food.toLowerCase())) continue;
     const amount = entry.colonyId === colonyId ? entry.amount : null;
     foodsByKey.set(food.toLowerCase(), { food, amount: amount ?? '' });
   }

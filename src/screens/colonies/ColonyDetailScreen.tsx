@@ -34,7 +34,7 @@ export function ColonyDetailScreen({
   navigation,
 }: StackScreenProps<'ColonyDetail'>): ReactNode {
   const { colonyId } = route.params;
-  const { setColonyStage } = useRepository();
+  const { updateColony } = useRepository();
   const colony = useColonyStore((state) => selectColony(state, colonyId));
   const journal = useJournalStore((state) => selectJournal(state, colonyId));
   const workerCounts = useMemo(() => listWorkerCounts(journal), [journal]);
@@ -51,7 +51,7 @@ export function ColonyDetailScreen({
   if (!colony) return null;
 
   function changeStage(stage: Stage): void {
-    setColonyStage(colonyId, stage).then(playLightHaptic, reportSaveError);
+    updateColony(colonyId, { stage }).then(playLightHaptic, reportSaveError);
   }
 
   function addEntry(type: EntryType): void {

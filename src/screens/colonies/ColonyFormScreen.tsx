@@ -22,6 +22,7 @@ import {
   type ColonyFormValues,
   type ColonyInput,
 } from '~/lib/forms/colonyForm';
+import { pickEditedFields } from '~/lib/forms/editedFields';
 import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
 import { selectColony } from '~/stores/colonyStore';
 import type { Colony } from '~/types/records';
@@ -35,7 +36,7 @@ export function ColonyFormScreen({ route, navigation }: StackScreenProps<'Colony
   const { params } = route;
   const isNew = params.colonyId === undefined;
   const { createId, analytics } = useServices();
-  const { saveColony } = useRepository();
+  const { addColony, updateColony } = useRepository();
   const colony = useColonyStore((state) => selectColony(state, params.colonyId));
   const [colonyId] = useState(() => params.colonyId ?? createId());
   const [defaultValues] = useState(() => getInitialValues(params, colony));
@@ -57,7 +58,13 @@ export function ColonyFormScreen({ route, navigation }: StackScreenProps<'Colony
   }
 
   function submitColony(input: ColonyInput): Promise<void> {
-    return commitForm(() => saveColony(colonyId, input), showColony);
+    const changes = params.draftValues
+      ? input
+      : pickEditedFields(input, form.getValues(), defaultValues);
+    return commitForm(
+      () => (isNew ? addColony(colonyId, input) : updateColony(colonyId, changes)),
+      showColony,
+    );
   }
 
   return (

@@ -13,6 +13,7 @@ import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
 import { useServices } from '~/hooks/useServices';
 import { useColonyStore, useJournalStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
+import { pickEditedFields } from '~/lib/forms/editedFields';
 import {
   createEntryFormValues,
   entryFormSchema,
@@ -40,7 +41,7 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
   const { colonyId } = params;
   const isNew = params.entryId === undefined;
   const { createId, dialogService, analytics } = useServices();
-  const { saveEntry, deleteEntry } = useRepository();
+  const { addEntry, updateEntry, deleteEntry } = useRepository();
   const journal = useJournalStore((state) => selectJournal(state, colonyId));
   const colonyName = useColonyStore((state) => selectColony(state, colonyId)?.name);
   const [id] = useState(() => params.entryId ?? createId());
@@ -75,7 +76,10 @@ export function EntryFormScreen({ route, navigation }: StackScreenProps<'EntryFo
   async function submitEntry(input: EntryInput): Promise<void> {
     if (!(await confirmDroppedInput(input))) return;
     await commitForm(async () => {
-      await saveEntry({ id, colonyId }, input);
+      const changes = params.draftValues
+        ? input
+        : pickEditedFields(input, form.getValues(), defaultValues);
+      await (isNew ? addEntry({ id, colonyId }, input) : updateEntry({ id, colonyId }, changes));
       if (isNew) analytics.track('entry_created');
     }, navigation.goBack);
   }
