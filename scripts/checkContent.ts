@@ -4,7 +4,7 @@ import { SHEET_TERM_IDS } from '~/lib/sheet/terms';
 import { buildContentModules } from './assets/contentModules';
 import { checkAnatomy } from './content/checkAnatomy';
 import { checkArticles, checkGlossary, checkLinks } from './content/checkGuides';
-import { checkSpecies } from './content/checkSpecies';
+import { checkSpecies, checkThumbnails } from './content/checkSpecies';
 import { listBaseNames, readJson, readSpeciesRecords, readText } from './content/readContent';
 
 function listIds(records: unknown[]): string[] {
@@ -29,6 +29,7 @@ const sourceCodeUrls = [
 
 const problems = [
   ...checkSpecies(species),
+  ...checkThumbnails(linkTargets.species, listBaseNames('assets/images/species', '.webp')),
   ...checkAnatomy(plates, listBaseNames('assets/images/plates', '.webp')),
   ...checkArticles(articles, linkTargets),
   ...checkGlossary(glossary),

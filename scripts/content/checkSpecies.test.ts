@@ -1,6 +1,6 @@
 import { getSpecies } from '~/lib/catalog/catalog';
 
-import { checkSpecies } from './checkSpecies';
+import { checkSpecies, checkThumbnails } from './checkSpecies';
 
 const species = getSpecies('lasius-niger');
 
@@ -17,10 +17,7 @@ test.each([
     { nuptialFlightMonths: [13] },
     'nuptialFlightMonths.0 (13): Number must be less than or equal to 12',
   ],
-  [
-    { diapauseMonths: [] },
-    'diapauseRequirement (required) contradicts diapauseMonths or diapauseTempC',
-  ],
+  [{ diapauseMonths: [] }, 'diapauseRequirement (required) contradicts diapauseMonths ([])'],
   [
     { introducedRegions: ['SouthAmerica'] },
     'introducedRegions has SouthAmerica, which is not in regions',
@@ -29,11 +26,13 @@ test.each([
     { introducedRegions: ['Europe', 'Asia'] },
     'introducedRegions (Europe, Asia) leaves no native region',
   ],
+  [{ diapauseTempC: null }, 'diapauseRequirement (required) contradicts diapauseTempC (null)'],
+  [{ stingSeverity: 'painful' }, 'difficulty (1) contradicts stingSeverity (painful)'],
+  [{ stingSeverity: 'severe' }, 'difficulty (1) contradicts stingSeverity (severe)'],
   [
-    { foundingType: 'semiClaustral' },
-    'isFedWhileFounding (false) contradicts foundingType (semiClaustral)',
+    { isFedWhileFounding: true },
+    'isFedWhileFounding (true) contradicts foundingSteps ("without food")',
   ],
-  [{ stingSeverity: 'severe' }, 'difficulty (1) contradicts stingSeverity'],
   [{ commonName: 'July ant' }, 'text contains a temperature or month ("July")'],
   [{ commonName: 'Mrówka czarnā' }, '"ā" is not in the PDF fonts'],
 ])('rejects %j', (overrides, expectedProblem) => {
@@ -51,5 +50,14 @@ test('rejects a paragraph that two species use', () => {
 
   expect(checkSpecies([species, otherSpecies])).toEqual([
     'species "lasius-flavus": feeding repeats a paragraph of "lasius-niger"',
+  ]);
+});
+
+test.each([
+  ['lasius-niger', ['unknown']],
+  ['unknown', ['lasius-niger']],
+])('rejects the missing thumbnail "%s"', (missingId, imageNames) => {
+  expect(checkThumbnails(['lasius-niger'], imageNames)).toEqual([
+    `thumbnail "${missingId}" does not exist; run "npm run generate:assets -- thumbnails data"`,
   ]);
 });

@@ -1,9 +1,9 @@
 import { speciesSchema, type Species } from '~/types/species';
 
+import { checkAdvice, PARAGRAPH_FIELDS } from './checkAdvice';
 import { findDuplicates, parseRecords } from './problems';
 import { PDF_FONT_CHARACTERS } from '../assets/pdfFontCharacters';
 
-const PARAGRAPH_FIELDS = ['behavior', 'defenses', 'foraging', 'feeding'] as const;
 const NUMBER_LIST_FIELDS = ['activeHours', 'diapauseMonths', 'nuptialFlightMonths'] as const;
 // The sheet converts temperatures and shifts months, which it cannot do inside a sentence.
 const UNCONVERTIBLE_TEXT_REGEX =
@@ -43,31 +43,34 @@ function* checkRanges(species: Species): Generator<string> {
   }
 }
 
-function* checkHusbandry(species: Species): Generator<string> {
-  const { diapauseRequirement, diapauseMonths, diapauseTempC, queenLifespanYears } = species;
+function* checkDiapause(species: Species): Generator<string> {
+  const { diapauseRequirement, diapauseMonths, diapauseTempC } = species;
   const hasDiapause = diapauseRequirement !== 'none';
-  if (hasDiapause !== diapauseMonths.length > 0 || hasDiapause !== (diapauseTempC !== null)) {
-    yield `diapauseRequirement (${diapauseRequirement}) contradicts diapauseMonths or diapauseTempC`;
-  }
+  const hasMonths = diapauseMonths.length > 0;
+  const hasTemperature = diapauseTempC !== null;
+  const prefix = `diapauseRequirement (${diapauseRequirement}) contradicts`;
+  if (hasDiapause !== hasMonths)
+    yield `${prefix} diapauseMonths (${JSON.stringify(diapauseMonths)})`;
+  if (hasDiapause !== hasTemperature)
+    yield `${prefix} diapauseTempC (${JSON.stringify(diapauseTempC)})`;
+}
 
-  if (species.foundingType !== 'claustral' && !species.isFedWhileFounding) {
-    yield `isFedWhileFounding (false) contradicts foundingType (${species.foundingType})`;
-  }
-
-  const queenLifespan = species.casteLifespans.find(({ caste }) => caste === 'queen')?.value;
+function* checkQueenLifespan({ casteLifespans, queenLifespanYears }: Species): Generator<string> {
+  const queenLifespan = casteLifespans.find(({ caste }) => caste === 'queen')?.value;
   if (!queenLifespan?.includes(` ${queenLifespanYears} year`)) {
     yield `casteLifespans (${queenLifespan}) contradicts queenLifespanYears (${queenLifespanYears})`;
   }
+}
 
-  const expertTraits = {
-    stingSeverity: species.stingSeverity === 'severe',
-    legalNote: species.legalNote !== null,
-    foundingType: species.foundingType === 'parasitic',
-    growsFungus: species.growsFungus,
-  };
-  for (const [field, isPresent] of Object.entries(expertTraits)) {
-    if (isPresent && species.difficulty === 1) yield `difficulty (1) contradicts ${field}`;
-  }
+function* checkDifficulty(species: Species): Generator<string> {
+  const { difficulty, stingSeverity, legalNote, foundingType, growsFungus } = species;
+  if (difficulty !== 1) return;
+  const prefix = 'difficulty (1) contradicts';
+  if (['painful', 'severe'].includes(stingSeverity))
+    yield `${prefix} stingSeverity (${stingSeverity})`;
+  if (legalNote !== null) yield `${prefix} legalNote (${legalNote})`;
+  if (foundingType === 'parasitic') yield `${prefix} foundingType (parasitic)`;
+  if (growsFungus) yield `${prefix} growsFungus (true)`;
 }
 
 function* checkText(species: Species): Generator<string> {
@@ -100,16 +103,38 @@ function* checkSharedParagraphs(speciesList: readonly Species[]): Generator<stri
   }
 }
 
+const RECORD_CHECKS = [
+  checkNames,
+  checkRegions,
+  checkRanges,
+  checkDiapause,
+  checkQueenLifespan,
+  checkDifficulty,
+  checkText,
+  checkAdvice,
+];
+
 export function checkSpecies(values: readonly unknown[]): string[] {
   const { records, problems } = parseRecords('species', speciesSchema, values);
   return [
     ...problems,
     ...records.flatMap((species) =>
-      [checkNames, checkRegions, checkRanges, checkHusbandry, checkText]
-        .flatMap((check) => [...check(species)])
-        .map((problem) => `species "${species.id}": ${problem}`),
+      RECORD_CHECKS.flatMap((check) => [...check(species)]).map(
+        (problem) => `species "${species.id}": ${problem}`,
+      ),
     ),
     ...findDuplicates(records.map(({ id }) => id)).map((id) => `species "${id}": id is not unique`),
     ...checkSharedParagraphs(records),
   ];
+}
+
+export function checkThumbnails(
+  speciesIds: readonly string[],
+  imageNames: readonly string[],
+): string[] {
+  return [...speciesIds, 'unknown']
+    .filter((id) => !imageNames.includes(id))
+    .map(
+      (id) => `thumbnail "${id}" does not exist; run "npm run generate:assets -- thumbnails data"`,
+    );
 }
