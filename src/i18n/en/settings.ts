@@ -83,10 +83,10 @@ export const about = {
     authorship:
       'The care sheets, guides and drawings are model-written: an AI model made them, and no expert has reviewed them. Watch your own ants, and check a second source before a risky step.',
     names:
-      'Names and subfamilies follow AntWiki’s list of valid species. Species were chosen with the trade data of Gippet, Sherpa and Bertelsmeier. EU restrictions follow Regulations 2022/1203 and 2025/1422.',
+      'Names and subfamilies follow AntWiki’s list of valid species. Species were chosen with the trade data of Gippet, Sherpa and Bertelsmeier. EU restrictions follow Regulations 2022/1203 and 2025/1422. First aid was compared with advice from Ireland’s Health Service Executive, Anaphylaxis UK and Poison Control.',
     figures:
       'Colony sizes and queen numbers were compared with the trait tables of Bell-Roberts and others. Body sizes, flight months, nest climate, diapause, founding type and queen lifespans were compared with antkeeping.info, AntWiki, Ameisenwiki and other keepers’ and sellers’ sheets, where those had a figure.',
     estimates:
-      'A source gave the nest temperature for 60 species and the need for diapause for 67. The rest, like active hours and worker and male lifespans, are typical estimates. The portraits are not an identification key. Laws change, so check yours.',
+      'A source gave the nest temperature for 60 species and the need for diapause for 68. The rest, like active hours and worker and male lifespans, are typical estimates. The portraits are not an identification key. Laws change, so check yours.',
   },
 };
