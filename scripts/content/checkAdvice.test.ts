@@ -31,6 +31,27 @@ describe('terminology', () => {
   });
 });
 
+describe('humidity', () => {
+  test.each(['dry nest', 'nest is kept dry', 'mostly dry'])(
+    'rejects "%s" at a moderate level',
+    (behavior) => {
+      expect(checkOverrides({ behavior })).toEqual([
+        `humidity level (moderate) contradicts text ("${behavior}")`,
+      ]);
+    },
+  );
+
+  test('accepts "dry nest" at a dry level', () => {
+    expect(
+      checkOverrides({ behavior: 'dry nest', humidityMinPct: 30, humidityMaxPct: 50 }),
+    ).toEqual([]);
+  });
+
+  test('accepts a dry outworld at a moderate level', () => {
+    expect(checkOverrides({ behavior: 'Use a fairly dry outworld.' })).toEqual([]);
+  });
+});
+
 describe('diapause step', () => {
   test('rejects cooling that is not conditional on the pupae', () => {
     expect(checkOverrides({ foundingSteps: ['Chill her, with or without brood.'] })).toEqual([

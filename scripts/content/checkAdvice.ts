@@ -1,3 +1,4 @@
+import { getHumidityLevel } from '~/lib/sheet/tiles';
 import type { Species } from '~/types/species';
 
 export const PARAGRAPH_FIELDS = ['behavior', 'defenses', 'foraging', 'feeding'] as const;
@@ -12,6 +13,7 @@ const DISALLOWED_TERMS = [
   { regex: /\b(diluted|thin) honey\b/i, expectedTerm: 'honey water' },
 ];
 
+const DRY_NEST_REGEX = /\b(dry nest|nest is (kept )?dry|(fairly|mostly|nearly) dry(?! outworld))\b/;
 const FOOD_REGEX = /\b(sugar|syrup|honey|nectar|seeds?|insects?|fruit fl(y|ies))\b/i;
 const NO_FOOD_REGEX = /\b(unfed|(no|without) (food|feeding|meals))\b/i;
 const NO_PUPAE_REGEX = /\bno (pupae|cocoons|brood) (is|are) left\b/;
@@ -26,6 +28,12 @@ function* checkTerminology(species: Species): Generator<string> {
     const match = joinTexts(species).match(regex);
     if (match) yield `text contains "${match[0]}"; expected "${expectedTerm}"`;
   }
+}
+
+function* checkHumidity(species: Species): Generator<string> {
+  const level = getHumidityLevel(species);
+  const match = joinTexts(species).match(DRY_NEST_REGEX);
+  if (match && level !== 'dry') yield `humidity level (${level}) contradicts text ("${match[0]}")`;
 }
 
 function* checkDiapauseStep({ diapauseTempC, foundingSteps }: Species): Generator<string> {
@@ -58,7 +66,7 @@ function* checkFoundingFood(species: Species): Generator<string> {
 
 /** Finds wording that contradicts the guides or the fields of `species`. */
 export function checkAdvice(species: Species): string[] {
-  return [checkTerminology, checkDiapauseStep, checkFoundingFood].flatMap((check) => [
-    ...check(species),
-  ]);
+  return [checkTerminology, checkHumidity, checkDiapauseStep, checkFoundingFood].flatMap(
+    (check) => [...check(species)],
+  );
 }

@@ -87,6 +87,6 @@ export const about = {
     figures:
       'Colony sizes and queen numbers were compared with the trait tables of Bell-Roberts and others. Body sizes, flight months, nest climate, diapause, founding type and queen lifespans were compared with antkeeping.info, AntWiki, Ameisenwiki and other keepers’ and sellers’ sheets, where those had a figure.',
     estimates:
-      'A source gave the nest temperature for 60 species and the need for diapause for 68. The rest, like active hours and worker and male lifespans, are typical estimates. The portraits are not an identification key. Laws change, so check yours.',
+      'A source gave the nest temperature for 61 species and the need for diapause for 68. The rest, like active hours and worker and male lifespans, are typical estimates. The portraits are not an identification key. Laws change, so check yours.',
   },
 };
