@@ -29,8 +29,10 @@ export type StackRoutes = {
     type?: EntryType;
     draftValues?: EntryFormValues;
   };
-  Photo: { uri: string; caption: string };
-  Article: { articleId: string };
+  /** A form's photo by `uri`; or a journal photo, which is the cover without `entryId`. */
+  Photo: { uri: string } | { colonyId: string; entryId?: string };
+  /** `heading` is the text of the section heading to open at. */
+  Article: { articleId: string; heading?: string };
   Anatomy: undefined;
   WaistComparison: undefined;
   Glossary: undefined;

@@ -14,12 +14,12 @@ const WIDE_FRAME: ViewStyle = { width: '100%', aspectRatio: 16 / 9 };
 interface PhotoButtonProps {
   /** Null shows a placeholder for an absent file. */
   uri: string | null;
-  caption: string;
+  caption?: string;
   style?: ViewStyle;
 }
 
 /** A photo that opens full screen. */
-export function PhotoButton({ uri, caption, style = WIDE_FRAME }: PhotoButtonProps): ReactNode {
+export function PhotoButton({ uri, style = WIDE_FRAME }: PhotoButtonProps): ReactNode {
   const navigation = useStackNavigation();
   if (uri === null) {
     return (
@@ -32,7 +32,7 @@ export function PhotoButton({ uri, caption, style = WIDE_FRAME }: PhotoButtonPro
   return (
     <TouchTarget
       label={t('journal.viewPhoto')}
-      onPress={() => navigation.navigate('Photo', { uri, caption })}
+      onPress={() => navigation.navigate('Photo', { uri })}
     >
       <PhotoThumbnail uri={uri} style={style} />
     </TouchTarget>

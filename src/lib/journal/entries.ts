@@ -1,3 +1,5 @@
+import { endOfDay } from 'date-fns/endOfDay';
+
 import { isNewerVersion } from '~/lib/records/versions';
 import type { EntryOfType, EntryRecord, EntryType } from '~/types/records';
 
@@ -28,6 +30,17 @@ export function listEntries<Type extends EntryType>(
   type: Type | null = null,
 ): EntryOfType<Type>[] {
   return journal.filter((record) => matchesType(record, type));
+}
+
+/** Omits the entries dated after `today`, which only a wrong device clock can create. */
+export function omitFutureEntries(journal: Journal, today: Date): Journal {
+  const maxTimestamp = endOfDay(today).toISOString();
+  const isPresentOrPast = (record: EntryRecord): boolean =>
+    record.deleted || record.at <= maxTimestamp;
+  // The newest entry is first, so the usual journal needs no copy.
+  return journal.length === 0 || isPresentOrPast(journal[0])
+    ? journal
+    : journal.filter(isPresentOrPast);
 }
 
 export function findLatestEntry<Type extends EntryType>(

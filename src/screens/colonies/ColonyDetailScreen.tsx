@@ -14,6 +14,7 @@ import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
+import { useToday } from '~/hooks/useClock';
 import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
 import { useScrollTitle } from '~/hooks/useScrollTitle';
 import { useColonyStore, useJournalStore, useRepository } from '~/hooks/useStores';
@@ -41,6 +42,7 @@ export function ColonyDetailScreen({
   const [typeFilter, setTypeFilter] = useState<EntryType | null>(null);
   const isJournalUnreadable = useIsJournalUnreadable(colonyId);
   const { title, onScroll } = useScrollTitle(colony?.name, NAME_OFFSET);
+  const today = useToday();
   const isFocused = useIsFocused();
 
   // The screen closes once its colony is deleted, here or on another device.
@@ -113,7 +115,7 @@ export function ColonyDetailScreen({
             icon="add"
             className="flex-1"
             onPress={() =>
-              addEntry(typeFilter ?? (needsNoFood(colony, journal) ? 'note' : 'feeding'))
+              addEntry(typeFilter ?? (needsNoFood(colony, journal, today) ? 'note' : 'feeding'))
             }
           />
         </BottomBar>

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '~/components/ui/AppText';
 import { StackScreen } from '~/components/ui/Screen';
 import { ThemeScope } from '~/components/ui/ThemeScope';
 import { ZoomView } from '~/components/ui/ZoomView';
@@ -14,7 +13,7 @@ import { t } from '~/i18n';
 import type { StackScreenProps } from '~/navigation/routes';
 
 export function PhotoScreen({ route }: StackScreenProps<'Photo'>): ReactNode {
-  const { uri, caption } = route.params;
+  const uri = 'uri' in route.params ? route.params.uri : undefined;
   const { bottom } = useSafeAreaInsets();
   const { width, height, onLayout } = useLayoutSize();
   const zoom = useZoom(width, height, null);
@@ -28,7 +27,7 @@ export function PhotoScreen({ route }: StackScreenProps<'Photo'>): ReactNode {
             <Image
               source={{ uri }}
               accessible
-              accessibilityLabel={caption || t('journal.type.photo')}
+              accessibilityLabel={t('journal.type.photo')}
               contentFit="contain"
               cachePolicy="none"
               allowDownscaling={false}
@@ -36,11 +35,7 @@ export function PhotoScreen({ route }: StackScreenProps<'Photo'>): ReactNode {
             />
           </ZoomView>
         </View>
-        <View style={{ paddingBottom: bottom }}>
-          <AppText className="p-4 text-center" maxFontSizeMultiplier={1.5}>
-            {caption}
-          </AppText>
-        </View>
+        <View style={{ height: bottom }} />
       </StackScreen>
     </ThemeScope>
   );
