@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { getGlossaryTerm } from '~/lib/guides/glossary';
 
 import {
+  advanceTime,
   getControl,
   launchApp,
   listLabels,
@@ -12,7 +14,7 @@ import {
   typeText,
 } from '../support/appDriver';
 
-test('a search by an outdated name shows the matched name', async () => {
+test('a search by a synonym shows the matched synonym', async () => {
   await launchApp();
   await openTab('Catalog');
 
@@ -29,6 +31,66 @@ test('a row shows the sting and the legal restriction', async () => {
 
   expect(screen.getByText('Dangerous sting')).toBeVisible();
   expect(screen.getByText('Restricted')).toBeVisible();
+});
+
+test('a row shows the nest temperature in the selected unit, and the diapause', async () => {
+  await launchApp();
+  await openTab('Settings');
+  await pressControl(/°F|Fahrenheit/, 'radio');
+  await openTab('Catalog');
+
+  await typeText('Search species', 'Lasius niger');
+
+  expect(screen.getByText(/^\d+–\d+\s°F · Diapause$/)).toBeVisible();
+});
+
+test('a region filter lists a species that is introduced there, with that region', async () => {
+  await launchApp();
+  await openTab('Catalog');
+
+  await pressControl('North America');
+  await pressControl('Beginner');
+  await typeText('Search species', 'pavement');
+
+  expect(getControl(/^Tetramorium immigrans,.* Introduced in North America$/)).toBeVisible();
+});
+
+test('the No diapause needed filter excludes the species that have a diapause', async () => {
+  await launchApp();
+  await openTab('Catalog');
+  await typeText('Search species', 'Solenopsis');
+
+  await pressControl('No diapause needed');
+
+  expect(listLabels(/^Favorite /)).toEqual([
+    'Favorite Solenopsis geminata',
+    'Favorite Solenopsis invicta',
+  ]);
+});
+
+test.each([
+  ['invicta', '1 of 100 species'],
+  ['invikta', 'No exact match. Showing the closest names. 1 of 100 species'],
+  ['zzzz', '0 of 100 species'],
+])('typing "%s" announces "%s" once', async (query, expectedMessage) => {
+  await launchApp();
+  await openTab('Catalog');
+  await advanceTime(1000);
+
+  await typeText('Search species', query.slice(0, 2));
+  await typeText('Search species', query);
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expectedMessage]]);
+});
+
+test('the result count is not announced on another screen', async () => {
+  await launchApp();
+
+  await openSpeciesSheet('Lasius niger');
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test('the favorites filter lists a starred species after a restart', async () => {

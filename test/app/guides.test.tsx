@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getGlossaryTerm } from '~/lib/guides/glossary';
+import { getGlossaryTerm, GLOSSARY } from '~/lib/guides/glossary';
 
 import {
+  advanceTime,
   getControl,
+  getLastAnnouncement,
   launchApp,
   listLabels,
   openTab,
@@ -51,17 +53,25 @@ test('a term in an article opens its definition', async () => {
   expect(screen.getByText(getGlossaryTerm('nuptial-flight').definition)).toBeVisible();
 });
 
-test('the glossary search lists matching terms under their letters', async () => {
+test('the glossary search lists the exact term before the terms that contain it', async () => {
   await openGuide('Glossary');
 
-  await typeText('Search terms', ' CLAUSTRAL ');
+  await typeText('Search terms', ' SPECIES ');
 
-  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
-  expect(headings).toEqual(['Glossary', 'C', 'S']);
-  expect(screen.getByText('Semi-claustral')).toBeVisible();
+  const terms = screen.getAllByText(/^(invasive )?species$/i).map(({ props }) => props.children);
+  expect(terms).toEqual(['Species', 'Invasive species']);
 });
 
-test('analytics gets an event for an opened guide', async () => {
+test('the glossary search announces its result count', async () => {
+  await openGuide('Glossary');
+
+  await typeText('Search terms', 'alates');
+  await advanceTime(1000);
+
+  expect(getLastAnnouncement()).toBe(`2 of ${GLOSSARY.length} terms`);
+});
+
+test('opening a guide tracks guide_opened', async () => {
   const { analytics } = await openGuide('Ecology');
 
   expect(analytics.events).toEqual(['guide_opened']);

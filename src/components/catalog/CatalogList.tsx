@@ -4,15 +4,18 @@ import { FlatList } from 'react-native';
 import { Divider } from '~/components/ui/Divider';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
+import { useResultAnnouncement } from '~/hooks/useResultAnnouncement';
 import { t } from '~/i18n';
-import type { CatalogResult } from '~/lib/catalog/queryCatalog';
-import type { CatalogMatch } from '~/lib/catalog/ranking';
+import type { CatalogMatch, CatalogResult } from '~/lib/catalog/searchCatalog';
+import { formatSpeciesCount } from '~/lib/catalog/summaries';
+import type { Region } from '~/types/species';
 
 import { CatalogRow } from './CatalogRow';
 
 interface CatalogListProps extends CatalogResult {
-  /** The list returns to its top whenever this value changes. */
+  /** When this value changes, the list scrolls to its top and announces its result count. */
   scrollResetKey: string;
+  selectedRegions?: readonly Region[];
   header?: ReactNode;
   emptyState: ReactElement;
   onSelect(speciesId: string): void;
@@ -22,13 +25,20 @@ export function CatalogList({
   matches,
   isApproximate,
   scrollResetKey,
+  selectedRegions,
   header,
   emptyState,
   onSelect,
 }: CatalogListProps): ReactNode {
   const listRef = useRef<FlatList<CatalogMatch>>(null);
   const keyboardHeight = useKeyboardHeight();
+  const hasCloseMatches = isApproximate && matches.length > 0;
+  const countText = formatSpeciesCount(matches.length);
 
+  useResultAnnouncement(
+    scrollResetKey,
+    hasCloseMatches ? `${t('catalog.approximate')} ${countText}` : countText,
+  );
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
@@ -43,6 +53,7 @@ export function CatalogList({
         <CatalogRow
           species={item.species}
           matchedSynonym={item.matchedSynonym}
+          selectedRegions={selectedRegions}
           onSelect={onSelect}
         />
       )}
@@ -50,7 +61,7 @@ export function CatalogList({
       ListHeaderComponent={
         <>
           {header}
-          {isApproximate && matches.length > 0 && (
+          {hasCloseMatches && (
             <SecondaryText className="px-4 py-2">{t('catalog.approximate')}</SecondaryText>
           )}
         </>

@@ -6,26 +6,33 @@ import { Badge } from '~/components/ui/Badge';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
+import { useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { getDifficultyBadge, getSpeciesWarnings } from '~/lib/catalog/badges';
-import type { CatalogMatch } from '~/lib/catalog/ranking';
+import type { CatalogMatch } from '~/lib/catalog/searchCatalog';
+import { formatCareSummary, listRegionLabels } from '~/lib/catalog/summaries';
+import type { Region } from '~/types/species';
 
 import { FavoriteToggle } from './FavoriteToggle';
 import { SpeciesThumbnail } from './SpeciesThumbnail';
 
 interface CatalogRowProps extends CatalogMatch {
+  selectedRegions?: readonly Region[];
   onSelect(speciesId: string): void;
 }
 
 export const CatalogRow = memo(function CatalogRow({
   species,
   matchedSynonym,
+  selectedRegions,
   onSelect,
 }: CatalogRowProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const temperatureUnit = useSettingsStore((state) => state.temperatureUnit);
+  const careSummary = formatCareSummary(species, temperatureUnit);
   const difficulty = getDifficultyBadge(species);
   const warnings = getSpeciesWarnings(species);
-  const regions = species.regions.map((region) => t(`catalog.region.${region}`));
+  const regions = listRegionLabels(species, selectedRegions);
   const otherName = matchedSynonym
     ? t('catalog.synonymMatch', { synonym: matchedSynonym })
     : species.commonName;
@@ -34,7 +41,9 @@ export const CatalogRow = memo(function CatalogRow({
   return (
     <View className="flex-row bg-surface pr-2">
       <TouchTarget
-        label={[species.scientificName, otherName, ...badgeLabels, ...regions].join(', ')}
+        label={[species.scientificName, otherName, careSummary, ...badgeLabels, ...regions].join(
+          ', ',
+        )}
         onPress={() => onSelect(species.id)}
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-4"
       >
@@ -44,6 +53,7 @@ export const CatalogRow = memo(function CatalogRow({
           <SecondaryText color={matchedSynonym ? 'accent' : 'textSecondary'}>
             {otherName}
           </SecondaryText>
+          <SecondaryText>{careSummary}</SecondaryText>
           <View className="mt-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
             <Badge label={difficulty.label} tone={difficulty.tone} />
             {warnings.map(({ label, tone }) => (

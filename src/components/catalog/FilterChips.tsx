@@ -13,7 +13,7 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode {
-  const { regions, difficulties, favoritesOnly } = filters;
+  const { regions, difficulties, favoritesOnly, noDiapauseOnly } = filters;
 
   const regionChips = REGIONS.map((region) => (
     <ChipButton
@@ -40,10 +40,18 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactNode 
       onPress={() => onChange({ ...filters, favoritesOnly: !favoritesOnly })}
     />
   );
+  const diapauseChip = (
+    <ChipButton
+      key="diapause"
+      label={t('catalog.noDiapauseNeeded')}
+      isSelected={noDiapauseOnly}
+      onPress={() => onChange({ ...filters, noDiapauseOnly: !noDiapauseOnly })}
+    />
+  );
 
   return (
-    <View className="pb-1.5">
-      <ChipScroller rows={[regionChips, [...difficultyChips, favoritesChip]]} />
+    <View className="border-b border-border pb-1.5">
+      <ChipScroller rows={[regionChips, difficultyChips, [diapauseChip, favoritesChip]]} />
     </View>
   );
 }

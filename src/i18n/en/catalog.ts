@@ -1,3 +1,6 @@
+const emergencyAdvice =
+  'Call emergency services for trouble breathing, dizziness or a swollen face.';
+
 export const catalog = {
   searchLabel: 'Search species',
   searchPlaceholder: 'Name or genus',
@@ -5,6 +8,13 @@ export const catalog = {
   filteredCount: '{{shown, number}} of {{total, number}} species',
   favorites: 'Favorites',
   favorite: 'Favorite {{name}}',
+  noDiapauseNeeded: 'No diapause needed',
+  careSummary: {
+    required: '{{temperature}} · Diapause',
+    optional: '{{temperature}} · Optional diapause',
+    none: '{{temperature}} · No diapause',
+  },
+  introducedIn: 'Introduced in {{regions}}',
   synonymMatch: 'Also called {{synonym}}',
   approximate: 'No exact match. Showing the closest names.',
   noMatch: 'No species match',
@@ -21,11 +31,11 @@ export const catalog = {
   sting: {
     painful: {
       label: 'Painful sting',
-      detail: 'Use forceps, never fingers. Any sting can cause an allergic reaction.',
+      detail: `Use forceps, never fingers. Any sting can cause an allergic reaction. ${emergencyAdvice}`,
     },
     severe: {
       label: 'Dangerous sting',
-      detail: 'A sting can need medical care. Keep away from children, pets and allergic people.',
+      detail: `A sting can need medical care. Keep away from children, pets and allergic people. ${emergencyAdvice}`,
     },
   },
 };

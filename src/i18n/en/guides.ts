@@ -3,6 +3,7 @@ export const guides = {
   glossary: 'Glossary',
   glossarySummary: 'Ant keeping words, from A to Z',
   termCount: '{{total}} terms',
+  filteredTermCount: '{{shown}} of {{total}} terms',
   searchGlossary: 'Search terms',
   noTermMatch: 'No terms match',
   showAllTerms: 'Show all terms',

@@ -8,13 +8,16 @@ test('the catalog is in alphabetical order', () => {
 });
 
 describe.each(REGIONS)('%s', (region) => {
-  const nativeSpecies = SPECIES_LIST.filter(({ regions }) => regions.includes(region));
+  const nativeSpecies = SPECIES_LIST.filter(
+    ({ regions, introducedRegions }) =>
+      regions.includes(region) && !introducedRegions.includes(region),
+  );
 
-  test('has at least 20 species', () => {
+  test('has at least 20 native species', () => {
     expect(nativeSpecies.length).toBeGreaterThanOrEqual(20);
   });
 
-  test('has a beginner species', () => {
+  test('has a native species of difficulty 1', () => {
     expect(nativeSpecies.map(({ difficulty }) => difficulty)).toContain(1);
   });
 });

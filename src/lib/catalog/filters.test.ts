@@ -6,7 +6,20 @@ const species = { ...getSpecies('lasius-niger'), regions: ['Europe'], difficulty
 test.each([
   ['regions combine with OR', { regions: ['Asia', 'Europe'] }, true],
   ['filters combine with AND', { regions: ['Europe'], difficulties: [3] }, false],
-  ['favoritesOnly excludes a species that is no favorite', { favoritesOnly: true }, false],
+  ['favoritesOnly excludes a species that is not in favoriteIds', { favoritesOnly: true }, false],
 ])('%s', (_, filters, expectedResult) => {
   expect(matchesFilters(species, { ...EMPTY_FILTERS, ...filters }, [])).toBe(expectedResult);
 });
+
+test.each([
+  ['none', true],
+  ['optional', false],
+  ['required', false],
+])(
+  'noDiapauseOnly with diapauseRequirement "%s" returns %s',
+  (diapauseRequirement, expectedResult) => {
+    const filters = { ...EMPTY_FILTERS, noDiapauseOnly: true };
+
+    expect(matchesFilters({ ...species, diapauseRequirement }, filters, [])).toBe(expectedResult);
+  },
+);

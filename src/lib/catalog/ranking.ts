@@ -1,71 +1,61 @@
-import type { Species } from '~/types/species';
+import {
+  hasInfix,
+  hasWholeWord,
+  hasWordPrefix,
+  type IndexedName,
+  type IndexedSpecies,
+} from './searchIndex';
 
-import { toSearchPattern, type IndexedSpecies } from './searchIndex';
-
-export interface CatalogMatch {
-  species: Species;
-  /** Set when this synonym matches the query better than the species' own names do. */
-  matchedSynonym?: string;
+/** One word of the query. A name may match any of `corrections` instead. */
+export interface QueryTerm {
+  word: string;
+  corrections: string[];
 }
 
-interface ScoredMatch extends CatalogMatch {
+export interface RankedSpecies {
+  item: IndexedSpecies;
+  bestName: IndexedName;
   score: number;
 }
 
-/** One word of the query, or the close spellings that replace it. Any one of them may match. */
-export type QueryTerm = string[];
-
-const WORD_SCORES = { infix: 1, start: 20, whole: 22 };
+const TERM_SCORES = { infix: 10, corrected: 20, prefix: 30, whole: 32 };
 const NAME_SCORES = { scientific: 8, common: 5, synonym: 0 };
-const PHRASE_SCORES = { inside: 6, start: 7, whole: 50 };
+const PHRASE_SCORES = { inside: 6, prefix: 7, whole: 50 };
 
-function scoreWord(text: string, word: string): number {
-  if (text.includes(` ${word} `)) return WORD_SCORES.whole;
-  if (text.includes(` ${word}`)) return WORD_SCORES.start;
-  return text.includes(toSearchPattern(word)) ? WORD_SCORES.infix : 0;
-}
-
-function scorePhrase(text: string, phrase: string): number {
-  const offset = text.indexOf(` ${phrase}`);
-  if (offset !== 0) return offset > 0 ? PHRASE_SCORES.inside : 0;
-  return text.trim() === phrase ? PHRASE_SCORES.whole : PHRASE_SCORES.start;
-}
-
-/** Returns 0 unless every term matches `text`. */
-function scoreName(text: string, nameScore: number, terms: QueryTerm[], phrase: string): number {
-  let totalScore = nameScore;
-  for (const term of terms) {
-    let termScore = 0;
-    for (const word of term) termScore = Math.max(termScore, scoreWord(text, word));
-    if (termScore === 0) return 0;
-    totalScore += termScore;
+function scoreTerm(name: IndexedName, { word, corrections }: QueryTerm): number {
+  if (hasWordPrefix(name, word)) {
+    return hasWholeWord(name, word) ? TERM_SCORES.whole : TERM_SCORES.prefix;
   }
-  return totalScore + scorePhrase(text, phrase);
+  for (const correction of corrections) {
+    if (hasWordPrefix(name, correction)) return TERM_SCORES.corrected;
+  }
+  return hasInfix(name, word) ? TERM_SCORES.infix : 0;
 }
 
-/** The score of the species' best name. Terms that are spread over several names score 0. */
-function scoreSpecies(item: IndexedSpecies, terms: QueryTerm[], phrase: string): ScoredMatch {
-  const { species, scientificText, commonText, synonymTexts } = item;
-  const match: ScoredMatch = {
-    species,
-    score: Math.max(
-      scoreName(scientificText, NAME_SCORES.scientific, terms, phrase),
-      scoreName(commonText, NAME_SCORES.common, terms, phrase),
-    ),
-  };
-  synonymTexts.forEach((synonymText, index) => {
-    const score = scoreName(synonymText, NAME_SCORES.synonym, terms, phrase);
-    if (score > match.score)
-      Object.assign(match, { score, matchedSynonym: species.synonyms[index] });
-  });
-  return match;
+/** Scores the query's words as one contiguous sequence. */
+function scorePhrase(name: IndexedName, phrase: string, compactPhrase: string): number {
+  if (!hasWordPrefix(name, compactPhrase)) return 0;
+  if (!name.compact.startsWith(compactPhrase)) return PHRASE_SCORES.inside;
+  return name.spaced.trim() === phrase ? PHRASE_SCORES.whole : PHRASE_SCORES.prefix;
 }
 
-/** Best match first; equal matches keep their order. */
-export function rankSpecies(
-  items: IndexedSpecies[],
-  terms: QueryTerm[],
-  phrase: string,
-): CatalogMatch[] {
-  return items.map((item) => scoreSpecies(item, terms, phrase)).sort((a, b) => b.score - a.score);
+/** Sorts by the score of each species' best name, descending. Equal scores keep their order. */
+export function rankSpecies(items: IndexedSpecies[], terms: QueryTerm[]): RankedSpecies[] {
+  const words = terms.map(({ word }) => word);
+  const phrase = words.join(' ');
+  const compactPhrase = words.join('');
+
+  function scoreName(name: IndexedName): number {
+    let score = NAME_SCORES[name.kind] + scorePhrase(name, phrase, compactPhrase);
+    for (const term of terms) score += scoreTerm(name, term);
+    return score;
+  }
+
+  function scoreSpecies(item: IndexedSpecies): RankedSpecies {
+    const scores = item.names.map(scoreName);
+    const score = Math.max(...scores);
+    return { item, bestName: item.names[scores.indexOf(score)], score };
+  }
+
+  return items.map(scoreSpecies).sort((first, second) => second.score - first.score);
 }

@@ -1,54 +1,89 @@
 import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
 import type { Species } from '~/types/species';
 
-/** Each text is normalized and padded with spaces, so `includes(' word ')` tests a whole word. */
+/** Normalized names, with a space on both sides of each word. */
+export interface SearchText {
+  /** " trap jaw ant " */
+  spaced: string;
+  /** " trapjawant jawant ant ", so that a query may omit the spaces and hyphens of a name. */
+  joined: string;
+}
+
+export interface IndexedName extends SearchText {
+  kind: 'scientific' | 'common' | 'synonym';
+  displayName: string;
+  /** "trapjawant" */
+  compact: string;
+  /** The third word of a trinomial, such as "pallidula" in "Pheidole megacephala pallidula". */
+  subspecies?: string;
+}
+
 export interface IndexedSpecies {
   species: Species;
-  scientificText: string;
-  commonText: string;
-  /** One text for each item of `species.synonyms`. */
-  synonymTexts: string[];
-  /** Every name. */
-  fullText: string;
-  words: string[];
+  /** The scientific and common names. */
+  primaryNames: IndexedName[];
+  /** `primaryNames`, then the synonyms. */
+  names: IndexedName[];
+  /** All of `names`. */
+  fullText: SearchText;
+  subfamily: string;
 }
 
 export interface SearchIndex {
   items: IndexedSpecies[];
+  /** Every name and subfamily. */
+  catalogText: SearchText;
+  /** The distinct words of `catalogText`. */
   vocabulary: string[];
 }
 
 const MIN_INFIX_LENGTH = 3;
 
-/** A shorter word matches only the start of a word, as in "L. niger". */
-export function toSearchPattern(word: string): string {
-  return word.length < MIN_INFIX_LENGTH ? ` ${word}` : word;
+export function hasWholeWord({ spaced, joined }: SearchText, word: string): boolean {
+  return spaced.includes(` ${word} `) || joined.includes(` ${word} `);
 }
 
-function toPaddedText(name: string): string {
-  return ` ${normalizeSearchText(name)} `;
+export function hasWordPrefix({ joined }: SearchText, prefix: string): boolean {
+  return joined.includes(` ${prefix}`);
 }
 
-function indexSpecies(species: Species): IndexedSpecies {
-  const scientificText = toPaddedText(species.scientificName);
-  const commonText = toPaddedText(species.commonName);
-  const synonymTexts = species.synonyms.map(toPaddedText);
-  const fullText = scientificText + commonText + synonymTexts.join('');
+/** A `word` shorter than MIN_INFIX_LENGTH matches only as a prefix, as in "L. niger". */
+export function hasInfix({ spaced }: SearchText, word: string): boolean {
+  return word.length >= MIN_INFIX_LENGTH && spaced.includes(word);
+}
+
+function buildSearchText(words: string[]): SearchText {
+  const suffixes = words.map((_, index) => words.slice(index).join(''));
+  return { spaced: ` ${words.join(' ')} `, joined: ` ${suffixes.join(' ')} ` };
+}
+
+function concatSearchTexts(texts: SearchText[]): SearchText {
   return {
-    species,
-    scientificText,
-    commonText,
-    synonymTexts,
-    fullText,
-    words: fullText.trim().split(/ +/),
+    spaced: texts.map(({ spaced }) => spaced).join(''),
+    joined: texts.map(({ joined }) => joined).join(''),
   };
 }
 
-export function listWords(items: readonly IndexedSpecies[]): string[] {
-  return [...new Set(items.flatMap((item) => item.words))];
+function indexSpecies(species: Species): IndexedSpecies {
+  function indexName(kind: IndexedName['kind'], displayName: string): IndexedName {
+    const words = normalizeSearchText(displayName).split(' ');
+    const subspecies = displayName.startsWith(`${species.genus} `) ? words.at(2) : undefined;
+    return { ...buildSearchText(words), kind, displayName, compact: words.join(''), subspecies };
+  }
+
+  const primaryNames = [
+    indexName('scientific', species.scientificName),
+    indexName('common', species.commonName),
+  ];
+  const names = [...primaryNames, ...species.synonyms.map((name) => indexName('synonym', name))];
+  const subfamily = species.subfamily.toLowerCase();
+  return { species, primaryNames, names, fullText: concatSearchTexts(names), subfamily };
 }
 
 export function buildSearchIndex(speciesList: readonly Species[]): SearchIndex {
   const items = speciesList.map(indexSpecies);
-  return { items, vocabulary: listWords(items) };
+  const catalogText = concatSearchTexts(
+    items.flatMap(({ fullText, subfamily }) => [fullText, buildSearchText([subfamily])]),
+  );
+  return { items, catalogText, vocabulary: [...new Set(catalogText.spaced.trim().split(/ +/))] };
 }

@@ -1,4 +1,5 @@
-import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
+import { compactSearchText, normalizeSearchText } from '~/lib/text/normalizeSearchText';
+import { singularizeWord } from '~/lib/text/singularizeWord';
 import type { GlossaryTerm } from '~/types/guides';
 
 import glossaryJson from '../../../assets/data/glossary.json';
@@ -6,8 +7,11 @@ import glossaryJson from '../../../assets/data/glossary.json';
 /** In alphabetical order, which `npm run check:content` verifies. */
 export const GLOSSARY: readonly GlossaryTerm[] = glossaryJson;
 
+const NAME_SCORES = { infix: 0, prefix: 1, whole: 2 };
+
 export interface GlossaryGroup {
-  letter: string;
+  /** Absent for search results, which are not in alphabetical order. */
+  letter?: string;
   data: GlossaryTerm[];
 }
 
@@ -17,16 +21,28 @@ export function getGlossaryTerm(glossaryId: string): GlossaryTerm {
   return term;
 }
 
-/** The terms whose name has every word of `query`; without any, those whose definition has. */
+function scoreName(compactName: string, words: string[]): number {
+  const compactQuery = words.join('');
+  if (compactName === compactQuery || compactName === words.map(singularizeWord).join(''))
+    return NAME_SCORES.whole;
+  return compactName.startsWith(compactQuery) ? NAME_SCORES.prefix : NAME_SCORES.infix;
+}
+
+/**
+ * The terms whose name has every word of `query` or its singular, best match first. Without any,
+ * the terms whose definition has.
+ */
 export function searchGlossary(query: string): GlossaryTerm[] {
   const words = normalizeSearchText(query).split(' ');
-  const findMatches = (field: 'term' | 'definition'): GlossaryTerm[] =>
-    GLOSSARY.filter((entry) => {
-      const text = normalizeSearchText(entry[field]);
-      return words.every((word) => text.includes(word));
-    });
-  const nameMatches = findMatches('term');
-  return nameMatches.length > 0 ? nameMatches : findMatches('definition');
+  const hasEveryWord = (text: string): boolean =>
+    words.every((word) => text.includes(word) || text.includes(singularizeWord(word)));
+
+  const nameMatches = GLOSSARY.map((entry) => ({ entry, name: compactSearchText(entry.term) }))
+    .filter(({ name }) => hasEveryWord(name))
+    .sort((first, second) => scoreName(second.name, words) - scoreName(first.name, words))
+    .map(({ entry }) => entry);
+  if (nameMatches.length > 0) return nameMatches;
+  return GLOSSARY.filter(({ definition }) => hasEveryWord(normalizeSearchText(definition)));
 }
 
 export function groupByLetter(terms: readonly GlossaryTerm[]): GlossaryGroup[] {

@@ -7,3 +7,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\s.,;:!?()"“”/_–-]+/g, ' ')
     .trim();
 }
+
+/** Normalizes and removes the spaces: "Semi-claustral" gives "semiclaustral". */
+export function compactSearchText(text: string): string {
+  return normalizeSearchText(text).replaceAll(' ', '');
+}

@@ -1,19 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { CatalogList } from '~/components/catalog/CatalogList';
 import { CatalogSearchInput } from '~/components/catalog/CatalogSearchInput';
 import { FilterChips } from '~/components/catalog/FilterChips';
-import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { TabScreen } from '~/components/ui/Screen';
 import { SecondaryText } from '~/components/ui/SecondaryText';
-import { SPECIES_LIST } from '~/generated/speciesList';
 import { useFavoriteStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { EMPTY_FILTERS, matchesFilters } from '~/lib/catalog/filters';
 import { searchCatalog } from '~/lib/catalog/searchCatalog';
+import { formatSpeciesCount } from '~/lib/catalog/summaries';
 import { useStackNavigation } from '~/navigation/routes';
 import { selectFavoriteIds } from '~/stores/favoriteStore';
 
@@ -30,7 +28,6 @@ export function CatalogScreen(): ReactNode {
   const matches = result.matches.filter(({ species }) =>
     matchesFilters(species, filters, favoriteIds),
   );
-  const counts = { shown: matches.length, total: SPECIES_LIST.length };
   const hasNoFavorites = filters.favoritesOnly && favoriteIds.length === 0;
 
   function clearFilters(): void {
@@ -41,24 +38,15 @@ export function CatalogScreen(): ReactNode {
   return (
     <TabScreen
       title={t('tabs.Catalog')}
-      accessory={
-        <View aria-live="polite">
-          <SecondaryText>
-            {t(
-              counts.shown < counts.total ? 'catalog.filteredCount' : 'catalog.speciesCount',
-              counts,
-            )}
-          </SecondaryText>
-        </View>
-      }
+      accessory={<SecondaryText>{formatSpeciesCount(matches.length)}</SecondaryText>}
     >
       <CatalogSearchInput value={query} onChange={setQuery} />
-      <FilterChips filters={filters} onChange={setFilters} />
-      <Divider />
       <CatalogList
         matches={matches}
         isApproximate={result.isApproximate}
         scrollResetKey={JSON.stringify([query, filters])}
+        selectedRegions={filters.regions}
+        header={<FilterChips filters={filters} onChange={setFilters} />}
         onSelect={(speciesId) => navigation.navigate('SpeciesSheet', { speciesId })}
         emptyState={
           <EmptyState

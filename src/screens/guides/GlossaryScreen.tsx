@@ -8,15 +8,23 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { StackScreen } from '~/components/ui/Screen';
 import { SearchInput } from '~/components/ui/SearchInput';
 import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
+import { useResultAnnouncement } from '~/hooks/useResultAnnouncement';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
-import { groupByLetter, searchGlossary } from '~/lib/guides/glossary';
+import { GLOSSARY, groupByLetter, searchGlossary, type GlossaryGroup } from '~/lib/guides/glossary';
 
 export function GlossaryScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const terms = searchGlossary(query);
+  const groups: GlossaryGroup[] = query.trim() === '' ? groupByLetter(terms) : [{ data: terms }];
+
   useTrackedVisit('guide_opened');
+  useResultAnnouncement(
+    query,
+    t('guides.filteredTermCount', { shown: terms.length, total: GLOSSARY.length }),
+  );
 
   return (
     <StackScreen title={t('guides.glossary')}>
@@ -27,15 +35,19 @@ export function GlossaryScreen(): ReactNode {
         onChange={setQuery}
       />
       <SectionList
-        sections={groupByLetter(searchGlossary(query))}
+        // Each query mounts a new list, whose scroll offset is 0.
+        key={query}
+        sections={terms.length > 0 ? groups : []}
         stickySectionHeadersEnabled
-        renderSectionHeader={({ section }) => (
-          <View className="bg-background px-4 py-1.5">
-            <AppText role="heading" variant="label" color="accent">
-              {section.letter}
-            </AppText>
-          </View>
-        )}
+        renderSectionHeader={({ section }) =>
+          section.letter === undefined ? null : (
+            <View className="bg-background px-4 py-1.5">
+              <AppText role="heading" variant="label" color="accent">
+                {section.letter}
+              </AppText>
+            </View>
+          )
+        }
         renderItem={({ item }) => (
           <View accessible className="gap-0.5 bg-surface px-4 py-3">
             <AppText variant="label">{item.term}</AppText>
