@@ -10,6 +10,7 @@ import { DataProvider } from '~/components/app/DataProvider';
 import { LaunchOverlay } from '~/components/app/LaunchOverlay';
 import { ThemeProvider } from '~/components/app/ThemeProvider';
 import { ToastLayer } from '~/components/app/ToastLayer';
+import { TapGuardProvider } from '~/components/ui/TapGuard';
 import { useLaunch } from '~/hooks/useLaunch';
 import { AppNavigation } from '~/navigation/AppNavigation';
 import type { Services } from '~/services/services';
@@ -24,8 +25,10 @@ function AppContent(): ReactNode {
         <KeyboardProvider>
           {launch && (
             <ThemeProvider>
-              <AppNavigation formDraft={launch.formDraft} />
-              <ToastLayer />
+              <TapGuardProvider>
+                <AppNavigation formDraft={launch.formDraft} />
+                <ToastLayer />
+              </TapGuardProvider>
             </ThemeProvider>
           )}
         </KeyboardProvider>

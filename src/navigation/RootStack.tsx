@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { BlockTapsContext } from '~/components/ui/TapGuard';
 import { ShareCareSheetScreen } from '~/screens/catalog/ShareCareSheetScreen';
 import { SpeciesSheetScreen } from '~/screens/catalog/SpeciesSheetScreen';
 import { ColonyDetailScreen } from '~/screens/colonies/ColonyDetailScreen';
@@ -25,8 +26,12 @@ const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
+  const blockTaps = use(BlockTapsContext);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      screenListeners={{ focus: blockTaps }}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="SpeciesSheet" component={SpeciesSheetScreen} />
       <Stack.Screen

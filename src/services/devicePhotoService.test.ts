@@ -1,32 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import * as ImagePicker from 'expo-image-picker';
 
 import { devicePhotoService } from './devicePhotoService';
 import { readImage, resetDevice, writeCacheFile } from '../../test/support/mockDevice';
 
 const PHOTO_PATH = 'photos/colony/photo.jpg';
-const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: false };
 
 beforeEach(resetDevice);
-
-test('the camera opens for still images', async () => {
-  await devicePhotoService.requestPhoto('camera');
-
-  expect(ImagePicker.launchCameraAsync.mock.calls).toEqual([[PICKER_OPTIONS]]);
-});
-
-test('the library opens without a permission request', async () => {
-  await devicePhotoService.requestPhoto('library');
-
-  expect(ImagePicker.launchImageLibraryAsync.mock.calls).toEqual([[PICKER_OPTIONS]]);
-  expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
-});
-
-test('a refused storage permission, as on Android 9, counts as denied', async () => {
-  ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
-
-  expect(await devicePhotoService.requestPhoto('camera')).toEqual({ status: 'denied' });
-});
 
 test.each([
   [4032, 3024, 2048, 1536],

@@ -5,6 +5,7 @@ import { AccessibilityInfo, Alert, AppState, Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { App } from '~/App';
+import { TAP_GUARD_DURATION_MS } from '~/components/ui/TapGuard';
 
 import { resetDevice } from './mockDevice';
 import { createDevServices } from '../../dev/devServices';
@@ -45,10 +46,18 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+async function waitForTapGuard() {
+  const guards = screen.queryAllByTestId('tap-guard', { includeHiddenElements: true });
+  if (guards.some(({ props }) => props.style.pointerEvents)) {
+    await advanceTime(TAP_GUARD_DURATION_MS);
+  }
+}
+
 /** Two passes: the effects of the first pass start timers of their own. */
 export async function flushUpdates() {
   await advanceTime(50);
   await advanceTime(50);
+  await waitForTapGuard();
 }
 
 /** Renders the app with the dev entry's services, and returns them. */
@@ -81,6 +90,7 @@ export function listLabels(pattern) {
 }
 
 export async function pressControl(name, role = 'button') {
+  await waitForTapGuard();
   fireEvent.press(getControl(name, role));
   await flushUpdates();
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -7,21 +7,48 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { FADE_IN } from '~/components/ui/animations';
 import { AppText } from '~/components/ui/AppText';
 import { Icon, type IconName } from '~/components/ui/Icon';
+import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
-import type { ToastType } from '~/services/feedback';
+import { useBottomControlsHeight } from '~/hooks/useToastClearance';
+import type { ToastAction, ToastType } from '~/services/feedback';
 
-/** Clears a bottom bar or the tab bar. */
-const BOTTOM_OFFSET = 80;
+/** The tab bar's height at its largest text size. */
+const MAX_TAB_BAR_HEIGHT = 64;
+const TOAST_MARGIN = 10;
 
-function renderToast(icon: IconName, { isVisible, text1 }: ToastConfigParams<unknown>): ReactNode {
+const styles = StyleSheet.create({
+  // Hidden overflow keeps a sliding toast off the controls below it.
+  viewport: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+});
+
+function renderToast(
+  icon: IconName,
+  { isVisible, text1, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>,
+): ReactNode {
   if (!isVisible) return null;
   return (
     <Animated.View entering={FADE_IN} style={{ maxWidth: '100%' }}>
-      <View className="mx-4 flex-row items-center gap-2.5 rounded-2xl bg-text px-4 py-3">
+      <View className="mx-4 flex-row items-center gap-2.5 rounded-2xl bg-text px-4">
         <Icon name={icon} color="surface" />
-        <AppText variant="label" color="surface" className="shrink">
+        <AppText variant="label" color="surface" className="shrink py-3">
           {text1}
         </AppText>
+        {action && (
+          <TouchTarget
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+            className="-mr-2 justify-center py-2"
+          >
+            <View className="rounded-3xl bg-surface px-3.5 py-2">
+              <AppText variant="secondaryLabel" color="accent">
+                {action.label}
+              </AppText>
+            </View>
+          </TouchTarget>
+        )}
       </View>
     </Animated.View>
   );
@@ -33,16 +60,24 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
   error: (params) => renderToast('alert-circle', params),
 };
 
+/** Shows toasts above the keyboard, the tab bar and the focused screen's bottom controls. */
 export function ToastLayer(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardHeight();
+  const insets = useSafeAreaInsets();
+  const keyboardOffset = Math.max(0, useKeyboardHeight() - insets.bottom);
+  const controlsHeight = useBottomControlsHeight() ?? insets.bottom + MAX_TAB_BAR_HEIGHT;
   const isMotionReduced = useReducedMotion();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
-      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
-    />
+    <View
+      testID="toast-viewport"
+      style={[styles.viewport, { bottom: keyboardOffset + controlsHeight }]}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={TOAST_MARGIN}
+        avoidKeyboard={false}
+        animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+      />
+    </View>
   );
 }

@@ -2,11 +2,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Holds a screen's main actions within thumb reach, clear of the home indicator. */
+import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useToastClearance } from '~/hooks/useToastClearance';
+
+/** Holds a screen's main actions within thumb reach, clear of the home indicator and of toasts. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { height, onLayout } = useLayoutSize();
+  useToastClearance(height);
   return (
-    <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
+    <View
+      className="border-t border-border bg-surface"
+      style={{ paddingBottom: bottom }}
+      onLayout={onLayout}
+    >
       <View className="flex-row flex-wrap gap-2.5 px-4 py-2.5">{children}</View>
     </View>
   );

@@ -4,6 +4,7 @@ import { Modal } from 'react-native';
 import { useActiveScheme } from '~/hooks/useTheme';
 
 import { ScreenColumn } from './ScreenColumn';
+import { TapGuard, useLayerTapGuard } from './TapGuard';
 import { ThemeScope } from './ThemeScope';
 
 interface ModalLayerProps {
@@ -15,6 +16,7 @@ interface ModalLayerProps {
 /** A dimmed, full-screen layer that confines touches and screen reader focus. */
 export function ModalLayer({ onClose, children }: ModalLayerProps): ReactNode {
   const scheme = useActiveScheme();
+  useLayerTapGuard();
   return (
     <Modal
       transparent
@@ -24,7 +26,9 @@ export function ModalLayer({ onClose, children }: ModalLayerProps): ReactNode {
       onRequestClose={onClose}
     >
       <ThemeScope scheme={scheme} className="flex-1 bg-black/50">
-        <ScreenColumn>{children}</ScreenColumn>
+        <TapGuard>
+          <ScreenColumn>{children}</ScreenColumn>
+        </TapGuard>
       </ThemeScope>
     </Modal>
   );

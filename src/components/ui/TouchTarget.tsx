@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { Pressable, type ViewStyle } from 'react-native';
 
+import { hideErrorToast } from '~/services/feedback';
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
 export interface TouchTargetProps {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
-  role?: 'button' | 'link' | 'radio' | 'tab';
+  role?: 'button' | 'checkbox' | 'link' | 'radio' | 'tab';
   isSelected?: boolean;
   isExpanded?: boolean;
   isDisabled?: boolean;
@@ -32,16 +33,24 @@ export function TouchTarget({
   style,
   children,
 }: TouchTargetProps): ReactNode {
+  const isCheckable = role === 'radio' || role === 'checkbox';
+
+  function handlePress(): void {
+    // Every retry starts with a press, which makes the previous attempt's error stale.
+    hideErrorToast();
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
-      aria-checked={role === 'radio' ? isSelected : undefined}
-      aria-selected={role === 'radio' ? undefined : isSelected}
+      aria-checked={isCheckable ? isSelected : undefined}
+      aria-selected={isCheckable ? undefined : isSelected}
       aria-expanded={isExpanded}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       className={`active:opacity-60 ${isDisabled ? 'opacity-40' : ''} ${className}`}
       style={{ ...MIN_SIZE, ...style }}
     >

@@ -26,6 +26,8 @@ export const errors = {
   loadDetail:
     'It has been left untouched, and the rest works as usual. If a newer Nanitic saved it, update the app.',
   loadRetryFailed: 'The data still cannot be read',
+  deleteFailed: 'Could not delete. Check that your phone has free space, then try again.',
+  deleteUnreadable: 'Could not delete, because some of its saved data could not be read.',
   storage: {
     writeFailed: 'Could not save. Check that your phone has free space, then try again.',
     unreadable: 'Not saved, because it would replace saved data that could not be read.',
