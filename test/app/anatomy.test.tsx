@@ -45,7 +45,7 @@ describe('part panel', () => {
     expect(getControl('Part 7, mandible')).toBeSelected();
   });
 
-  test('takes screen reader focus', async () => {
+  test('receives screen reader focus', async () => {
     await pressControl('Part 7, mandible');
     await advanceTime(ANIMATION_MS);
 
@@ -63,7 +63,7 @@ describe('part panel', () => {
 });
 
 describe('zoom', () => {
-  test('two presses of "Zoom in" reach the maximum around the center', async () => {
+  test('two presses of "Zoom in" reach the maximum scale', async () => {
     await pressControl('Zoom in');
     await advanceTime(ANIMATION_MS);
     await pressControl('Zoom in');
@@ -84,7 +84,7 @@ describe('zoom', () => {
     expect(getPlateTransform()).toEqual({ scale: 2, translateX: -100, translateY: -50 });
   });
 
-  test('a second double tap undoes the first', async () => {
+  test('a second double tap resets the transform', async () => {
     await performGesture('zoom-double-tap', [{ x: 100, y: 100 }]);
     expect(getPlateTransform().scale).toBe(2.5);
 

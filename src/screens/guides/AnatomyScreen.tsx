@@ -15,6 +15,7 @@ import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
 import { ANATOMY_PLATES } from '~/lib/guides/guides';
+import { getPlateScrollOffset } from '~/lib/guides/plateScrollOffset';
 import type { StackScreenProps } from '~/navigation/routes';
 import { SCREEN_GUTTER } from '~/theme/layout';
 import { PLATE_IDS, type AnatomyPart, type PlateId } from '~/types/anatomy';
@@ -23,22 +24,21 @@ export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): Reac
   const [plate, setPlate] = useState(ANATOMY_PLATES[0]);
   const [selectedPart, setSelectedPart] = useState<AnatomyPart | null>(null);
   const scrollRef = useRef<ScrollView>(null);
-  const viewport = useLayoutSize();
-  const picker = useLayoutSize();
+  const { height: viewportHeight, onLayout: onViewportLayout } = useLayoutSize();
+  const { height: pickerHeight, onLayout: onPickerLayout } = useLayoutSize();
+  const { height: viewerHeight, onLayout: onViewerLayout } = useLayoutSize();
   const plateSize = useScreenWidth() - 2 * SCREEN_GUTTER;
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isLargeText = useIsLargeText();
   useTrackedVisit('guide_opened');
 
-  // The panel shrinks the viewport. Where the plate no longer fits, scrolling by the part's share of
-  // the overflow keeps the part in view.
   useEffect(() => {
-    if (!selectedPart || viewport.height === 0) return;
-    const overflow = plateSize - viewport.height;
-    const y = picker.height + (overflow > 0 ? overflow * selectedPart.y : overflow);
-    scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
-  }, [selectedPart, plateSize, viewport.height, picker.height, isMotionReduced]);
+    if (!selectedPart) return;
+    const layout = { viewportHeight, pickerHeight, viewerHeight, plateSize };
+    const y = getPlateScrollOffset(layout, selectedPart.y);
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }, [selectedPart, viewportHeight, pickerHeight, viewerHeight, plateSize, isMotionReduced]);
 
   function selectPlate(plateId: PlateId): void {
     setPlate(ANATOMY_PLATES[PLATE_IDS.indexOf(plateId)]);
@@ -57,10 +57,10 @@ export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): Reac
     <StackScreen title={t('anatomy.title')} accessory={!isLargeText && comparisonLink}>
       <ScrollView
         ref={scrollRef}
-        onLayout={viewport.onLayout}
+        onLayout={onViewportLayout}
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom: bottom }}
       >
-        <View className="pb-2.5" onLayout={picker.onLayout}>
+        <View className="pb-2.5" onLayout={onPickerLayout}>
           {isLargeText && comparisonLink}
           <SegmentedControl
             label={t('anatomy.plateLabel')}
@@ -70,13 +70,15 @@ export function AnatomyScreen({ navigation }: StackScreenProps<'Anatomy'>): Reac
             onChange={selectPlate}
           />
         </View>
-        <PlateViewer
-          key={plate.id}
-          plate={plate}
-          size={plateSize}
-          selectedPart={selectedPart}
-          onSelectPart={setSelectedPart}
-        />
+        <View onLayout={onViewerLayout}>
+          <PlateViewer
+            key={plate.id}
+            plate={plate}
+            size={plateSize}
+            selectedPart={selectedPart}
+            onSelectPart={setSelectedPart}
+          />
+        </View>
         <PartList plate={plate} onSelectPart={setSelectedPart} />
       </ScrollView>
       {selectedPart && (
