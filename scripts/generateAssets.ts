@@ -15,7 +15,21 @@ import { resolveProjectPath } from './paths';
 const PLATE_WIDTH_PX = 3200;
 const WAIST_COMPARISON_WIDTH_PX = 900;
 const FIGURE_WIDTH_PX = 1200;
-const PICTURE_WIDTH_PX = 384;
+const ILLUSTRATION_WIDTH_PX = 384;
+
+async function generateIllustrations(): Promise<void> {
+  await renderDrawings('content/guides/figures', 'assets/images/figures', () => FIGURE_WIDTH_PX);
+  await renderDrawings(
+    'content/guides/covers',
+    'assets/images/covers',
+    () => ILLUSTRATION_WIDTH_PX,
+  );
+  await renderDrawings(
+    'content/illustrations',
+    'assets/images/illustrations',
+    () => ILLUSTRATION_WIDTH_PX,
+  );
+}
 
 async function generateData(): Promise<void> {
   const files = {
@@ -44,15 +58,7 @@ const TARGETS: Record<string, () => Promise<void>> = {
     renderDrawings('content/plates', 'assets/images/plates', (name) =>
       name.startsWith('waist-') ? WAIST_COMPARISON_WIDTH_PX : PLATE_WIDTH_PX,
     ),
-  async pictures() {
-    await renderDrawings('content/guides/figures', 'assets/images/figures', () => FIGURE_WIDTH_PX);
-    await renderDrawings('content/guides/covers', 'assets/images/covers', () => PICTURE_WIDTH_PX);
-    await renderDrawings(
-      'content/illustrations',
-      'assets/images/illustrations',
-      () => PICTURE_WIDTH_PX,
-    );
-  },
+  illustrations: generateIllustrations,
   data: generateData,
 };
 

@@ -5,7 +5,7 @@ import { ANATOMY_PLATES, GUIDE_ARTICLES } from '~/lib/guides/guides';
 
 import { launchApp, openSpeciesSheet, openTab, pressControl } from '../support/appDriver';
 
-test('check 8: number 1 on the head plate is labelled with its part, and opens it', async () => {
+test('check 8: number 1 on the head plate is labeled with its part, and opens it', async () => {
   await launchApp();
   await openTab('Guides');
   await pressControl(/^Anatomy,/);

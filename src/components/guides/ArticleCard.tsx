@@ -17,7 +17,7 @@ export function ArticleCard({ article, onPress }: ArticleCardProps): ReactNode {
       coverName={article.id}
       title={article.title}
       summary={article.summary}
-      extent={t('guides.readingTime', { minutes: estimateReadingMinutes(article.body) })}
+      lengthLabel={t('guides.readingTime', { minutes: estimateReadingMinutes(article.body) })}
       onPress={onPress}
     />
   );

@@ -14,8 +14,8 @@ interface GuideCardProps {
   coverName: string;
   title: string;
   summary: string;
-  /** How much the guide holds, as in "5 min read". */
-  extent: string;
+  /** For example, "5 min read". */
+  lengthLabel: string;
   onPress(): void;
 }
 
@@ -23,13 +23,13 @@ export function GuideCard({
   coverName,
   title,
   summary,
-  extent,
+  lengthLabel,
   onPress,
 }: GuideCardProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <TouchTarget
-      label={`${title}, ${summary}, ${extent}`}
+      label={`${title}, ${summary}, ${lengthLabel}`}
       onPress={onPress}
       className={`flex-row items-center gap-3 p-3 ${CARD_CLASSES}`}
     >
@@ -40,7 +40,7 @@ export function GuideCard({
         <AppText variant="title">{title}</AppText>
         <SecondaryText>{summary}</SecondaryText>
         <AppText variant="badge" color="accent">
-          {extent}
+          {lengthLabel}
         </AppText>
       </View>
       <Icon name="chevron-forward" color="textSecondary" size={16} />

@@ -18,7 +18,7 @@ export function GuidesScreen(): ReactNode {
           coverName="anatomy"
           title={t('anatomy.title')}
           summary={t('anatomy.summary')}
-          extent={t('anatomy.contents', {
+          lengthLabel={t('anatomy.contents', {
             plateCount: ANATOMY_PLATES.length,
             partCount: ANATOMY_PLATES.flatMap((plate) => plate.parts).length,
           })}
@@ -35,7 +35,7 @@ export function GuidesScreen(): ReactNode {
           coverName="glossary"
           title={t('guides.glossary')}
           summary={t('guides.glossarySummary')}
-          extent={t('guides.termCount', { total: GLOSSARY.length })}
+          lengthLabel={t('guides.termCount', { total: GLOSSARY.length })}
           onPress={() => navigation.navigate('Glossary')}
         />
       </ScrollView>
