@@ -55,6 +55,10 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
           microphonePermission: false,
         },
       ],
+      // The app is English only, and its labels are positioned over drawings that do not mirror.
+      ['expo-localization', { supportsRTL: false }],
+      // The style of <NavigationBar> applies only without Android's contrast scrim.
+      ['expo-navigation-bar', { enforceContrast: false }],
       ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
       './plugins/withAndroidBackupRules',
     ],

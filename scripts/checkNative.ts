@@ -17,6 +17,7 @@ const PREBUILD_INPUTS = [
   'plugins',
 ];
 const APP_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const DATABASE_RULES = ['RKStorage', 'RKStorage-journal', 'RKStorage-wal'].map((fileName) => ({
   $: { domain: 'database', path: fileName },
 }));
@@ -72,7 +73,7 @@ function readManifest(filePath: string): Promise<AndroidConfig.Manifest.AndroidM
 }
 
 async function readAndroidResource(filePath: string): Promise<XML.XMLObject> {
-  const resource = await XML.parseXMLAsync(readProjectFile(`android/app/src/main/res/${filePath}`));
+  const resource = await XML.parseXMLAsync(readProjectFile(`${RESOURCE_DIRECTORY}/${filePath}`));
   // The parser's objects have a null prototype, which assert.deepEqual would compare.
   return structuredClone(resource);
 }
@@ -141,6 +142,10 @@ describe('expo prebuild', () => {
     assert.doesNotMatch(readPlist('Info.plist'), /NSMicrophoneUsageDescription/);
   });
 
+  test('iOS: disables right-to-left layout', () => {
+    assertPlistValue('Info.plist', 'ExpoLocalization_supportsRTL', '<false/>');
+  });
+
   for (const [packageName, podName, className] of [
     ['cloud-store', 'NaniticCloudStore', 'CloudStoreModule'],
     ['tip-store', 'NaniticTipStore', 'TipStoreModule'],
@@ -161,6 +166,20 @@ describe('expo prebuild', () => {
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('Android: disables right-to-left layout', () => {
+    assert.match(
+      readProjectFile(`${RESOURCE_DIRECTORY}/values/strings.xml`),
+      /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
+  test('Android: disables the contrast scrim of the navigation bar', () => {
+    assert.match(
+      readProjectFile(`${RESOURCE_DIRECTORY}/values/styles.xml`),
+      /name="android:enforceNavigationBarContrast"[^>]*>false</,
+    );
   });
 
   test('Android: raises the AsyncStorage size limit to 100 MB', () => {

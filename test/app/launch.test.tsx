@@ -1,7 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { NavigationBar } from 'expo-navigation-bar';
+import { processColor } from 'react-native';
+import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { advanceTime, flushUpdates, launchApp, mountApp, pressControl } from '../support/appDriver';
+import { PALETTES } from '~/theme/colors';
+
+import {
+  advanceTime,
+  flushUpdates,
+  launchApp,
+  mountApp,
+  openTab,
+  pressControl,
+} from '../support/appDriver';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -13,7 +24,7 @@ beforeEach(() => {
   useReducedMotion.mockReturnValue(false);
 });
 
-test('the intro covers the loaded app until its animation ends', async () => {
+test('the launch overlay stays mounted until its animation ends', async () => {
   mountApp();
 
   await advanceTime(1000);
@@ -23,7 +34,7 @@ test('the intro covers the loaded app until its animation ends', async () => {
   expect(screen.queryByLabelText('Nanitic')).toBeNull();
 });
 
-test('under reduced motion, the first frame is the finished nest', async () => {
+test('under reduced motion, the first frame shows the whole nest image', async () => {
   useReducedMotion.mockReturnValue(true);
 
   mountApp();
@@ -32,7 +43,30 @@ test('under reduced motion, the first frame is the finished nest', async () => {
   await flushUpdates();
 });
 
-test('a screen that throws shows a way back to the colonies', async () => {
+describe('with the appearance Dark and a light system scheme', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await openTab('Settings');
+    await pressControl('Dark', 'radio');
+  });
+
+  test('the launch overlay has the dark background', async () => {
+    screen.unmount();
+
+    mountApp();
+    await flushUpdates();
+    await advanceTime(300);
+
+    const { backgroundColor } = getAnimatedStyle(screen.getByLabelText('Nanitic'));
+    expect(processColor(backgroundColor)).toBe(processColor(PALETTES.dark.background));
+  });
+
+  test("Android's navigation bar has light buttons", () => {
+    expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
+  });
+});
+
+test('after a render error, Back to Colonies resets the navigation', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   function DatePicker() {
     throw new Error('render failed');

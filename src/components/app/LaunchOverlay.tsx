@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { hide as hideNativeSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Appearance, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
+  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -11,14 +12,16 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { FADE_OUT } from '~/components/ui/animations';
+import { useAppearanceScheme } from '~/hooks/useAppearanceScheme';
 import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { t } from '~/i18n';
-import { PALETTES, type ColorScheme } from '~/theme/colors';
+import { PALETTES } from '~/theme/colors';
 
 import nestImage from '../../../assets/images/identity/launch-nest.png';
 import splashImage from '../../../assets/images/identity/splash.png';
 
 const INTRO_DURATION_MS = 1250;
+const BACKGROUND_FADE = { duration: 200, reduceMotion: ReduceMotion.Never };
 
 /** Equals the splash screen's imageWidth in app.config.ts. */
 const SPLASH_SIZE = 200;
@@ -32,15 +35,12 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Starts as a copy of the native splash screen, digs a nest outward from the mark, and fades once
- * the app is ready. Under reduced motion it shows the finished nest only while the app loads.
+ * Starts as a copy of the native splash screen, shows the nest image with a circular reveal, and
+ * fades out once `isAppReady`. Under reduced motion it shows the whole image while the app loads.
  */
 export function LaunchOverlay({ isAppReady }: { isAppReady: boolean }): ReactNode {
   const isMotionReduced = useReducedMotion();
-  // The native splash screen follows the system's scheme, which the appearance setting overrides.
-  const [splashScheme] = useState<ColorScheme>(() =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
+  const { background } = PALETTES[useAppearanceScheme()];
   const [isIntroFinished, setIsIntroFinished] = useState(isMotionReduced);
   const nestSize = Math.min(MAX_NEST_SIZE, useScreenWidth());
   const revealSize = useSharedValue(isMotionReduced ? nestSize : INITIAL_REVEAL_SIZE);
@@ -57,16 +57,19 @@ export function LaunchOverlay({ isAppReady }: { isAppReady: boolean }): ReactNod
     height: revealSize.get(),
     borderRadius: revealSize.get() / 2,
   }));
+  // The native splash screen has the system's scheme, so a different setting fades in as it loads.
+  const backgroundStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(background, BACKGROUND_FADE),
+  }));
 
   if (isAppReady && isIntroFinished) return null;
-  const backgroundColor = PALETTES[splashScheme].background;
   return (
     <Animated.View
       accessible
       role="img"
       aria-label={t('common.appName')}
       exiting={FADE_OUT}
-      style={[StyleSheet.absoluteFill, styles.centered, { backgroundColor }]}
+      style={[StyleSheet.absoluteFill, styles.centered, backgroundStyle]}
     >
       <Animated.View testID="launch-nest" style={[styles.centered, revealStyle]}>
         <Image

@@ -1,19 +1,18 @@
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { ScreenColumn } from '~/components/ui/ScreenColumn';
+import { SystemBars } from '~/components/ui/SystemBars';
 import { ThemeScope } from '~/components/ui/ThemeScope';
+import { useAppearanceScheme } from '~/hooks/useAppearanceScheme';
 import { useSettingsStore } from '~/hooks/useStores';
 import { PALETTES } from '~/theme/colors';
 
-/** Applies the appearance setting to the app, the status bar and the system's own dialogs. */
+/** Applies the appearance setting to the app, the system bars and the system's own dialogs. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const appearance = useSettingsStore((state) => state.appearance);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const scheme = useAppearanceScheme();
 
   useEffect(() => {
     colorScheme.set(appearance);
@@ -25,7 +24,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ThemeScope scheme={scheme} className="flex-1">
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars scheme={scheme} />
       <ScreenColumn>{children}</ScreenColumn>
     </ThemeScope>
   );
