@@ -6,6 +6,7 @@ const globals = require('globals');
 const LAYER_GROUPS = [
   ['screens'],
   ['components', 'hooks'],
+  ['sync'],
   ['stores'],
   ['db', 'services'],
   ['lib'],

@@ -1,9 +1,10 @@
 import { DeviceDatePicker } from '~/components/forms/DeviceDatePicker';
+import { createCloudKitStore } from '~/services/cloud/cloudKitStore';
 import { LOCAL_SERVICES } from '~/services/deviceServices';
 import type { Services } from '~/services/services';
 
 import { FakeAnalytics } from './fakes/FakeAnalytics';
-import { FakeCloudStore } from './fakes/FakeCloudStore';
+import { FakeCloudKit } from './fakes/FakeCloudKit';
 import { FakeTipStore } from './fakes/FakeTipStore';
 
 /** The phone's own services, except for those that need an account or a store. */
@@ -11,7 +12,8 @@ export function createDevServices(): Services {
   return {
     ...LOCAL_SERVICES,
     DatePicker: DeviceDatePicker,
-    cloudStore: new FakeCloudStore(),
+    cloudStore: createCloudKitStore(new FakeCloudKit()),
+    previewStore: null,
     tipStore: new FakeTipStore(),
     analytics: new FakeAnalytics(),
   };

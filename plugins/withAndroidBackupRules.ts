@@ -34,8 +34,9 @@ function withRuleReferences(config: ExpoConfig): ExpoConfig {
 
 /**
  * Adds the Auto Backup rules. They list AsyncStorage's SQLite database, RKStorage, with its rollback
- * journal and write-ahead log. Photos are listed for device-to-device transfer only, because a cloud
- * backup over 25 MB is skipped entirely. Android excludes every file that the rules do not list.
+ * journal and write-ahead log, and the photo previews. Original photos are listed for
+ * device-to-device transfer only, because a cloud backup over 25 MB is skipped entirely. Android
+ * excludes every file that the rules do not list.
  */
 export default function withAndroidBackupRules(config: ExpoConfig): ExpoConfig {
   return withPlugins(config, [withRuleResources, withRuleReferences]);

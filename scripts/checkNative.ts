@@ -21,6 +21,7 @@ const RESOURCE_DIRECTORY = 'android/app/src/main/res';
 const DATABASE_RULES = ['RKStorage', 'RKStorage-journal', 'RKStorage-wal'].map((fileName) => ({
   $: { domain: 'database', path: fileName },
 }));
+const BACKUP_RULES = [...DATABASE_RULES, { $: { domain: 'file', path: 'previews/' } }];
 const PHOTO_RULE_ATTRIBUTES = { domain: 'file', path: 'photos/' };
 
 interface AppleModule {
@@ -202,24 +203,24 @@ describe('expo prebuild', () => {
     assert.doesNotMatch(readProjectFile('android/gradle.properties'), /useNextStorage/);
   });
 
-  test('Android 7 and 8: backs up the database only', async () => {
+  test('Android 7 and 8: backs up the database and the previews only', async () => {
     assert.deepEqual(await readAndroidResource('xml/backup_rules.xml'), {
-      'full-backup-content': { include: DATABASE_RULES },
+      'full-backup-content': { include: BACKUP_RULES },
     });
   });
 
   test('Android 9 to 11: adds photos to device transfer only', async () => {
     const photoRule = { $: { ...PHOTO_RULE_ATTRIBUTES, requireFlags: 'deviceToDeviceTransfer' } };
     assert.deepEqual(await readAndroidResource('xml-v28/backup_rules.xml'), {
-      'full-backup-content': { include: [...DATABASE_RULES, photoRule] },
+      'full-backup-content': { include: [...BACKUP_RULES, photoRule] },
     });
   });
 
   test('Android 12 and later: adds photos to device transfer only', async () => {
     assert.deepEqual(await readAndroidResource('xml/data_extraction_rules.xml'), {
       'data-extraction-rules': {
-        'cloud-backup': [{ include: DATABASE_RULES }],
-        'device-transfer': [{ include: [...DATABASE_RULES, { $: PHOTO_RULE_ATTRIBUTES }] }],
+        'cloud-backup': [{ include: BACKUP_RULES }],
+        'device-transfer': [{ include: [...BACKUP_RULES, { $: PHOTO_RULE_ATTRIBUTES }] }],
       },
     });
   });

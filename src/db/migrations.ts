@@ -37,6 +37,13 @@ const FORMAT_1_TO_2: MigrationStep = {
     for (const name of FORMAT_1_ENTRY_FIELDS[String(type)]) migratedEntry[name] = entry[name];
     return migratedEntry;
   },
+
+  // Format 1 set appVersion once a run had downloaded every record.
+  syncState: (state) => ({
+    ...state,
+    hasBackupExisted: false,
+    firstRestore: state.appVersion === null ? 'pending' : 'finished',
+  }),
 };
 
 /**

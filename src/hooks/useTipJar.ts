@@ -21,15 +21,19 @@ interface TipJar {
 }
 
 export function useTipJar(tipStore: TipStore): TipJar {
-  const { analytics } = useServices();
+  const { analytics, logger } = useServices();
   const [tiers, setTiers] = useState<TipJar['tiers']>('loading');
   const [purchasingTierId, setPurchasingTierId] = useState<TipTierId | null>(null);
   // A second tap can arrive before the state disables the rows.
   const isPurchasingRef = useRef(false);
 
   useEffect(() => {
-    if (tiers === 'loading') tipStore.getTiers().then(setTiers, () => setTiers('failed'));
-  }, [tiers, tipStore]);
+    if (tiers !== 'loading') return;
+    tipStore.getTiers().then(setTiers, (error: unknown) => {
+      logger.logError('loadTipTiers', error);
+      setTiers('failed');
+    });
+  }, [tiers, tipStore, logger]);
 
   async function purchaseTip(tierId: TipTierId): Promise<void> {
     if (isPurchasingRef.current) return;

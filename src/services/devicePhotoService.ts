@@ -4,25 +4,13 @@ import { shareAsync } from 'expo-sharing';
 
 import type { PhotoService } from '~/types/photos';
 
-import { encodeImage, runWithBitmap, type PixelSize } from './encodeImage';
+import { encodeImage, limitImageSize, runWithBitmap } from './encodeImage';
 import { moveFile, removeIfExists } from './files';
+import { getPhotoFile, getPreviewFile, toPreviewPath } from './photoFileSystem';
 import { getPendingPhoto, requestPhoto } from './photoPicker';
 
 const MAX_PHOTO_DIMENSION = 2048;
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.85 };
-
-// The document directory's path can change between app updates, so it is resolved on each use.
-function getPhotoFile(path: string): File {
-  return new File(Paths.document, path);
-}
-
-function limitPhotoSize({ width, height }: PixelSize): PixelSize {
-  const scale = Math.min(1, MAX_PHOTO_DIMENSION / Math.max(width, height));
-  return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-}
 
 /**
  * Re-encoding converts HEIC and drops EXIF data such as the location. The size comes from the
@@ -30,14 +18,15 @@ function limitPhotoSize({ width, height }: PixelSize): PixelSize {
  */
 function encodePhoto(uri: string): Promise<string> {
   return runWithBitmap(uri, null, (bitmap) =>
-    encodeImage(bitmap, limitPhotoSize(bitmap), JPEG_OPTIONS),
+    encodeImage(bitmap, limitImageSize(bitmap, MAX_PHOTO_DIMENSION), JPEG_OPTIONS),
   );
 }
 
 export const devicePhotoService: PhotoService = {
   requestPhoto,
   getPendingPhoto,
-  findPhotoUri: (path) => (getPhotoFile(path).exists ? getPhotoFile(path).uri : null),
+  findPhotoUri: (path) =>
+    [getPhotoFile(path), getPreviewFile(path)].find((file) => file.exists)?.uri ?? null,
   sharePhoto: (uri) => shareAsync(uri, { mimeType: 'image/jpeg', UTI: 'public.jpeg' }),
   hasPhoto: (path) => getPhotoFile(path).exists,
   readPhoto: (path) => getPhotoFile(path).bytes(),
@@ -60,10 +49,12 @@ export const devicePhotoService: PhotoService = {
   },
 
   async removePhoto(path) {
+    removeIfExists(getPreviewFile(path));
     removeIfExists(getPhotoFile(path));
   },
 
   async removePhotoDirectory(path) {
+    removeIfExists(new Directory(Paths.document, toPreviewPath(path)));
     removeIfExists(new Directory(Paths.document, path));
   },
 };

@@ -1,15 +1,24 @@
+import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from './deviceServices';
 
-jest.mock('./cloud/cloudKitStore', () => ({ createCloudKitStore: () => 'CloudKit' }));
-jest.mock('./storeKitTipStore', () => ({ createStoreKitTipStore: () => 'StoreKit' }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 
-test('only iOS gets a cloud store and a tip store', () => {
-  const expectedStores = {
-    ios: { cloudStore: 'CloudKit', tipStore: 'StoreKit' },
-    android: { cloudStore: null, tipStore: null },
-  };
+test('only iOS requires the Swift modules', () => {
+  const expectedNames = { ios: ['CloudStore', 'TipStore'], android: [] };
 
-  expect(createDeviceServices()).toMatchObject(expectedStores[Platform.OS]);
+  createDeviceServices();
+
+  expect(requireNativeModule.mock.calls.flat()).toEqual(expectedNames[Platform.OS]);
+});
+
+test('the services of the other platform are null', () => {
+  const expectedNames = { ios: ['previewStore'], android: ['cloudStore', 'tipStore'] };
+
+  const services = createDeviceServices();
+
+  expect(Object.keys(services).filter((name) => services[name] === null)).toEqual(
+    expectedNames[Platform.OS],
+  );
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireNativeModule } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
@@ -10,6 +11,7 @@ import { deviceDialogService } from './deviceDialogService';
 import { deviceExportService } from './deviceExportService';
 import { deviceLogger } from './deviceLogger';
 import { devicePhotoService } from './devicePhotoService';
+import { devicePreviewStore } from './devicePreviewStore';
 import type { Services } from './services';
 import { createStoreKitTipStore } from './storeKitTipStore';
 
@@ -30,8 +32,9 @@ export function createDeviceServices(): Omit<Services, 'DatePicker'> {
   const isIos = Platform.OS === 'ios';
   return {
     ...LOCAL_SERVICES,
-    cloudStore: isIos ? createCloudKitStore() : null,
-    tipStore: isIos ? createStoreKitTipStore() : null,
+    cloudStore: isIos ? createCloudKitStore(requireNativeModule('CloudStore')) : null,
+    previewStore: isIos ? null : devicePreviewStore,
+    tipStore: isIos ? createStoreKitTipStore(requireNativeModule('TipStore'), deviceLogger) : null,
     analytics: createDeviceAnalytics(AsyncStorage, deviceLogger),
   };
 }

@@ -5,6 +5,15 @@ export interface PixelSize {
   height: number;
 }
 
+/** Scales the size down, if necessary, so that its longer side is at most `maxDimension`. */
+export function limitImageSize({ width, height }: PixelSize, maxDimension: number): PixelSize {
+  const scale = Math.min(1, maxDimension / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
 /** Passes the decoded, optionally resized bitmap to `task`, then releases its native memory. */
 export async function runWithBitmap<T>(
   source: string | ImageRef,

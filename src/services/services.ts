@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 import type { CloudStore } from '~/types/cloud';
 import type { Logger } from '~/types/logger';
 import type { PhotoService } from '~/types/photos';
+import type { PreviewStore } from '~/types/previews';
 import type { DeviceLocale } from '~/types/settings';
 import type { KeyValueStore } from '~/types/storage';
 import type { TipStore } from '~/types/tips';
@@ -62,6 +63,8 @@ export interface Services extends DataServices {
   dialogService: DialogService;
   /** Null where the operating system runs the backup. */
   cloudStore: CloudStore | null;
+  /** Null where the backup holds the original photos. */
+  previewStore: PreviewStore | null;
   /** Null where the app cannot sell tips. */
   tipStore: TipStore | null;
   analytics: Analytics;

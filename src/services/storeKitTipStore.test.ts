@@ -1,12 +1,9 @@
-import { requireNativeModule } from 'expo';
-
 import { TIP_TIER_IDS } from '~/types/tips';
 
 import { createStoreKitTipStore, type NativeTipStore } from './storeKitTipStore';
+import { FakeLogger } from '../../dev/fakes/FakeLogger';
 
-jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
-
-const importCallCount = jest.mocked(requireNativeModule).mock.calls.length;
+let tipStore;
 let nativeStore: jest.Mocked<NativeTipStore>;
 
 beforeEach(() => {
@@ -18,20 +15,12 @@ beforeEach(() => {
     ]),
     purchaseProduct: jest.fn().mockResolvedValue('success'),
   };
-  jest.mocked(requireNativeModule).mockReset().mockReturnValue(nativeStore);
-});
-
-describe('createStoreKitTipStore', () => {
-  it('requires the native module when it is called, not at import', () => {
-    createStoreKitTipStore();
-    expect(importCallCount).toBe(0);
-    expect(jest.mocked(requireNativeModule).mock.calls).toEqual([['TipStore']]);
-  });
+  tipStore = createStoreKitTipStore(nativeStore, new FakeLogger());
 });
 
 describe('getTiers', () => {
-  it('requests the three product ids', async () => {
-    await createStoreKitTipStore().getTiers();
+  test('requests the three product ids', async () => {
+    await tipStore.getTiers();
     expect(nativeStore.getProducts).toHaveBeenCalledWith([
       'app.nanitic.mobile.tip.small',
       'app.nanitic.mobile.tip.medium',
@@ -39,52 +28,50 @@ describe('getTiers', () => {
     ]);
   });
 
-  it('returns localized prices in tier order', async () => {
-    await expect(createStoreKitTipStore().getTiers()).resolves.toEqual([
+  test('returns localized prices in tier order', async () => {
+    await expect(tipStore.getTiers()).resolves.toEqual([
       { id: 'small', displayPrice: '0,99 €' },
       { id: 'medium', displayPrice: '2,99 €' },
       { id: 'large', displayPrice: '9,99 €' },
     ]);
   });
 
-  it('omits a tier that the store does not offer', async () => {
+  test('omits a tier that the store does not offer', async () => {
     nativeStore.getProducts.mockResolvedValue([
       { id: 'app.nanitic.mobile.tip.medium', displayPrice: '$2.99' },
     ]);
-    await expect(createStoreKitTipStore().getTiers()).resolves.toEqual([
-      { id: 'medium', displayPrice: '$2.99' },
-    ]);
+    await expect(tipStore.getTiers()).resolves.toEqual([{ id: 'medium', displayPrice: '$2.99' }]);
   });
 
-  it('rejects when the store offers no tier', async () => {
+  test('rejects when the store offers no tier', async () => {
     nativeStore.getProducts.mockResolvedValue([]);
-    await expect(createStoreKitTipStore().getTiers()).rejects.toThrow('none of productIds');
+    await expect(tipStore.getTiers()).rejects.toThrow('none of productIds');
   });
 
-  it('rejects when the request fails', async () => {
+  test('rejects when the request fails', async () => {
     nativeStore.getProducts.mockRejectedValue(new Error('networkError'));
-    await expect(createStoreKitTipStore().getTiers()).rejects.toThrow('networkError');
+    await expect(tipStore.getTiers()).rejects.toThrow('networkError');
   });
 });
 
 describe('purchase', () => {
-  it.each(TIP_TIER_IDS)('passes the product id of tier %s', async (tierId) => {
-    await createStoreKitTipStore().purchase(tierId);
+  test.each(TIP_TIER_IDS)('passes the product id of tier %s', async (tierId) => {
+    await tipStore.purchase(tierId);
     expect(nativeStore.purchaseProduct.mock.calls).toEqual([[`app.nanitic.mobile.tip.${tierId}`]]);
   });
 
-  it.each([
+  test.each([
     ['success', 'ok'],
     ['userCancelled', 'cancelled'],
     ['pending', 'pending'],
     ['unknown', 'failed'],
   ] as const)('maps StoreKit result %s to %s', async (storeKitResult, expectedResult) => {
     nativeStore.purchaseProduct.mockResolvedValue(storeKitResult);
-    await expect(createStoreKitTipStore().purchase('small')).resolves.toBe(expectedResult);
+    await expect(tipStore.purchase('small')).resolves.toBe(expectedResult);
   });
 
-  it('resolves to failed when StoreKit throws', async () => {
+  test('resolves to failed when StoreKit throws', async () => {
     nativeStore.purchaseProduct.mockRejectedValue(new Error('purchaseNotAllowed'));
-    await expect(createStoreKitTipStore().purchase('small')).resolves.toBe('failed');
+    await expect(tipStore.purchase('small')).resolves.toBe('failed');
   });
 });

@@ -1,5 +1,5 @@
-import { requireNativeModule } from 'expo';
-
+import { applyTimeout } from '~/lib/async/applyTimeout';
+import type { Logger } from '~/types/logger';
 import {
   TIP_TIER_IDS,
   type PurchaseResult,
@@ -7,6 +7,8 @@ import {
   type TipTier,
   type TipTierId,
 } from '~/types/tips';
+
+const PRICE_TIMEOUT_MS = 15_000;
 
 type StoreKitResult = 'success' | 'userCancelled' | 'pending' | 'unknown';
 
@@ -29,13 +31,10 @@ function getProductId(tierId: TipTierId): string {
   return `app.nanitic.mobile.tip.${tierId}`;
 }
 
-/** Throws where the native module is absent: on Android and in Expo Go. */
-export function createStoreKitTipStore(): TipStore {
-  const nativeStore = requireNativeModule<NativeTipStore>('TipStore');
-
+export function createStoreKitTipStore(nativeStore: NativeTipStore, logger: Logger): TipStore {
   async function getTiers(): Promise<TipTier[]> {
     const productIds = TIP_TIER_IDS.map(getProductId);
-    const products = await nativeStore.getProducts(productIds);
+    const products = await applyTimeout(nativeStore.getProducts(productIds), PRICE_TIMEOUT_MS);
     const tiers = TIP_TIER_IDS.flatMap((tierId) => {
       const product = products.find(({ id }) => id === getProductId(tierId));
       return product ? [{ id: tierId, displayPrice: product.displayPrice }] : [];
@@ -49,7 +48,8 @@ export function createStoreKitTipStore(): TipStore {
   async function purchase(tierId: TipTierId): Promise<PurchaseResult> {
     try {
       return PURCHASE_RESULTS[await nativeStore.purchaseProduct(getProductId(tierId))];
-    } catch {
+    } catch (error) {
+      logger.logError('purchaseTip', error);
       return 'failed';
     }
   }

@@ -130,8 +130,9 @@ export class JournalStore {
 
   /** Stores a downloaded photo, unless its record was deleted in the meantime. */
   async storePhoto(path: string, bytes: Uint8Array): Promise<void> {
-    const journal = this.getJournal(getPhotoColonyId(path));
-    const paths = listPhotoPaths([...this.colonies.state.getState().records, ...journal]);
+    const colonyId = getPhotoColonyId(path);
+    const colony = this.colonies.findRecord(colonyId);
+    const paths = listPhotoPaths([...(colony ? [colony] : []), ...this.getJournal(colonyId)]);
     if (paths.includes(path)) await this.photoFiles.writeDownloadedPhoto(path, bytes);
   }
 

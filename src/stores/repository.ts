@@ -20,7 +20,7 @@ export interface Repository
   extends
     Pick<ColonyStore, 'addColony' | 'updateColony'>,
     Pick<JournalStore, 'addEntry' | 'updateEntry' | 'deleteEntry' | 'storePhoto'>,
-    Pick<ColonyDeletion, 'deleteColony' | 'purgeDeletedColonies'>,
+    Pick<ColonyDeletion, 'deleteColony' | 'mergeColonies' | 'purgeDeletedColonies'>,
     Pick<FavoriteStore, 'toggleFavorite'> {
   colonyStore: StoreApi<ColonyState>;
   journalStore: StoreApi<JournalState>;
@@ -38,7 +38,6 @@ export interface Repository
   saveFormDraft(draft: FormDraft): Promise<void>;
   removeFormDraft(): Promise<void>;
 
-  mergeColonies: ColonyStore['commitRecords'];
   mergeEntries: JournalStore['mergeRecords'];
   mergeFavorites: FavoriteStore['mergeRecords'];
   updateSyncState(changes: Partial<SyncState>): Promise<void>;
@@ -94,7 +93,7 @@ export function createRepository(services: DataServices): Repository {
       runAction('saveFormDraft', () => storage.writeValue('formDraft', draft)),
     removeFormDraft: () => runAction('removeFormDraft', () => storage.removeValue('formDraft')),
 
-    mergeColonies: (records) => runAction('mergeColonies', () => colonies.commitRecords(records)),
+    mergeColonies: (records) => runAction('mergeColonies', () => deletion.mergeColonies(records)),
     mergeEntries: (...args) => runAction('mergeEntries', () => journals.mergeRecords(...args)),
     mergeFavorites: (records) => runAction('mergeFavorites', () => favorites.mergeRecords(records)),
     purgeDeletedColonies: () => runAction('purgeColonies', () => deletion.purgeDeletedColonies()),

@@ -3,53 +3,21 @@ import { z } from 'zod/v3';
 import { FORMAT_VERSION, getMigration } from '~/db/migrations';
 import { colonyRecordSchema, entryRecordSchema, favoriteRecordSchema } from '~/types/records';
 
-const syncItemSchema = z.discriminatedUnion('kind', [
+const cloudRecordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('colony'), record: colonyRecordSchema }),
   z.object({ kind: z.literal('entry'), record: entryRecordSchema }),
   z.object({ kind: z.literal('favorite'), record: favoriteRecordSchema }),
 ]);
 
-export type SyncItem = z.infer<typeof syncItemSchema>;
+export type CloudRecord = z.infer<typeof cloudRecordSchema>;
 
-/** In string order, colonies precede entries and the entries of one colony are adjacent. */
-export function getCloudId({ kind, record }: SyncItem): string {
-  switch (kind) {
-    case 'colony':
-      return `colony.${record.id}`;
-    case 'entry':
-      return `entry.${record.colonyId}.${record.id}`;
-    case 'favorite':
-      return `favorite.${record.speciesId}`;
-  }
+export function serializeCloudRecord({ kind, record }: CloudRecord): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, kind, record });
 }
 
-export function serializeCloudRecord(item: SyncItem): string {
-  return JSON.stringify({ formatVersion: FORMAT_VERSION, ...item });
-}
-
-/** Returns null when `json` is invalid, has another formatVersion or belongs to another id. */
-export function parseCloudRecord(cloudId: string, json: string): SyncItem | null {
-  try {
-    const { formatVersion, kind, record } = JSON.parse(json);
-    const item = syncItemSchema.parse({ kind, record: getMigration(kind, formatVersion)(record) });
-    return getCloudId(item) === cloudId ? item : null;
-  } catch {
-    return null;
-  }
-}
-
-// A photo's cloud id is "photo.<cloud id of its record>.<UUID of its file>".
-const PHOTO_ID_PREFIX = 'photo.';
-
-export function getCloudPhotoId(ownerId: string, photoPath: string): string {
-  const fileId = photoPath.slice(photoPath.lastIndexOf('/') + 1, photoPath.lastIndexOf('.'));
-  return `${PHOTO_ID_PREFIX}${ownerId}.${fileId}`;
-}
-
-export function isCloudPhotoId(cloudId: string): boolean {
-  return cloudId.startsWith(PHOTO_ID_PREFIX);
-}
-
-export function getPhotoOwnerId(photoId: string): string {
-  return photoId.slice(PHOTO_ID_PREFIX.length, photoId.lastIndexOf('.'));
+/** Throws when `json` is invalid or has a newer format. */
+export function parseCloudRecord(json: string): CloudRecord {
+  const { formatVersion, kind, record } = JSON.parse(json);
+  const migrateRecord = getMigration(kind, formatVersion);
+  return cloudRecordSchema.parse({ kind, record: migrateRecord(record) });
 }

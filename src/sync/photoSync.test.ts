@@ -1,24 +1,24 @@
-import { SYNC_TIMEOUT_MS } from './timeoutCloudStore';
-import { FakeCloudStore } from '../../dev/fakes/FakeCloudStore';
+import { PHOTO_TIMEOUT_MS } from './photoTransfers';
+import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
 import { createDeferred } from '../../test/support/deferred';
-import { createPickedPhoto, SimulatedDevice } from '../../test/support/simulatedDevice';
+import {
+  createPickedPhoto,
+  listCloudIds,
+  SimulatedDevice,
+} from '../../test/support/simulatedDevice';
 
-let cloudStore;
+let account;
 let device;
 let otherDevice;
 let colonyId;
 
-function countCloudPhotos() {
-  return [...cloudStore.items.keys()].filter((id) => id.startsWith('photo.')).length;
-}
-
-/** Starts a restore whose first photo download hangs. Returns the function that completes it. */
+/** Starts a restore whose first photo download is pending. Returns the function that ends it. */
 async function startSlowRestore() {
   const { promise, resolve } = createDeferred();
   jest
-    .spyOn(cloudStore, 'readPhoto')
-    .mockImplementationOnce((id) => promise.then(() => cloudStore.items.get(id).content));
-  void otherDevice.sync();
+    .spyOn(otherDevice.cloudKit, 'fetchPhoto')
+    .mockImplementationOnce((id) => promise.then(() => account.readItem(id).content));
+  void otherDevice.runSync();
   await jest.advanceTimersByTimeAsync(1);
   return async () => {
     resolve();
@@ -28,73 +28,76 @@ async function startSlowRestore() {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  cloudStore = new FakeCloudStore();
-  device = new SimulatedDevice(cloudStore);
-  otherDevice = new SimulatedDevice(cloudStore);
-  colonyId = await device.saveColony({ photo: createPickedPhoto('cover') });
-  await device.sync();
+  account = new FakeCloudAccount();
+  device = await SimulatedDevice.launch(account);
+  otherDevice = await SimulatedDevice.launch(account);
+  colonyId = await device.addColony({ photo: createPickedPhoto('cover') });
+  await device.runSync();
 });
 
-test('a deleted colony takes its photo out of the cloud', async () => {
-  await device.deleteColony(colonyId);
+test('a removed cover is removed from the cloud', async () => {
+  await device.repository.updateColony(colonyId, { photo: null });
 
-  await device.sync();
+  await device.runSync();
 
-  expect(countCloudPhotos()).toBe(0);
+  expect(listCloudIds(account, 'photo.')).toEqual([]);
 });
 
-test('a photo stays in the cloud while its record has not arrived', async () => {
-  cloudStore.items.delete(`colony.${colonyId}`);
+test('a photo stays in the cloud while its record is unreadable', async () => {
+  account.writeItem(`colony.${colonyId}`, { content: '{"formatVersion":99}', version: 'newer' });
 
-  await otherDevice.sync();
+  await otherDevice.runSync();
 
-  expect(countCloudPhotos()).toBe(1);
+  expect(listCloudIds(account, 'photo.')).toHaveLength(1);
 });
 
-test('a replaced photo stays in a full cloud, which cannot take its replacement', async () => {
-  await device.saveColony({ photo: createPickedPhoto('new cover') }, colonyId);
-  cloudStore.fault = 'quota';
+test('a run completes when a referenced photo exists nowhere', async () => {
+  account.removeItem(listCloudIds(account, 'photo.')[0]);
 
-  await device.sync();
-  await otherDevice.sync();
+  await otherDevice.runSync();
+
+  expect(otherDevice.syncStatus.isUpToDate).toBe(true);
+});
+
+test('a quota error blocks no photo download', async () => {
+  await otherDevice.addColony();
+  account.quotaBytes = 0;
+
+  await otherDevice.runSync();
 
   expect(Object.values(otherDevice.photos)).toEqual(['cover']);
 });
 
-test('a record whose photo exists nowhere stays, and the run completes', async () => {
-  device.photoService.urisByPath.clear();
-  cloudStore.items.clear();
-
-  expect(await device.sync()).toMatchObject({ status: 'complete' });
-  expect(device.colonies[0].coverPhotoPath).not.toBeNull();
-});
-
-test('one slow photo holds up no record and no other photo', async () => {
-  for (const uri of ['a', 'b', 'c', 'd'])
-    await device.saveEntry(colonyId, { photo: createPickedPhoto(uri) });
-  await device.sync();
+test('a pending download blocks no other photo', async () => {
+  for (const uri of ['a', 'b', 'c', 'd']) await device.addPhotoEntry(colonyId, uri);
+  await device.runSync();
 
   await startSlowRestore();
 
-  expect(otherDevice.records).toEqual(device.records);
   expect(Object.values(otherDevice.photos).sort()).toEqual(['a', 'b', 'c', 'd']);
 });
 
-test('lastBackupAt does not advance when a photo times out', async () => {
+test('a pending download does not block the upload of a new entry', async () => {
+  await startSlowRestore();
+  await otherDevice.addEntry(colonyId);
+
+  void otherDevice.runSync();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(listCloudIds(account, 'entry.')).toHaveLength(1);
+});
+
+test('a download that exceeds PHOTO_TIMEOUT_MS fails the run', async () => {
   await startSlowRestore();
 
-  await jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS);
 
-  expect(otherDevice.syncEngine.statusStore.getState().outcome).toEqual({
-    status: 'failed',
-    reason: 'timeout',
-  });
-  expect(otherDevice.lastBackupAt).toBeNull();
+  expect(otherDevice.syncStatus.problem).toEqual({ reason: 'timeout' });
 });
 
 test('a photo that arrives after the timeout is still stored', async () => {
   const finishDownload = await startSlowRestore();
-  await jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS);
 
   await finishDownload();
 
@@ -103,7 +106,7 @@ test('a photo that arrives after the timeout is still stored', async () => {
 
 test('a photo that arrives after its colony was deleted is not stored', async () => {
   const finishDownload = await startSlowRestore();
-  await otherDevice.deleteColony(colonyId);
+  await otherDevice.repository.deleteColony(colonyId);
 
   await finishDownload();
 

@@ -3,52 +3,97 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Repository } from '~/stores/repository';
 import { INITIAL_SYNC_STATE } from '~/types/cloud';
 
-import { runSync, type SyncOutcome } from './runSync';
-import type { SyncServices } from './syncContext';
-import { createTimeoutCloudStore } from './timeoutCloudStore';
+import { IndexCheckpoint } from './indexCheckpoint';
+import { listCloud } from './listCloud';
+import { subscribeToRecords, takeSnapshot } from './localSnapshot';
+import { PhotoTransfers, type ActiveTransfers } from './photoTransfers';
+import { runSync } from './runSync';
+import type { SyncRun, SyncServices } from './syncRun';
+import { toSyncProblem, type SyncStatus } from './syncStatus';
+import { verifyAccount } from './verifyAccount';
 
-interface SyncStatus {
-  isSyncing: boolean;
-  /** The outcome of the last run since launch. */
-  outcome: SyncOutcome | null;
-}
-
+/** No action rejects: `statusStore` has the problem. Each resolves when no run is left. */
 export interface SyncEngine {
   statusStore: StoreApi<SyncStatus>;
-  /** Starts a run, or queues one behind the active run. Resolves when no run is left. */
+  /** Starts a run, or queues one behind the active run. */
   requestSync(): Promise<void>;
+  /** Merges the local records with those of another account, and backs up to it from now on. */
   confirmCloudAccount(accountId: string): Promise<void>;
+  /** Uploads the local records again after the user has deleted the backup. */
+  recreateBackup(): Promise<void>;
 }
 
 export function createSyncEngine(repository: Repository, services: SyncServices): SyncEngine {
-  const statusStore = createStore<SyncStatus>(() => ({ isSyncing: false, outcome: null }));
-  const cloudStore = createTimeoutCloudStore(services.cloudStore);
+  const { cloudStore, logger } = services;
+  const statusStore = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    isUpToDate: false,
+    problem: null,
+    progress: null,
+  }));
+  const checkpoint = new IndexCheckpoint(services);
+  const activeTransfers: ActiveTransfers = new Map();
   let syncLoopPromise: Promise<void> | null = null;
-  let isNextRunQueued = false;
+  let nextRunController = new AbortController();
 
-  async function runQueuedSyncs(): Promise<void> {
+  subscribeToRecords(repository, () => statusStore.setState({ isUpToDate: false }));
+
+  async function syncOnce(): Promise<void> {
+    const cloudIndex = await checkpoint.loadIndex(await verifyAccount(repository, cloudStore));
+    const run: SyncRun = {
+      ...services,
+      repository,
+      cloudIndex,
+      protectedIds: new Set(),
+      deferredErrors: [],
+      reportProgress: (progress) => statusStore.setState({ progress }),
+    };
+    const photoTransfers = new PhotoTransfers(run, activeTransfers, nextRunController.signal);
+    await listCloud(run, checkpoint);
+    statusStore.setState(({ isUpToDate }) => ({
+      problem: null,
+      isUpToDate: isUpToDate && cloudIndex.isSynced(takeSnapshot(repository)),
+    }));
+
+    await runSync(run, photoTransfers);
+    const count = run.protectedIds.size;
+    statusStore.setState({
+      problem: count > 0 ? { reason: 'skippedRecords', count } : null,
+      isUpToDate: count === 0 && cloudIndex.isSynced(takeSnapshot(repository)),
+    });
+    await checkpoint.saveIfDue(cloudIndex);
+  }
+
+  function reportFailure(error: unknown): void {
+    logger.logError('sync', error);
+    statusStore.setState({ problem: toSyncProblem(error) });
+  }
+
+  async function runSyncLoop(): Promise<void> {
     statusStore.setState({ isSyncing: true });
-    while (isNextRunQueued) {
-      isNextRunQueued = false;
-      const outcome = await runSync({ ...services, cloudStore, repository }, () => isNextRunQueued);
-      // With a run queued, this run may have left its photos to that one.
-      if (!isNextRunQueued) statusStore.setState({ outcome });
-    }
+    do {
+      nextRunController = new AbortController();
+      await syncOnce().catch(reportFailure);
+    } while (nextRunController.signal.aborted);
     syncLoopPromise = null;
     statusStore.setState({ isSyncing: false });
   }
 
   function requestSync(): Promise<void> {
-    isNextRunQueued = true;
-    syncLoopPromise ??= runQueuedSyncs();
+    nextRunController.abort();
+    syncLoopPromise ??= runSyncLoop();
     return syncLoopPromise;
   }
 
-  async function confirmCloudAccount(accountId: string): Promise<void> {
-    await repository.updateSettings({ lastBackupAt: null });
+  async function switchAccount(accountId: string): Promise<void> {
     await repository.updateSyncState({ ...INITIAL_SYNC_STATE, accountId });
-    await requestSync();
+    await repository.updateSettings({ lastBackupAt: null });
   }
 
-  return { statusStore, requestSync, confirmCloudAccount };
+  return {
+    statusStore,
+    requestSync,
+    confirmCloudAccount: (accountId) => switchAccount(accountId).then(requestSync, reportFailure),
+    recreateBackup: () => cloudStore.createBackup().then(requestSync, reportFailure),
+  };
 }

@@ -1,41 +1,44 @@
-export const CLOUD_FAILURE_REASONS = [
-  'signedOut',
-  'restricted',
-  'quota',
-  'offline',
-  'timeout',
-  'unknown',
-] as const;
+/** The reasons that Settings shows under "Cloud unavailable". */
+export type CloudFailureReason =
+  'signedOut' | 'restricted' | 'quota' | 'offline' | 'timeout' | 'throttled' | 'unknown';
 
-export type CloudFailureReason = (typeof CLOUD_FAILURE_REASONS)[number];
+/** `backupMissing` does not tell a backup that was never created from one that was deleted. */
+export type CloudErrorReason = CloudFailureReason | 'backupMissing' | 'backupDeleted';
 
 export class CloudError extends Error {
   constructor(
-    readonly reason: CloudFailureReason,
+    readonly reason: CloudErrorReason,
     options?: ErrorOptions,
   ) {
     super(`cloud call failed with reason "${reason}"`, options);
   }
 }
 
-export function isQuotaError(error: unknown): boolean {
-  return error instanceof CloudError && error.reason === 'quota';
+export function hasCloudReason(error: unknown, ...reasons: CloudErrorReason[]): boolean {
+  return error instanceof CloudError && reasons.includes(error.reason);
 }
 
 export type CloudAvailability =
-  { available: true; accountId: string } | { available: false; reason: CloudFailureReason };
+  { available: true; accountId: string } | { available: false; error: CloudError };
 
-export interface CloudListing {
-  /** The version that was written with each record and photo, by id. */
-  versions: ReadonlyMap<string, string>;
-  /** True while `versions` is incomplete. Each further `list` call fetches one more page. */
+/** The changes to the cloud's records and photos since a cursor. */
+export interface CloudPage {
+  changedItems: { id: string; version: string }[];
+  removedIds: string[];
+  cursor: string;
+  /** True for a null or expired cursor. The pages before it are then invalid. */
+  isFirstPage: boolean;
   hasMore: boolean;
 }
 
-/** The user's private cloud. Every method except `isAvailable` rejects with a `CloudError`. */
+/**
+ * The user's private cloud. Every method except `isAvailable` rejects with a `CloudError`. A call
+ * waits while the cloud throttles, and every call except a photo transfer has a timeout.
+ */
 export interface CloudStore {
   isAvailable(): Promise<CloudAvailability>;
-  list(): Promise<CloudListing>;
+  createBackup(): Promise<void>;
+  list(cursor: string | null): Promise<CloudPage>;
   /** Resolves to null when `id` does not exist. */
   read(id: string): Promise<string | null>;
   /** Overwrites whatever `id` holds. */
@@ -50,6 +53,10 @@ export interface CloudStore {
 export interface SyncState {
   /** The cloud account that this device backs up to; null before the first run. */
   accountId: string | null;
+  /** Whether that account has ever had a backup. If so, only the user may create it again. */
+  hasBackupExisted: boolean;
+  /** `started` from the first listed record until the last record and photo is downloaded. */
+  firstRestore: 'pending' | 'started' | 'finished';
   /** The release that could not read `skippedVersions`. */
   appVersion: string | null;
   /** The version of each invalid or newer-format cloud record, by cloud id. */
@@ -58,6 +65,8 @@ export interface SyncState {
 
 export const INITIAL_SYNC_STATE: SyncState = {
   accountId: null,
+  hasBackupExisted: false,
+  firstRestore: 'pending',
   appVersion: null,
   skippedVersions: {},
 };

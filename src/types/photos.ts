@@ -14,7 +14,7 @@ export interface PhotoService {
   discardPickedPhoto(uri: string): Promise<void>;
   /** Re-encodes the picked file and writes the result to `path`. */
   importPhoto(uri: string, path: string): Promise<void>;
-  /** Null while the photo is not on this device. */
+  /** The URI of the original, or else of its preview. Null while this device has neither. */
   findPhotoUri(path: string): string | null;
   /** Opens the system share sheet for a URI from `findPhotoUri`. */
   sharePhoto(uri: string): Promise<void>;

@@ -1,36 +1,40 @@
 import { screen } from '@testing-library/react-native';
 
-import { SYNC_TIMEOUT_MS } from '~/sync/timeoutCloudStore';
+import { createCloudKitStore } from '~/services/cloud/cloudKitStore';
 
-import { FakeCloudStore } from '../../dev/fakes/FakeCloudStore';
+import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
+import { FakeCloudKit } from '../../dev/fakes/FakeCloudKit';
 import { createColony } from '../../dev/recordFactories';
 import {
   advanceTime,
-  getControl,
+  getLastAlert,
   launchApp,
-  openColony,
   openTab,
   pressAlertButton,
   pressControl,
   setAppState,
+  typeText,
 } from '../support/appDriver';
+import { listCloudIds, SimulatedDevice } from '../support/simulatedDevice';
 
+const HANGING_LATENCY_MS = 3_600_000;
 const colony = createColony({ name: 'Q1' });
-let cloudStore;
+let cloudKit;
 
 beforeEach(() => {
-  cloudStore = new FakeCloudStore();
+  cloudKit = new FakeCloudKit();
 });
 
 async function openSettings() {
-  await launchApp({ colonies: [colony], services: { cloudStore } });
+  await launchApp({ colonies: [colony], services: { cloudStore: createCloudKitStore(cloudKit) } });
   await openTab('Settings');
 }
 
-async function changeStage() {
+async function saveFeeding() {
   await openTab('Colonies');
-  await openColony('Q1');
-  await pressControl('Mature', 'radio');
+  await pressControl(/^Feed Q1/);
+  await typeText('Food', 'Honey');
+  await pressControl('Save');
 }
 
 test('Settings shows the time of the sync at launch', async () => {
@@ -58,68 +62,146 @@ test('a return to the foreground starts a sync', async () => {
   expect(screen.getByText('Last sync: Today at 12:02')).toBeVisible();
 });
 
-test('an edit reaches the cloud within three seconds', async () => {
+test('an edit is uploaded within three seconds', async () => {
   await openSettings();
 
-  await changeStage();
+  await saveFeeding();
   await advanceTime(3000);
 
-  expect(cloudStore.items.get(`colony.${colony.id}`).content).toContain('"stage":"Mature"');
+  expect(listCloudIds(cloudKit.account, 'entry.')).toHaveLength(1);
 });
 
-test('an edit that a full cloud refuses starts one run, not a loop', async () => {
+test('an edit is uploaded without the debounce when the app enters the background', async () => {
   await openSettings();
-  cloudStore.fault = 'quota';
-  const list = jest.spyOn(cloudStore, 'list');
+  await saveFeeding();
+  const saveRecords = jest.spyOn(cloudKit, 'saveRecords');
 
-  await changeStage();
+  await setAppState('background');
+
+  expect(saveRecords).toHaveBeenCalledTimes(1);
+});
+
+test('a quota error starts no retry', async () => {
+  await openSettings();
+  cloudKit.account.quotaBytes = 0;
+  const fetchChanges = jest.spyOn(cloudKit, 'fetchChanges');
+
+  await saveFeeding();
   await advanceTime(120_000);
 
-  expect(list).toHaveBeenCalledTimes(1);
+  expect(fetchChanges).toHaveBeenCalledTimes(1);
 });
 
 test.each([
-  ['signedOut', /not signed in to iCloud/],
-  ['restricted', /iCloud is blocked/],
-  ['quota', /storage is full/],
-  ['offline', /no internet connection/],
-  ['unknown', /not answering/],
-])('the reason "%s" is shown in plain words', async (reason, expectedText) => {
-  jest.spyOn(cloudStore, 'isAvailable').mockResolvedValue({ available: false, reason });
+  [/not signed in to iCloud/, () => (cloudKit.accountStatus = 'noAccount')],
+  [/iCloud is blocked/, () => (cloudKit.accountStatus = 'restricted')],
+  [/not answering/, () => (cloudKit.accountStatus = 'unknown')],
+  [/storage is full/, () => (cloudKit.account.quotaBytes = 0)],
+  [/no internet connection/, () => (cloudKit.isOnline = false)],
+  [/took too long/, () => (cloudKit.latencyMs = HANGING_LATENCY_MS)],
+])('"Cloud unavailable" shows with the reason %s', async (expectedText, injectFault) => {
+  injectFault();
 
   await openSettings();
+  await advanceTime(15_000);
 
   expect(screen.getByText('Cloud unavailable')).toBeVisible();
   expect(screen.getByText(expectedText)).toBeVisible();
 });
 
-test('a slow cloud is reported after the timeout', async () => {
-  cloudStore.fault = 'slow';
-  await openSettings();
-  expect(getControl('Backing up…')).toBeBusy();
+describe('"Backed up to iCloud"', () => {
+  test('shows once an edit is uploaded', async () => {
+    await openSettings();
+    await saveFeeding();
 
-  await advanceTime(SYNC_TIMEOUT_MS);
+    await advanceTime(3000);
+    await openTab('Settings');
 
-  expect(screen.getByText('iCloud took too long to answer.')).toBeVisible();
+    expect(screen.getByText('Backed up to iCloud')).toBeVisible();
+  });
+
+  test('never shows while the cloud hangs and an edit follows every 11 s', async () => {
+    await openSettings();
+    cloudKit.latencyMs = HANGING_LATENCY_MS;
+
+    for (let editIndex = 0; editIndex < 3; editIndex += 1) {
+      await saveFeeding();
+      await openTab('Settings');
+      expect(screen.queryByText('Backed up to iCloud')).toBeNull();
+      await advanceTime(11_000);
+    }
+  });
+
+  test('does not show after a restart with an edit that was not uploaded', async () => {
+    await openSettings();
+    cloudKit.latencyMs = HANGING_LATENCY_MS;
+    await saveFeeding();
+
+    await openSettings();
+
+    expect(screen.queryByText('Backed up to iCloud')).toBeNull();
+  });
 });
 
-test('another account gets no data until the user confirms', async () => {
-  await openSettings();
-  cloudStore = Object.assign(new FakeCloudStore(), { accountId: 'other-account' });
-  await openSettings();
-  await pressControl('Use this account');
-  expect(cloudStore.items.size).toBe(0);
+describe('after an account change', () => {
+  beforeEach(async () => {
+    await openSettings();
+    cloudKit.account = new FakeCloudAccount('other-account');
+    const otherDevice = await SimulatedDevice.launch(cloudKit.account);
+    await otherDevice.addColony({ name: 'Other' });
+    await otherDevice.runSync();
+    await openSettings();
+    await pressControl('Use this account');
+  });
 
-  await pressAlertButton('Use this account');
+  test('nothing is uploaded before the confirmation', () => {
+    expect(cloudKit.account.items.size).toBe(1);
+  });
 
-  expect(cloudStore.items.size).toBe(1);
+  test('the confirmation states that it merges both', () => {
+    expect(getLastAlert().message).toMatch(/^This merges both/);
+  });
+
+  test('the confirmation uploads the local colony', async () => {
+    await pressAlertButton('Use this account');
+
+    expect(cloudKit.account.items.has(`colony.${colony.id}`)).toBe(true);
+  });
+
+  test("the confirmation downloads the account's colony", async () => {
+    await pressAlertButton('Use this account');
+    await openTab('Colonies');
+
+    expect(screen.getByText('Other')).toBeVisible();
+  });
 });
 
-test("without a cloud store, Settings explains Android's backup and shows no sync time", async () => {
-  cloudStore = null;
+describe('after the backup is deleted in iCloud settings', () => {
+  beforeEach(async () => {
+    await openSettings();
+    cloudKit.account.deleteZone();
+    await openSettings();
+  });
 
-  await openSettings();
+  test('Settings shows "Backup paused"', () => {
+    expect(screen.getByText('Backup paused')).toBeVisible();
+  });
 
-  expect(screen.getByText('Photos are not in that backup')).toBeVisible();
-  expect(screen.queryByText(/Last sync/)).toBeNull();
+  test('a confirmed "Back up again" uploads the colony', async () => {
+    await pressControl('Back up again');
+    await pressAlertButton('Back up again');
+
+    expect(cloudKit.account.items.size).toBe(1);
+  });
 });
+
+test.each([/small copies of your newest photos/, /does not move between Android and iPhone/])(
+  'without a cloud store, Settings shows %s',
+  async (expectedText) => {
+    await launchApp({ services: { cloudStore: null } });
+
+    await openTab('Settings');
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);

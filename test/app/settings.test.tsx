@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'react-native';
 
+import { createStoreKitTipStore } from '~/services/storeKitTipStore';
 import { PALETTES } from '~/theme/colors';
 
+import { FakeLogger } from '../../dev/fakes/FakeLogger';
 import { FakeTipStore } from '../../dev/fakes/FakeTipStore';
 import {
   getControl,
@@ -91,7 +93,16 @@ describe('tip jar', () => {
     expect(listLabels(/ tip, /)).toHaveLength(3);
   });
 
-  test('says so when the device has no tip store', async () => {
+  test('a price request without a response offers a retry after 15 s', async () => {
+    const nativeStore = { getProducts: () => new Promise(() => {}) };
+    await openSettings({ tipStore: createStoreKitTipStore(nativeStore, new FakeLogger()) });
+
+    await advanceTime(15_000);
+
+    expect(screen.getByLabelText('Could not reach the store. Try again')).toBeVisible();
+  });
+
+  test('shows a notice when the device has no tip store', async () => {
     await openSettings({ tipStore: null });
 
     expect(screen.getByText('Tips are not available on this device')).toBeVisible();

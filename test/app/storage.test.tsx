@@ -13,16 +13,20 @@ import {
 } from '../support/appDriver';
 
 const LOAD_FAILURE_TITLE = 'Some saved data could not be read';
+const NEWER_FORMAT_VALUE = '{"formatVersion":99,"data":[]}';
 const colonies = [createColony({ name: 'Q1' }), createColony({ name: 'Q2' })];
 
-describe('with a journal that is not valid JSON', () => {
+describe('with a journal in a newer format', () => {
   beforeEach(async () => {
-    await AsyncStorage.setItem(`journalEntries:${colonies[0].id}`, '{"formatVersion":1,"data":[{');
+    await AsyncStorage.setItem(`journalEntries:${colonies[0].id}`, NEWER_FORMAT_VALUE);
     await launchApp({ colonies });
   });
 
-  test('the user is told, and the card does not claim an empty journal', () => {
+  test('the Colonies tab shows a notice', () => {
     expect(screen.getByText(LOAD_FAILURE_TITLE)).toBeVisible();
+  });
+
+  test('its card does not show an empty journal', () => {
     expect(getControl(/^Q1,.*Journal could not be read/)).toBeVisible();
   });
 
@@ -53,10 +57,25 @@ test('"Try again" loads the values whose read failed', async () => {
 });
 
 test('an unreadable colony list is not shown as an empty one', async () => {
-  await AsyncStorage.setItem('colonies', 'corrupt');
+  await AsyncStorage.setItem('colonies', NEWER_FORMAT_VALUE);
 
   await launchApp();
 
   expect(screen.queryByText('No colonies yet')).toBeNull();
   expect(getControl('Add colony')).toBeDisabled();
+});
+
+describe('with a truncated colony list', () => {
+  beforeEach(async () => {
+    await AsyncStorage.setItem('colonies', '{"formatVersion":2,"data":[{');
+    await launchApp();
+  });
+
+  test('the Colonies tab shows a notice', () => {
+    expect(screen.getByText('Some saved data was damaged')).toBeVisible();
+  });
+
+  test('"Add colony" is enabled', () => {
+    expect(getControl('Add colony')).toBeEnabled();
+  });
 });

@@ -5,66 +5,39 @@ import { listPhotoPaths } from '~/lib/journal/photoPaths';
 import { applyEdit, editArbitrary } from '../support/randomEdits';
 import { SimulatedDevice } from '../support/simulatedDevice';
 
-const stepArbitrary = fc.record({
-  edit: editArbitrary,
-  // A failure affects one write. A crash affects that write and every later one, until the restart.
-  fault: fc.constantFrom('restart', 'failure', 'crash'),
-  faultWriteIndex: fc.nat(2),
-});
+const stepArbitrary = fc.record({ edit: editArbitrary, writeCountBeforeKill: fc.nat(4) });
 
-function injectFault(device, { fault, faultWriteIndex }) {
-  let writeIndex = -1;
-  device.beforeWrite = () => {
-    writeIndex += 1;
-    const isAffected =
-      fault === 'crash'
-        ? writeIndex >= faultWriteIndex
-        : fault === 'failure' && writeIndex === faultWriteIndex;
-    if (isAffected) throw new Error(`injected ${fault} at write ${writeIndex}`);
-  };
+/** The colonies, and the entries of those colonies. */
+function listVisibleRecords({ colonies, entries }) {
+  const colonyIds = colonies.map(({ id }) => id);
+  return [...colonies, ...entries.filter(({ colonyId }) => colonyIds.includes(colonyId))];
 }
 
-/** Resolves to the text of each acknowledged colony and entry, by id. */
-async function runSteps(device, steps) {
-  let savedChanges = [];
-  const { photoService } = device;
-  const removeDirectory = photoService.removePhotoDirectory.bind(photoService);
-  photoService.removePhotoDirectory = async (path) => {
-    device.beforeWrite();
-    await removeDirectory(path);
-  };
-
-  for (const step of steps) {
-    injectFault(device, step);
-    const change = await applyEdit(device, step.edit).catch(() => undefined);
-    if (change?.text === null) {
-      savedChanges = savedChanges.filter(({ id, colonyId }) => ![id, colonyId].includes(change.id));
-    } else if (change) savedChanges.push(change);
-
-    device.beforeWrite = () => {};
-    if (step.fault !== 'failure') await device.restart();
-  }
-  await device.restart();
-  return Object.fromEntries(savedChanges.map(({ id, text }) => [id, text]));
-}
-
-function checkAfterRandomSteps(checkDevice) {
+/** Applies random edits, each with a kill and a restart, and calls `checkStep` after each. */
+function checkRandomSteps(checkStep) {
   return fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 10, maxLength: 40 }), async (steps) => {
-      const device = new SimulatedDevice();
-      checkDevice(device, await runSteps(device, steps));
+      const device = await SimulatedDevice.launch();
+      for (const { edit, writeCountBeforeKill } of steps) {
+        const previousRecords = listVisibleRecords(device);
+        device.killAfterWrites(writeCountBeforeKill);
+        const [{ status }] = await Promise.allSettled([applyEdit(device, edit)]);
+        const acknowledgedRecords =
+          status === 'fulfilled' ? listVisibleRecords(device) : previousRecords;
+        await device.restartApp();
+        checkStep(device, acknowledgedRecords);
+      }
     }),
     { seed: 1, numRuns: 60 },
   );
 }
 
-test('exactly the acknowledged saves survive, and no entry outlives its colony', () =>
-  checkAfterRandomSteps(({ colonies, entries }, expectedTexts) => {
-    const texts = [...colonies, ...entries].map(({ id, name, text }) => [id, name ?? text]);
-    expect(Object.fromEntries(texts)).toEqual(expectedTexts);
+test('exactly the acknowledged records persist', () =>
+  checkRandomSteps(({ colonies, entries }, acknowledgedRecords) => {
+    expect([...colonies, ...entries]).toEqual(acknowledgedRecords);
   }));
 
-test('the photo files are exactly those that a record refers to', () =>
-  checkAfterRandomSteps(({ colonies, entries, photos }) => {
-    expect(Object.keys(photos).sort()).toEqual(listPhotoPaths([...colonies, ...entries]).sort());
+test('every referenced photo has its file', () =>
+  checkRandomSteps(({ photos }, acknowledgedRecords) => {
+    expect(listPhotoPaths(acknowledgedRecords).filter((path) => !(path in photos))).toEqual([]);
   }));

@@ -1,76 +1,109 @@
+import { createCloudKitStore } from '~/services/cloud/cloudKitStore';
 import { createRepository } from '~/stores/repository';
-import { getLocalItems } from '~/sync/localItems';
+import { indexByCloudId, takeSnapshot } from '~/sync/localSnapshot';
 import { createSyncEngine } from '~/sync/syncEngine';
 
+import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
+import { FakeCloudKit } from '../../dev/fakes/FakeCloudKit';
 import { createMemoryServices } from '../../dev/fakes/memoryServices';
 import { createSequentialId } from '../../dev/recordFactories';
 
 const COLONY_INPUT = {
   name: 'Q1',
   speciesId: null,
+  speciesName: null,
   foundedOn: '2026-06-01',
   stage: 'Founding',
   photo: null,
 };
-const ENTRY_INPUT = { type: 'note', at: '2026-06-01T12:00:00.000Z', text: 'Eggs' };
+const ENTRY_TIME = '2026-06-01T12:00:00.000Z';
 
 export function createPickedPhoto(uri = 'picked.jpg') {
   return { kind: 'picked', uri };
 }
 
-/** The app's real repository and sync engine, over in-memory storage and files. */
+/** The real repository, sync engine and CloudKit adapter, over in-memory storage and files. */
 export class SimulatedDevice {
-  services = createMemoryServices();
-  storage = this.services.keyValueStore.values;
-  photoService = this.services.photoService;
-  /** Runs before each storage write, and may throw. */
+  /** Runs before each write to the storage, the photo files or the cloud, and may throw. */
   beforeWrite = () => {};
 
-  constructor(cloudStore) {
-    this.services.cloudStore = cloudStore;
-    this.services.keyValueStore.setItem = async (key, value) => {
-      this.beforeWrite(key);
-      this.storage.set(key, value);
-    };
-    void this.restart();
+  constructor(account = new FakeCloudAccount(), storedValues = []) {
+    this.cloudKit = new FakeCloudKit(account);
+    this.services = createMemoryServices(storedValues);
+    const { keyValueStore, photoService } = this.services;
+    this.storedValues = keyValueStore.values;
+    this.interceptWrites(keyValueStore, ['setItem', 'removeItem']);
+    this.interceptWrites(photoService, ['importPhoto', 'removePhoto']);
+    this.interceptWrites(this.cloudKit, ['saveRecords', 'deleteRecords', 'savePhoto']);
   }
 
-  restart() {
+  static async launch(account, storedValues) {
+    const device = new SimulatedDevice(account, storedValues);
+    await device.restartApp();
+    return device;
+  }
+
+  interceptWrites(service, methodNames) {
+    for (const methodName of methodNames) {
+      const write = service[methodName].bind(service);
+      service[methodName] = async (...args) => {
+        this.beforeWrite(methodName, args[0]);
+        return write(...args);
+      };
+    }
+  }
+
+  /** As if the process were killed after `writeCount` writes: every write fails until a restart. */
+  killAfterWrites(writeCount) {
+    let remainingCount = writeCount;
+    this.beforeWrite = (methodName) => {
+      this.isKilled = remainingCount === 0;
+      if (this.isKilled) throw new Error(`${methodName} was called after write ${writeCount}`);
+      remainingCount -= 1;
+    };
+  }
+
+  restartApp() {
+    this.beforeWrite = () => {};
+    this.isKilled = false;
+    const cloudStore = createCloudKitStore(this.cloudKit);
     this.repository = createRepository(this.services);
-    this.syncEngine = createSyncEngine(this.repository, this.services);
+    this.syncEngine = createSyncEngine(this.repository, { ...this.services, cloudStore });
     return this.repository.loadStores();
   }
 
-  async saveColony(fields = {}, id = createSequentialId()) {
-    await this.repository.addColony(id, { ...COLONY_INPUT, ...fields });
-    return id;
-  }
-
-  async saveEntry(colonyId, fields = {}, id = createSequentialId()) {
-    const input = fields.photo
-      ? { type: 'photo', at: ENTRY_INPUT.at, caption: fields.text ?? null, photo: fields.photo }
-      : { ...ENTRY_INPUT, ...fields };
-    return this.repository.addEntry({ id, colonyId }, input);
-  }
-
-  deleteColony(id) {
-    return this.repository.deleteColony(id);
-  }
-
-  deleteEntry(colonyId, id) {
-    return this.repository.deleteEntry({ id, colonyId });
-  }
-
-  /** Resolves to the outcome. */
-  async sync() {
+  /** Resolves to the problem, which is null after a complete run. */
+  async runSync() {
     await this.syncEngine.requestSync();
-    return this.syncEngine.statusStore.getState().outcome;
+    return this.syncStatus.problem;
+  }
+
+  async addColony(fields = {}) {
+    const colonyId = createSequentialId();
+    await this.repository.addColony(colonyId, { ...COLONY_INPUT, ...fields });
+    return colonyId;
+  }
+
+  /** Resolves to the entry's key. */
+  async addEntry(colonyId, input = { type: 'note', text: 'Eggs' }) {
+    const key = { id: createSequentialId(), colonyId };
+    await this.repository.addEntry(key, { at: ENTRY_TIME, ...input });
+    return key;
+  }
+
+  addPhotoEntry(colonyId, uri) {
+    return this.addEntry(colonyId, { type: 'photo', photo: createPickedPhoto(uri), caption: null });
+  }
+
+  get syncStatus() {
+    return this.syncEngine.statusStore.getState();
   }
 
   /** Every record and tombstone, by cloud id. */
   get records() {
+    const groups = [...takeSnapshot(this.repository).values()];
     return Object.fromEntries(
-      [...getLocalItems(this.repository)].map(([id, { item }]) => [id, item.record]),
+      groups.flatMap((group) => [...indexByCloudId(group)].map(([id, { record }]) => [id, record])),
     );
   }
 
@@ -85,10 +118,18 @@ export class SimulatedDevice {
 
   /** The content of each photo file, by path. */
   get photos() {
-    return Object.fromEntries(this.photoService.urisByPath);
+    return Object.fromEntries(this.services.photoService.urisByPath);
   }
 
-  get lastBackupAt() {
-    return this.repository.settingsStore.getState().lastBackupAt;
+  get settings() {
+    return this.repository.settingsStore.getState();
   }
+}
+
+export async function syncInOrder(...devices) {
+  for (const device of devices) await device.runSync();
+}
+
+export function listCloudIds(account, prefix) {
+  return [...account.items.keys()].filter((id) => id.startsWith(prefix));
 }

@@ -4,5 +4,6 @@
   <include domain="database" path="RKStorage" />
   <include domain="database" path="RKStorage-journal" />
   <include domain="database" path="RKStorage-wal" />
+  <include domain="file" path="previews/" />
   <include domain="file" path="photos/" requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>

@@ -4,4 +4,5 @@
   <include domain="database" path="RKStorage" />
   <include domain="database" path="RKStorage-journal" />
   <include domain="database" path="RKStorage-wal" />
+  <include domain="file" path="previews/" />
 </full-backup-content>

@@ -5,11 +5,13 @@
     <include domain="database" path="RKStorage" />
     <include domain="database" path="RKStorage-journal" />
     <include domain="database" path="RKStorage-wal" />
+    <include domain="file" path="previews/" />
   </cloud-backup>
   <device-transfer>
     <include domain="database" path="RKStorage" />
     <include domain="database" path="RKStorage-journal" />
     <include domain="database" path="RKStorage-wal" />
+    <include domain="file" path="previews/" />
     <include domain="file" path="photos/" />
   </device-transfer>
 </data-extraction-rules>

@@ -5,22 +5,29 @@ import { RowGroup } from '~/components/ui/RowGroup';
 import { SyncEngineContext } from '~/hooks/useAutoSync';
 import { t } from '~/i18n';
 
-import { SyncActionRow } from './SyncActionRow';
+import { SyncButton } from './SyncButton';
 import { SyncStatusRow } from './SyncStatusRow';
 
 export function BackupGroup(): ReactNode {
   const syncEngine = use(SyncEngineContext);
   return syncEngine ? (
-    <RowGroup title={t('backup.title')} footer={t('backup.detail')}>
+    <RowGroup
+      title={t('backup.title')}
+      footer={`${t('backup.detail')} ${t('backup.platformLimit')}`}
+    >
       <SyncStatusRow syncEngine={syncEngine} />
-      <SyncActionRow syncEngine={syncEngine} />
+      <SyncButton
+        syncEngine={syncEngine}
+        label={t('backup.action')}
+        busyLabel={t('backup.syncing')}
+        className="mx-3.5 my-3"
+      />
     </RowGroup>
   ) : (
-    <RowGroup title={t('backup.title')}>
+    <RowGroup title={t('backup.title')} footer={t('backup.platformLimit')}>
       <GroupRow icon="cloud-outline" title={t('backup.system')} detail={t('backup.systemDetail')} />
       <GroupRow
         icon="images-outline"
-        tone="warning"
         title={t('backup.systemPhotos')}
         detail={t('backup.systemPhotosDetail')}
       />

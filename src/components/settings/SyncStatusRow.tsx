@@ -6,43 +6,43 @@ import { useIs24HourClock, useToday } from '~/hooks/useClock';
 import { useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { formatRelativeDate, formatClockTime } from '~/lib/time/dates';
-import type { SyncOutcome } from '~/sync/runSync';
 import type { SyncEngine } from '~/sync/syncEngine';
+import { describeSyncProblem, type SyncProblem, type SyncStatus } from '~/sync/syncStatus';
 
-function describeOutcome(
-  outcome: SyncOutcome | null,
-  hasBackup: boolean,
-): ComponentProps<typeof GroupRow> {
-  if (outcome?.status === 'failed') {
-    return {
-      icon: 'cloud-offline-outline',
-      tone: 'warning',
-      title: t(outcome.reason === 'deviceStorage' ? 'backup.incomplete' : 'backup.unavailable'),
-      detail: t(`backup.reason.${outcome.reason}`),
-    };
+type RowProps = ComponentProps<typeof GroupRow>;
+
+function getProblemHeading({ reason }: SyncProblem): RowProps {
+  switch (reason) {
+    case 'accountChanged':
+    case 'backupDeleted':
+      return { icon: 'pause', title: t('backup.paused') };
+    case 'deviceStorage':
+    case 'skippedRecords':
+      return { icon: 'cloud-offline-outline', title: t('backup.incomplete') };
+    default:
+      return { icon: 'cloud-offline-outline', title: t('backup.unavailable') };
   }
-  if (outcome?.status === 'accountChanged') {
-    const detail = t('backup.pausedDetail');
-    return { icon: 'pause', tone: 'warning', title: t('backup.paused'), detail };
-  }
-  if (!hasBackup) return { icon: 'cloud-outline', title: t('backup.never') };
+}
+
+function describeStatus({ problem, isUpToDate, isSyncing }: SyncStatus): RowProps {
+  if (problem)
+    return { ...getProblemHeading(problem), tone: 'warning', detail: describeSyncProblem(problem) };
+  if (isUpToDate)
+    return { icon: 'cloud-done-outline', tone: 'success', title: t('backup.complete') };
   return {
-    icon: 'cloud-done-outline',
-    tone: 'success',
-    title: t('backup.complete'),
-    detail: outcome?.skippedCount
-      ? t('backup.skipped', { count: outcome.skippedCount })
-      : undefined,
+    icon: 'cloud-outline',
+    tone: 'neutral',
+    title: t(isSyncing ? 'backup.running' : 'backup.pending'),
   };
 }
 
 export function SyncStatusRow({ syncEngine }: { syncEngine: SyncEngine }): ReactNode {
-  const outcome = useStore(syncEngine.statusStore, (state) => state.outcome);
+  const syncStatus = useStore(syncEngine.statusStore);
   const lastBackupAt = useSettingsStore((state) => state.lastBackupAt);
   const today = useToday();
   const uses24HourClock = useIs24HourClock();
 
-  const status = describeOutcome(outcome, lastBackupAt !== null);
+  const status = describeStatus(syncStatus);
   const lastSync =
     lastBackupAt &&
     t('backup.lastSync', {

@@ -15,10 +15,12 @@ export const backup = {
   action: 'Back up now',
   syncing: 'Backing up…',
   complete: 'Backed up to iCloud',
-  never: 'Not backed up yet',
+  running: 'Syncing with iCloud',
+  pending: 'Changes not backed up yet',
   lastSync: 'Last sync: {{date}} at {{time}}',
   detail:
     'Colonies, entries, photos and favorites go to your own iCloud. Nobody else can see them.',
+  platformLimit: 'A backup does not move between Android and iPhone.',
   skipped_one: '{{count, number}} record in iCloud cannot be read by this version. Update Nanitic.',
   skipped_other:
     '{{count, number}} records in iCloud cannot be read by this version. Update Nanitic.',
@@ -30,21 +32,46 @@ export const backup = {
     quota: 'Your iCloud storage is full.',
     offline: 'There is no internet connection.',
     timeout: 'iCloud took too long to answer.',
+    throttled: 'iCloud is busy right now.',
     unknown: 'iCloud is not answering right now.',
     deviceStorage: 'Some data on this phone could not be read or saved.',
+    accountChanged: 'This phone is now signed in to a different iCloud account.',
+    backupDeleted: 'Nanitic’s data was deleted from iCloud. What is on this phone is untouched.',
   },
   paused: 'Backup paused',
-  pausedDetail: 'This phone is now signed in to a different iCloud account.',
-  confirmAction: 'Use this account',
-  confirmTitle: 'Back up to this account?',
-  confirmDetail:
-    'The colonies and photos on this phone will be copied to the iCloud account that is signed in now.',
+  resume: {
+    accountChanged: {
+      action: 'Use this account',
+      title: 'Merge with this account?',
+      detail:
+        'This merges both: the colonies and photos on this phone go to the iCloud account that is signed in now, and that account’s colonies come to this phone.',
+    },
+    backupDeleted: {
+      action: 'Back up again',
+      title: 'Back up to iCloud again?',
+      detail: 'The colonies, entries, photos and favorites on this phone will be copied to iCloud.',
+    },
+  },
   system: 'Android backup',
   systemDetail:
     'Colonies, entries and favorites go to your Google account’s backup when it is turned on in your phone’s settings. Android runs it about once a day and does not tell apps when.',
-  systemPhotos: 'Photos are not in that backup',
+  systemPhotos: 'Photos come back smaller',
   systemPhotosDetail:
-    'Android stops an app’s whole backup above 25 MB. From Android 9 on, photos do come along when you copy your data straight from this phone to a new one.',
+    'A restore brings back every colony and entry, and small copies of your newest photos, usually 300 or more. Full-size photos come along only when you copy your data straight from this phone to a new one, on Android 9 or later.',
+  damagedTitle: 'Some saved data was damaged',
+  damagedDetail: 'It has been set aside, and you can use the app as usual.',
+  damagedRestore: 'Whatever your iCloud backup holds comes back by itself.',
+  restore: {
+    running: 'Restoring from iCloud',
+    stopped: 'Restore paused',
+    retrying: 'Trying again…',
+    found: 'Your colonies are still in iCloud.',
+    listing: 'Found your backup. Looking through it…',
+    progress: {
+      records: '{{doneCount, number}} of {{totalCount, number}} colonies and entries',
+      photos: '{{doneCount, number}} of {{totalCount, number}} photos',
+    },
+  },
 };
 
 export const tips = {

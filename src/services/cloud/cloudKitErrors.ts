@@ -1,8 +1,12 @@
-import { CloudError, type CloudFailureReason } from '~/types/cloud';
+import { TimeoutError } from '~/lib/async/applyTimeout';
+import { CloudError, type CloudErrorReason } from '~/types/cloud';
 
 import type { ErrorCodeName, NativeError } from './nativeCloudStore';
 
-const FAILURE_REASONS: Partial<Record<string, CloudFailureReason>> = {
+/** CloudKit can report `zoneBusy` without a delay. */
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+
+const ERROR_REASONS: Partial<Record<string, CloudErrorReason>> = {
   networkUnavailable: 'offline',
   networkFailure: 'offline',
   notAuthenticated: 'signedOut',
@@ -10,29 +14,32 @@ const FAILURE_REASONS: Partial<Record<string, CloudFailureReason>> = {
   managedAccountRestricted: 'restricted',
   quotaExceeded: 'quota',
   serverResponseLost: 'timeout',
-} satisfies Partial<Record<ErrorCodeName, CloudFailureReason>>;
+  requestRateLimited: 'throttled',
+  serviceUnavailable: 'throttled',
+  zoneBusy: 'throttled',
+  zoneNotFound: 'backupMissing',
+  userDeletedZone: 'backupDeleted',
+} satisfies Partial<Record<ErrorCodeName, CloudErrorReason>>;
 
-function getErrorCode(error: unknown): string {
-  return (error as Partial<NativeError> | null)?.code ?? '';
+function parseErrorCode(error: unknown): { codeName: string; retryAfterSeconds: number } {
+  const code = (error as Partial<NativeError> | null)?.code ?? '';
+  const [codeName, seconds = DEFAULT_RETRY_AFTER_SECONDS] = code.split(';retryAfterSeconds=');
+  return { codeName, retryAfterSeconds: Number(seconds) };
 }
 
 export function hasErrorCode(error: unknown, codeName: ErrorCodeName): boolean {
-  return getErrorCode(error) === codeName;
+  return parseErrorCode(error).codeName === codeName;
 }
 
-/** The zone was never created, or the user deleted the app's data in iCloud settings. */
-export function isZoneMissing(error: unknown): boolean {
-  return hasErrorCode(error, 'zoneNotFound') || hasErrorCode(error, 'userDeletedZone');
+export function isThrottleError(error: unknown): boolean {
+  return ERROR_REASONS[parseErrorCode(error).codeName] === 'throttled';
 }
 
-export function isRecordMissing(error: unknown): boolean {
-  return hasErrorCode(error, 'unknownItem') || isZoneMissing(error);
+export function getRetryDelayMs(error: unknown): number {
+  return 1000 * parseErrorCode(error).retryAfterSeconds;
 }
 
-export function getFailureReason(error: unknown): CloudFailureReason {
-  return FAILURE_REASONS[getErrorCode(error)] ?? 'unknown';
-}
-
-export function throwCloudError(error: unknown): never {
-  throw new CloudError(getFailureReason(error), { cause: error });
+export function toCloudError(cause: unknown): CloudError {
+  if (cause instanceof TimeoutError) return new CloudError('timeout', { cause });
+  return new CloudError(ERROR_REASONS[parseErrorCode(cause).codeName] ?? 'unknown', { cause });
 }

@@ -1,161 +1,121 @@
-import { requireNativeModule } from 'expo';
-
-import { CloudError, type CloudStore } from '~/types/cloud';
-
 import { createCloudKitStore } from './cloudKitStore';
-import type { NativeCloudStore } from './nativeCloudStore';
-import {
-  createNativeError,
-  createNativeStoreMock,
-  createRecordResult,
-} from './nativeCloudStore.mock';
+import { createNativeError } from '../../../dev/fakes/FakeCloudAccount';
+import { FakeCloudKit } from '../../../dev/fakes/FakeCloudKit';
 
-jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
-
-const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
-const RECORDS = [
-  { id: 'a', json: '{"id":"a"}', version: 'v1' },
-  { id: 'b', json: '{"id":"b"}', version: 'v2' },
-];
-
-const importCallCount = jest.mocked(requireNativeModule).mock.calls.length;
-let nativeStore: jest.Mocked<NativeCloudStore>;
-let cloudStore: CloudStore;
-
-function writeRecords(): Promise<unknown> {
-  return Promise.all(RECORDS.map(({ id, json, version }) => cloudStore.write(id, json, version)));
-}
+let cloudKit;
+let cloudStore;
 
 beforeEach(() => {
-  nativeStore = createNativeStoreMock();
-  jest.mocked(requireNativeModule).mockReset().mockReturnValue(nativeStore);
-  cloudStore = createCloudKitStore();
+  jest.useFakeTimers();
+  cloudKit = new FakeCloudKit();
+  cloudStore = createCloudKitStore(cloudKit);
 });
 
-describe('createCloudKitStore', () => {
-  it('requires the native module when it is called, not at import', () => {
-    expect(importCallCount).toBe(0);
-    expect(jest.mocked(requireNativeModule).mock.calls).toEqual([['CloudStore']]);
-  });
-
-  it('reports an available account', async () => {
-    expect(await cloudStore.isAvailable()).toEqual({ available: true, accountId: 'account-1' });
-  });
-
-  it('sends concurrent reads as one request', async () => {
-    const jsonValues = await Promise.all([cloudStore.read('a'), cloudStore.read('b')]);
-    expect(jsonValues).toEqual(['{"id":"a"}', '{"id":"b"}']);
-    expect(nativeStore.fetchRecords.mock.calls).toEqual([[['a', 'b']]]);
-  });
-
-  it('sends concurrent writes as one request', async () => {
-    await writeRecords();
-    expect(nativeStore.saveRecords.mock.calls).toEqual([[RECORDS]]);
-    expect(nativeStore.createZone).not.toHaveBeenCalled();
-  });
-
-  it('reads a photo by id', async () => {
-    nativeStore.fetchPhoto.mockResolvedValue(JPEG_BYTES);
-    expect(await cloudStore.readPhoto('photo.a')).toBe(JPEG_BYTES);
-    expect(nativeStore.fetchPhoto.mock.calls).toEqual([['photo.a']]);
-  });
-
-  it('writes a photo with its version', async () => {
-    await cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1');
-    expect(nativeStore.savePhoto.mock.calls).toEqual([['photo.a', JPEG_BYTES, 'v1']]);
-  });
-
-  it('removes a record by id', async () => {
-    await cloudStore.remove('photo.a');
-    expect(nativeStore.deleteRecord.mock.calls).toEqual([['photo.a']]);
-  });
+test('isAvailable resolves to the account id', async () => {
+  expect(await cloudStore.isAvailable()).toEqual({ available: true, accountId: 'dev-account' });
 });
 
-describe('errors', () => {
-  it.each<[keyof NativeCloudStore, () => Promise<unknown>]>([
-    ['getAccountId', () => cloudStore.list()],
-    ['fetchChanges', () => cloudStore.list()],
-    ['fetchRecords', () => cloudStore.read('a')],
-    ['saveRecords', () => cloudStore.write('a', '{}', 'v1')],
-    ['fetchPhoto', () => cloudStore.readPhoto('photo.a')],
-    ['savePhoto', () => cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1')],
-    ['deleteRecord', () => cloudStore.remove('photo.a')],
-  ])('wraps a rejection of %s in a CloudError', async (functionName, callStore) => {
-    const cause = createNativeError('networkUnavailable');
-    nativeStore[functionName].mockRejectedValue(cause);
-    const call = callStore();
-    await expect(call).rejects.toBeInstanceOf(CloudError);
-    await expect(call).rejects.toMatchObject({ reason: 'offline', cause });
-  });
+test.each([
+  ['noAccount', 'signedOut'],
+  ['restricted', 'restricted'],
+  ['unknown', 'unknown'],
+])('isAvailable maps account status %s to reason %s', async (accountStatus, reason) => {
+  cloudKit.accountStatus = accountStatus;
 
-  it('maps the error of a single record to its reason', async () => {
-    const error = createNativeError('quotaExceeded');
-    nativeStore.saveRecords.mockResolvedValue([createRecordResult('a', error)]);
-    await expect(cloudStore.write('a', '{}', 'v1')).rejects.toMatchObject({ reason: 'quota' });
+  expect(await cloudStore.isAvailable()).toMatchObject({ available: false, error: { reason } });
+});
+
+test('isAvailable resolves to the reason of a failed request', async () => {
+  jest.spyOn(cloudKit, 'getAccountId').mockRejectedValue(createNativeError('networkFailure'));
+
+  expect(await cloudStore.isAvailable()).toMatchObject({ error: { reason: 'offline' } });
+});
+
+test.each([
+  ['notAuthenticated', 'signedOut'],
+  ['permissionFailure', 'restricted'],
+  ['managedAccountRestricted', 'restricted'],
+  ['quotaExceeded', 'quota'],
+  ['quotaExceeded;retryAfterSeconds=316.0', 'quota'],
+  ['networkUnavailable', 'offline'],
+  ['networkFailure', 'offline'],
+  ['serverResponseLost', 'timeout'],
+  ['zoneNotFound', 'backupMissing'],
+  ['userDeletedZone', 'backupDeleted'],
+  ['changeTokenExpired', 'unknown'],
+  ['NSCocoaErrorDomain:4', 'unknown'],
+  [undefined, 'unknown'],
+])('maps error code %s to reason %s', async (code, reason) => {
+  jest.spyOn(cloudKit, 'fetchChanges').mockRejectedValue({ code });
+
+  await expect(cloudStore.list(null)).rejects.toMatchObject({ reason });
+});
+
+test('list resolves to the changes since the cursor', async () => {
+  await cloudStore.write('a', '{}', 'v1');
+  const { cursor } = await cloudStore.list(null);
+  await cloudStore.remove('a');
+  await cloudStore.write('b', '{}', 'v2');
+
+  expect(await cloudStore.list(cursor)).toMatchObject({
+    changedItems: [{ id: 'b', version: 'v2' }],
+    removedIds: ['a'],
+    isFirstPage: false,
   });
 });
 
-describe.each(['unknownItem', 'zoneNotFound', 'userDeletedZone'] as const)('on %s', (codeName) => {
-  const error = createNativeError(codeName);
-
-  it('read resolves to null', async () => {
-    nativeStore.fetchRecords.mockResolvedValue([createRecordResult('a', error)]);
-    expect(await cloudStore.read('a')).toBeNull();
-  });
-
-  it('readPhoto resolves to null', async () => {
-    nativeStore.fetchPhoto.mockRejectedValue(error);
-    expect(await cloudStore.readPhoto('photo.a')).toBeNull();
-  });
-
-  it('remove resolves', async () => {
-    nativeStore.deleteRecord.mockRejectedValue(error);
-    expect(await cloudStore.remove('photo.a')).toBeUndefined();
-  });
+test('list starts at the first page when the cursor has expired', async () => {
+  expect(await cloudStore.list('expired')).toMatchObject({ isFirstPage: true });
 });
 
-describe.each(['zoneNotFound', 'userDeletedZone'] as const)('a write on %s', (codeName) => {
-  const error = createNativeError(codeName);
+test.each([
+  ['read', null],
+  ['readPhoto', null],
+  ['remove', undefined],
+])('%s resolves for an id that does not exist', async (methodName, expectedResult) => {
+  expect(await cloudStore[methodName]('absent')).toBe(expectedResult);
+});
 
-  it('creates the zone and retries when the request fails', async () => {
-    nativeStore.saveRecords.mockRejectedValueOnce(error);
-    await writeRecords();
-    expect(nativeStore.createZone.mock.calls).toEqual([[]]);
-    expect(nativeStore.saveRecords.mock.calls).toEqual([[RECORDS], [RECORDS]]);
-  });
+test.each([
+  ['read', 'fetchRecords'],
+  ['write', 'saveRecords'],
+  ['remove', 'deleteRecords'],
+])('concurrent %s calls share one %s request', async (methodName, nativeName) => {
+  const request = jest.spyOn(cloudKit, nativeName);
 
-  it('creates the zone and retries when each record fails', async () => {
-    const results = RECORDS.map(({ id }) => createRecordResult(id, error));
-    nativeStore.saveRecords.mockResolvedValueOnce(results);
-    await writeRecords();
-    expect(nativeStore.createZone.mock.calls).toEqual([[]]);
-    expect(nativeStore.saveRecords.mock.calls).toEqual([[RECORDS], [RECORDS]]);
-  });
+  await Promise.all(['a', 'b'].map((id) => cloudStore[methodName](id, '{}', 'v1')));
 
-  it('creates the zone and retries a photo', async () => {
-    nativeStore.savePhoto.mockRejectedValueOnce(error);
-    await cloudStore.writePhoto('photo.a', JPEG_BYTES, 'v1');
-    expect(nativeStore.createZone).toHaveBeenCalledTimes(1);
-    expect(nativeStore.savePhoto).toHaveBeenCalledTimes(2);
-  });
+  expect(request).toHaveBeenCalledTimes(1);
+});
 
-  it('discards the change token of the deleted zone', async () => {
-    await cloudStore.list();
-    nativeStore.saveRecords.mockRejectedValueOnce(error);
-    await writeRecords();
-    await cloudStore.list();
-    expect(nativeStore.fetchChanges).toHaveBeenLastCalledWith(null);
-  });
+test('a call rejects with reason timeout after 15 s', async () => {
+  cloudKit.latencyMs = 60_000;
+  const result = cloudStore.read('a').catch((error) => error);
 
-  it('retries only once', async () => {
-    nativeStore.saveRecords.mockRejectedValue(error);
-    await expect(writeRecords()).rejects.toMatchObject({ reason: 'unknown' });
-    expect(nativeStore.saveRecords).toHaveBeenCalledTimes(2);
-  });
+  await jest.advanceTimersByTimeAsync(15_000);
 
-  it('rejects with the reason of a failed createZone', async () => {
-    nativeStore.saveRecords.mockRejectedValueOnce(error);
-    nativeStore.createZone.mockRejectedValue(createNativeError('quotaExceeded'));
-    await expect(writeRecords()).rejects.toMatchObject({ reason: 'quota' });
-  });
+  expect(await result).toMatchObject({ reason: 'timeout' });
+});
+
+test.each([
+  [createNativeError('requestRateLimited', 30), 30_000],
+  [createNativeError('serviceUnavailable', 2.5), 2500],
+  [createNativeError('zoneBusy'), 5000],
+])('a record with the error %j is sent again after %i ms', async (error, expectedDelayMs) => {
+  jest.spyOn(cloudKit, 'saveRecords').mockResolvedValueOnce([{ id: 'a', json: '', error }]);
+  const startTime = Date.now();
+  const endTime = cloudStore.write('a', '{}', 'v1').then(() => Date.now());
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect((await endTime) - startTime).toBe(expectedDelayMs);
+});
+
+test('a call rejects with reason throttled when every attempt is throttled', async () => {
+  jest.spyOn(cloudKit, 'fetchChanges').mockRejectedValue(createNativeError('zoneBusy'));
+  const result = cloudStore.list(null).catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await result).toMatchObject({ reason: 'throttled' });
 });

@@ -1,82 +1,94 @@
-import { requireNativeModule } from 'expo';
+import { applyTimeout } from '~/lib/async/applyTimeout';
+import { CloudError, type CloudAvailability, type CloudPage, type CloudStore } from '~/types/cloud';
 
-import type { CloudAvailability, CloudStore } from '~/types/cloud';
-
-import {
-  getFailureReason,
-  isRecordMissing,
-  isZoneMissing,
-  throwCloudError,
-} from './cloudKitErrors';
+import { hasErrorCode, isThrottleError, toCloudError } from './cloudKitErrors';
 import type { NativeCloudStore, RecordInput, RecordResult } from './nativeCloudStore';
 import { createRecordBatcher } from './recordBatcher';
-import { createZoneIndex } from './zoneIndex';
+import { createThrottledSender } from './throttle';
 
-export async function getAvailability(nativeStore: NativeCloudStore): Promise<CloudAvailability> {
-  try {
-    switch (await nativeStore.getAccountStatus()) {
-      case 'available':
-        return { available: true, accountId: await nativeStore.getAccountId() };
-      case 'restricted':
-        return { available: false, reason: 'restricted' };
-      case 'noAccount':
-        return { available: false, reason: 'signedOut' };
-      default:
-        return { available: false, reason: 'unknown' };
-    }
-  } catch (error) {
-    return { available: false, reason: getFailureReason(error) };
-  }
+export const CLOUD_TIMEOUT_MS = 15_000;
+
+const STATUS_REASONS = {
+  noAccount: 'signedOut',
+  restricted: 'restricted',
+  unknown: 'unknown',
+} as const;
+
+function throwCloudError(error: unknown): never {
+  throw toCloudError(error);
 }
 
 function ignoreMissingRecord(error: unknown): null {
-  return isRecordMissing(error) ? null : throwCloudError(error);
+  return hasErrorCode(error, 'unknownItem') ? null : throwCloudError(error);
 }
 
-/** Throws where the native module is absent: on Android and in Expo Go. */
-export function createCloudKitStore(): CloudStore {
-  const nativeStore = requireNativeModule<NativeCloudStore>('CloudStore');
-  const zoneIndex = createZoneIndex(nativeStore);
+export function createCloudKitStore(nativeStore: NativeCloudStore): CloudStore {
+  const sendRequest = createThrottledSender();
 
-  /** When the zone is missing, creates it and calls `sendRequest` once more. */
-  async function saveInZone<T>(sendRequest: () => Promise<T>): Promise<T> {
+  function sendTimedRequest<T>(request: () => Promise<T>): Promise<T> {
+    return sendRequest(() => applyTimeout(request(), CLOUD_TIMEOUT_MS));
+  }
+
+  /** CloudKit reports a throttle for the request or for its records. Both repeat the request. */
+  function sendRecordRequest(request: () => Promise<RecordResult[]>): Promise<RecordResult[]> {
+    return sendTimedRequest(async () => {
+      const results = await request();
+      const throttledResult = results.find(({ error }) => error && isThrottleError(error));
+      if (throttledResult) throw throttledResult.error;
+      return results;
+    });
+  }
+
+  const batchRecordRead = createRecordBatcher((records) =>
+    sendRecordRequest(() => nativeStore.fetchRecords(records.map(({ id }) => id))),
+  );
+  const batchRecordWrite = createRecordBatcher((records: RecordInput[]) =>
+    sendRecordRequest(() => nativeStore.saveRecords(records)),
+  );
+  const batchRecordRemoval = createRecordBatcher((records) =>
+    sendRecordRequest(() => nativeStore.deleteRecords(records.map(({ id }) => id))),
+  );
+
+  async function getAvailability(): Promise<CloudAvailability> {
     try {
-      return await sendRequest();
+      const status = await sendTimedRequest(() => nativeStore.getAccountStatus());
+      return status === 'available'
+        ? { available: true, accountId: await sendTimedRequest(() => nativeStore.getAccountId()) }
+        : { available: false, error: new CloudError(STATUS_REASONS[status]) };
     } catch (error) {
-      if (!isZoneMissing(error)) throw error;
-      zoneIndex.discardSnapshot();
-      await nativeStore.createZone();
-      return sendRequest();
+      return { available: false, error: toCloudError(error) };
     }
   }
 
-  /** CloudKit reports a missing zone for the request or for each record. This rejects for both. */
-  async function saveRecords(records: RecordInput[]): Promise<RecordResult[]> {
-    const results = await nativeStore.saveRecords(records);
-    const zoneError = results.map(({ error }) => error).find(isZoneMissing);
-    if (zoneError) throw zoneError;
-    return results;
+  async function fetchPage(cursor: string | null): Promise<CloudPage> {
+    try {
+      const page = await sendTimedRequest(() => nativeStore.fetchChanges(cursor));
+      return {
+        changedItems: page.changedRecords,
+        removedIds: page.deletedIds,
+        cursor: page.changeToken,
+        isFirstPage: cursor === null,
+        hasMore: page.moreComing,
+      };
+    } catch (error) {
+      const isCursorExpired = cursor !== null && hasErrorCode(error, 'changeTokenExpired');
+      return isCursorExpired ? fetchPage(null) : throwCloudError(error);
+    }
   }
 
-  const enqueueRead = createRecordBatcher((records) =>
-    nativeStore.fetchRecords(records.map(({ id }) => id)),
-  );
-  const enqueueWrite = createRecordBatcher((records: RecordInput[]) =>
-    saveInZone(() => saveRecords(records)),
-  );
-
   return {
-    isAvailable: () => getAvailability(nativeStore),
-    list: () => zoneIndex.fetchNextPage().catch(throwCloudError),
-    read: (id) => enqueueRead({ id }).catch(ignoreMissingRecord),
-    readPhoto: (id) => nativeStore.fetchPhoto(id).catch(ignoreMissingRecord),
-    write: async (id, json, version) => {
-      await enqueueWrite({ id, json, version }).catch(throwCloudError);
+    isAvailable: getAvailability,
+    createBackup: () => sendTimedRequest(() => nativeStore.createZone()).catch(throwCloudError),
+    list: fetchPage,
+    read: (id) => batchRecordRead({ id }).catch(ignoreMissingRecord),
+    async write(id, json, version) {
+      await batchRecordWrite({ id, json, version }).catch(throwCloudError);
     },
+    readPhoto: (id) => sendRequest(() => nativeStore.fetchPhoto(id)).catch(ignoreMissingRecord),
     writePhoto: (id, bytes, version) =>
-      saveInZone(() => nativeStore.savePhoto(id, bytes, version)).catch(throwCloudError),
-    remove: async (id) => {
-      await nativeStore.deleteRecord(id).catch(ignoreMissingRecord);
+      sendRequest(() => nativeStore.savePhoto(id, bytes, version)).catch(throwCloudError),
+    async remove(id) {
+      await batchRecordRemoval({ id }).catch(ignoreMissingRecord);
     },
   };
 }

@@ -8,13 +8,21 @@ export type ErrorCodeName =
   | 'notAuthenticated'
   | 'permissionFailure'
   | 'quotaExceeded'
+  | 'requestRateLimited'
   | 'serverResponseLost'
+  | 'serviceUnavailable'
   | 'unknownItem'
   | 'userDeletedZone'
+  | 'zoneBusy'
   | 'zoneNotFound';
 
+export type AccountStatus = 'available' | 'noAccount' | 'restricted' | 'unknown';
+
 export interface NativeError {
-  /** An `ErrorCodeName`, or else "<NSError domain>:<NSError code>". */
+  /**
+   * An `ErrorCodeName`, or else "<NSError domain>:<NSError code>". A rejection carries no other
+   * field, so a retry delay is appended as ";retryAfterSeconds=<number>".
+   */
   code: string;
   message: string;
 }
@@ -44,8 +52,7 @@ export interface ChangePage {
  * `NativeError`. Record results are in no particular order.
  */
 export interface NativeCloudStore {
-  /** Resolves to the raw value of a CKAccountStatus. */
-  getAccountStatus(): Promise<'available' | 'noAccount' | 'restricted' | 'unknown'>;
+  getAccountStatus(): Promise<AccountStatus>;
   getAccountId(): Promise<string>;
   createZone(): Promise<void>;
   /** Fetches one page of changes. A null `changeToken` starts at the creation of the zone. */
@@ -54,5 +61,5 @@ export interface NativeCloudStore {
   saveRecords(records: RecordInput[]): Promise<RecordResult[]>;
   fetchPhoto(id: string): Promise<Uint8Array>;
   savePhoto(id: string, bytes: Uint8Array, version: string): Promise<void>;
-  deleteRecord(id: string): Promise<void>;
+  deleteRecords(ids: string[]): Promise<RecordResult[]>;
 }

@@ -1,11 +1,12 @@
-import type { RecordResult } from './nativeCloudStore';
-import { createNativeError, createRecordResult } from './nativeCloudStore.mock';
 import { createRecordBatcher } from './recordBatcher';
+import { createNativeError } from '../../../dev/fakes/FakeCloudAccount';
 
-type Input = { id: string; version?: string };
+const sendRequest = jest.fn();
+let enqueueInput;
 
-const sendRequest = jest.fn<Promise<RecordResult[]>, [Input[]]>();
-let enqueueInput: (input: Input) => Promise<string>;
+function createRecordResult(id, error = null) {
+  return { id, json: error ? '' : `{"id":"${id}"}`, error };
+}
 
 function enqueueIds(ids: string[]): Promise<string>[] {
   return ids.map((id) => enqueueInput({ id }));
@@ -22,12 +23,12 @@ beforeEach(() => {
 });
 
 describe('createRecordBatcher', () => {
-  it('matches results to calls by id', async () => {
+  test('matches results to calls by id', async () => {
     sendRequest.mockResolvedValue([createRecordResult('b'), createRecordResult('a')]);
     expect(await Promise.all(enqueueIds(['a', 'b']))).toEqual(['{"id":"a"}', '{"id":"b"}']);
   });
 
-  it('sends a later call while an earlier request is pending', async () => {
+  test('sends a later call while an earlier request is pending', async () => {
     sendRequest.mockReturnValueOnce(new Promise(() => {}));
     void enqueueInput({ id: 'a' });
     await Promise.resolve();
@@ -35,12 +36,12 @@ describe('createRecordBatcher', () => {
     expect(listRequestedIds()).toEqual([['a'], ['b']]);
   });
 
-  it('sends only the last input of an id', async () => {
+  test('sends only the last input of an id', async () => {
     await Promise.all(['v1', 'v2'].map((version) => enqueueInput({ id: 'a', version })));
     expect(sendRequest.mock.calls).toEqual([[[{ id: 'a', version: 'v2' }]]]);
   });
 
-  it('rejects only the call whose record failed', async () => {
+  test('rejects only the call whose record failed', async () => {
     const error = createNativeError('quotaExceeded');
     sendRequest.mockResolvedValue([createRecordResult('a', error), createRecordResult('b')]);
     expect(await Promise.allSettled(enqueueIds(['a', 'b']))).toEqual([
@@ -49,25 +50,25 @@ describe('createRecordBatcher', () => {
     ]);
   });
 
-  it('rejects every call of a failed request', async () => {
+  test('rejects every call of a failed request', async () => {
     const rejection = { status: 'rejected', reason: createNativeError('networkFailure') };
     sendRequest.mockRejectedValueOnce(rejection.reason);
     expect(await Promise.allSettled(enqueueIds(['a', 'b']))).toEqual([rejection, rejection]);
   });
 
-  it('rejects a call that has no result', async () => {
+  test('rejects a call that has no result', async () => {
     sendRequest.mockResolvedValue([]);
     await expect(enqueueInput({ id: 'a' })).rejects.toThrow('no result for id "a"');
   });
 
-  it('halves a request on each limitExceeded', async () => {
+  test('halves a request on each limitExceeded', async () => {
     const error = createNativeError('limitExceeded');
     sendRequest.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
     await Promise.all(enqueueIds(['a', 'b', 'c']));
     expect(listRequestedIds()).toEqual([['a', 'b', 'c'], ['a', 'b'], ['a'], ['b'], ['c']]);
   });
 
-  it('rejects when a single record exceeds the limit', async () => {
+  test('rejects when a single record exceeds the limit', async () => {
     const error = createNativeError('limitExceeded');
     sendRequest.mockRejectedValue(error);
     await expect(enqueueInput({ id: 'a' })).rejects.toBe(error);

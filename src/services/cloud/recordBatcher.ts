@@ -28,20 +28,21 @@ export function createRecordBatcher<Input extends { id: string }>(
   sendRequest: SendRequest<Input>,
 ): (input: Input) => Promise<string> {
   const queuedInputs = new Map<string, Input>();
-  let queuedRequest: Promise<RecordResult[]> | null = null;
+  let queuedRequest: Promise<Map<string, RecordResult>> | null = null;
 
-  function flushQueue(): Promise<RecordResult[]> {
+  async function flushQueue(): Promise<Map<string, RecordResult>> {
     const inputs = [...queuedInputs.values()];
     queuedInputs.clear();
     queuedRequest = null;
-    return sendWithinLimit(sendRequest, inputs);
+    const results = await sendWithinLimit(sendRequest, inputs);
+    return new Map(results.map((result) => [result.id, result]));
   }
 
   return async function enqueueInput(input: Input): Promise<string> {
     queuedInputs.set(input.id, input);
     queuedRequest ??= Promise.resolve().then(flushQueue);
 
-    const result = (await queuedRequest).find(({ id }) => id === input.id);
+    const result = (await queuedRequest).get(input.id);
     if (!result) throw new Error(`CloudKit returned no result for id "${input.id}"`);
     if (result.error) throw result.error;
     return result.json;

@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+
+/** plugins/backup-rules names this directory. It mirrors the photo directory. */
+export const PREVIEW_DIRECTORY = 'previews';
+
+export function toPreviewPath(photoPath: string): string {
+  return photoPath.replace(/^photos/, PREVIEW_DIRECTORY);
+}
+
+// The document directory's path can change between app updates, so it is resolved on each use.
+export function getPhotoFile(photoPath: string): File {
+  return new File(Paths.document, photoPath);
+}
+
+export function getPreviewFile(photoPath: string): File {
+  return new File(Paths.document, toPreviewPath(photoPath));
+}

@@ -1,0 +1,264 @@
+import { startBackgroundSync, startForegroundSync } from './autoSync';
+import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
+import { buildStoredValues, createColony, createEntry } from '../../dev/recordFactories';
+import { listCloudIds, SimulatedDevice } from '../../test/support/simulatedDevice';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+let account;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllTimers();
+  account = new FakeCloudAccount();
+});
+
+function launchWithEntries(entryCount, entryFields) {
+  const colonies = Array.from({ length: 10 }, () => createColony());
+  const entries = Array.from({ length: entryCount }, (_, index) =>
+    createEntry(colonies[index % colonies.length].id, entryFields),
+  );
+  return SimulatedDevice.launch(account, buildStoredValues(colonies, entries));
+}
+
+async function launchWithPhotos(photoCount, bytesPerPhoto) {
+  const device = await launchWithEntries(photoCount, { type: 'photo' });
+  const { photoService } = device.services;
+  for (const { photoPath } of device.entries) await photoService.importPhoto('photo', photoPath);
+  const bytes = new Uint8Array(bytesPerPhoto);
+  photoService.readPhoto = async () => bytes;
+  return device;
+}
+
+/** A device with empty storage and 1 s of latency, whose account holds 5,000 entries. */
+async function launchForRestore() {
+  await (await launchWithEntries(5000)).runSync();
+  const device = await SimulatedDevice.launch(account);
+  device.cloudKit.latencyMs = 1000;
+  return device;
+}
+
+function openApp({ syncEngine, repository }) {
+  return startForegroundSync(syncEngine, repository);
+}
+
+describe('a throttle of 30 s', () => {
+  test.each([
+    ['the listing', 10_000],
+    ['the download', 40_000],
+  ])('during %s of 5,000 entries delays the run, which then completes', async (_, elapsedMs) => {
+    const device = await launchForRestore();
+    void device.runSync();
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    device.cloudKit.startThrottle(30);
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    expect(device.entries).toHaveLength(5000);
+  });
+
+  describe('while 250 photos upload', () => {
+    let device;
+
+    beforeEach(async () => {
+      device = await launchWithPhotos(250, 1000);
+      device.cloudKit.latencyMs = 500;
+      void device.runSync();
+      await jest.advanceTimersByTimeAsync(5000);
+      device.cloudKit.startThrottle(30);
+      await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+    });
+
+    test('receives only the three requests that were in flight', () => {
+      expect(device.cloudKit.throttledRequestCount).toBe(3);
+    });
+
+    test('drops no photo', () => {
+      expect(listCloudIds(account, 'photo.')).toHaveLength(250);
+    });
+  });
+});
+
+describe('while offline', () => {
+  let device;
+  let stopForegroundSync;
+
+  beforeEach(async () => {
+    device = await launchWithEntries(1);
+    device.cloudKit.isOnline = false;
+    jest.spyOn(device.cloudKit, 'fetchChanges');
+    stopForegroundSync = openApp(device);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  test('the retry delay doubles from 5 s up to 60 s', async () => {
+    const delaysInSeconds = [];
+    for (let index = 0; index < 6; index += 1) {
+      const startTime = Date.now();
+      await jest.advanceTimersToNextTimerAsync();
+      delaysInSeconds.push((Date.now() - startTime) / 1000);
+    }
+
+    expect(delaysInSeconds).toEqual([5, 10, 20, 40, 60, 60]);
+  });
+
+  test('the backup completes within a minute of the connection returning', async () => {
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    device.cloudKit.isOnline = true;
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(device.syncStatus).toMatchObject({ problem: null, isUpToDate: true });
+  });
+
+  test('no retry runs in the background', async () => {
+    stopForegroundSync();
+    startBackgroundSync(device.syncEngine, device.repository);
+    await jest.advanceTimersByTimeAsync(0);
+    device.cloudKit.fetchChanges.mockClear();
+
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(device.cloudKit.fetchChanges).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  [250, 700_000, 1_000_000],
+  [250, 700_000, 300_000],
+  // Each upload of this case exceeds PHOTO_TIMEOUT_MS.
+  [12, 2_000_000, 100_000],
+])(
+  '%i photos of %i bytes at %i bit/s are each uploaded once',
+  async (photoCount, bytesPerPhoto, bitsPerSecond) => {
+    const device = await launchWithPhotos(photoCount, bytesPerPhoto);
+    Object.assign(device.cloudKit, { bitsPerSecond, latencyMs: 200 });
+    const savePhoto = jest.spyOn(device.cloudKit, 'savePhoto');
+
+    openApp(device);
+    for (let editIndex = 0; editIndex < 20; editIndex += 1) {
+      await jest.advanceTimersByTimeAsync(11_000);
+      await device.addEntry(device.colonies[0].id);
+    }
+    await jest.advanceTimersByTimeAsync(2 * HOUR_MS);
+
+    expect([listCloudIds(account, 'photo.').length, savePhoto.mock.calls.length]).toEqual([
+      photoCount,
+      photoCount,
+    ]);
+  },
+);
+
+test('deleting 50 MB of photos lets a backup with a quota error complete', async () => {
+  const device = await launchWithPhotos(60, 1_000_000);
+  await device.runSync();
+  account.quotaBytes = account.usedBytes;
+  const oldEntries = device.entries.slice(0, 50);
+  await device.addPhotoEntry(device.colonies[0].id, 'new');
+  await device.runSync();
+
+  for (const entry of oldEntries) await device.repository.deleteEntry(entry);
+
+  expect([await device.runSync(), listCloudIds(account, 'photo.').length]).toEqual([null, 11]);
+});
+
+describe('the checkpoint of a listing', () => {
+  function recordCheckpointTimes(device) {
+    const times = [];
+    device.beforeWrite = (_, key) => key === 'cloudIndex' && times.push(Date.now());
+    return times;
+  }
+
+  test('lets the next launch resume after a kill', async () => {
+    const device = await launchForRestore();
+    void device.runSync();
+    await jest.advanceTimersByTimeAsync(22_500);
+    jest.clearAllTimers();
+    await device.restartApp();
+    const fetchChanges = jest.spyOn(device.cloudKit, 'fetchChanges');
+
+    void device.runSync();
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    // The checkpoint at 20 s holds 20 of the 26 pages.
+    expect([fetchChanges.mock.calls.length, device.entries.length]).toEqual([6, 5000]);
+  });
+
+  test('is saved at most every 10 s', async () => {
+    const device = await launchForRestore();
+    const times = recordCheckpointTimes(device);
+
+    void device.runSync();
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    expect(Math.min(...times.slice(1).map((time, index) => time - times[index]))).toBe(10_000);
+  });
+
+  test('is not saved by the sync after one edit', async () => {
+    const device = await launchWithEntries(500);
+    await device.runSync();
+    await device.runSync();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    const times = recordCheckpointTimes(device);
+
+    await device.addEntry(device.colonies[0].id);
+    await device.runSync();
+    await device.runSync();
+
+    expect(times).toEqual([]);
+  });
+
+  test('is ignored when it is corrupt', async () => {
+    const device = await launchWithEntries(1);
+    device.storedValues.set('cloudIndex', '{"accountId":');
+
+    expect(await device.runSync()).toBeNull();
+  });
+});
+
+test('the first sync of an account creates its zone', async () => {
+  account.zoneError = 'zoneNotFound';
+
+  expect(await (await launchWithEntries(1)).runSync()).toBeNull();
+});
+
+test('a device that has never synced pauses on userDeletedZone', async () => {
+  account.deleteZone();
+
+  expect(await (await launchWithEntries(1)).runSync()).toEqual({ reason: 'backupDeleted' });
+});
+
+describe.each(['userDeletedZone', 'zoneNotFound'])('after a backup, the error %s', (zoneError) => {
+  let device;
+
+  beforeEach(async () => {
+    device = await launchWithEntries(300);
+    await device.runSync();
+    await device.runSync();
+    account.deleteZone();
+    account.zoneError = zoneError;
+  });
+
+  test('pauses the backup across edits and restarts', async () => {
+    await device.runSync();
+    await device.restartApp();
+
+    openApp(device);
+    await device.addColony();
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect([device.syncStatus.problem, account.items.size]).toEqual([
+      { reason: 'backupDeleted' },
+      0,
+    ]);
+  });
+
+  test('ends with recreateBackup, which uploads every record', async () => {
+    await device.runSync();
+
+    await device.syncEngine.recreateBackup();
+
+    expect(account.items.size).toBe(310);
+  });
+});

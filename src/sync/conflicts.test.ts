@@ -1,0 +1,187 @@
+import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
+import {
+  createPickedPhoto,
+  listCloudIds,
+  SimulatedDevice,
+  syncInOrder,
+} from '../../test/support/simulatedDevice';
+
+const DAY_MS = 86_400_000;
+
+let account;
+let deviceA;
+let deviceB;
+let colonyId;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  account = new FakeCloudAccount();
+  deviceA = await SimulatedDevice.launch(account);
+  deviceB = await SimulatedDevice.launch(account);
+  colonyId = await deviceA.addColony({ name: 'Q1', stage: 'Founding' });
+  await syncAll();
+});
+
+async function syncAll() {
+  await syncInOrder(deviceA, deviceB, deviceA, deviceB);
+  jest.advanceTimersByTime(DAY_MS);
+}
+
+async function addEntries(device, entryCount) {
+  for (let index = 0; index < entryCount; index += 1) await device.addEntry(colonyId);
+  jest.advanceTimersByTime(DAY_MS);
+}
+
+async function deleteColonyOnA() {
+  await deviceA.repository.deleteColony(colonyId);
+  jest.advanceTimersByTime(DAY_MS);
+}
+
+function countItems({ colonies, entries, photos }) {
+  return {
+    colonyCount: colonies.length,
+    entryCount: entries.length,
+    photoCount: Object.keys(photos).length,
+  };
+}
+
+test("A's name and cover and B's later stage are all kept", async () => {
+  await deviceA.repository.updateColony(colonyId, {
+    name: 'Amber',
+    photo: createPickedPhoto('cover'),
+  });
+  await deviceA.runSync();
+  jest.advanceTimersByTime(DAY_MS);
+  await deviceB.repository.updateColony(colonyId, { stage: 'Growing' });
+
+  await syncAll();
+
+  for (const {
+    colonies: [colony],
+    photos,
+  } of [deviceA, deviceB]) {
+    expect([colony.name, photos[colony.coverPhotoPath], colony.stage]).toEqual([
+      'Amber',
+      'cover',
+      'Growing',
+    ]);
+  }
+});
+
+test("A's replaced photo and B's later caption become two entries", async () => {
+  const key = await deviceA.addPhotoEntry(colonyId, 'old');
+  await syncAll();
+  await deviceA.repository.updateEntry(key, { photo: createPickedPhoto('new') });
+  await deviceA.runSync();
+  jest.advanceTimersByTime(DAY_MS);
+  await deviceB.repository.updateEntry(key, { caption: 'Edited' });
+
+  await syncAll();
+
+  for (const { entries, photos } of [deviceA, deviceB]) {
+    const captions = entries.map(({ photoPath, caption }) => [photos[photoPath], caption]);
+    expect(Object.fromEntries(captions)).toEqual({ new: null, old: 'Edited' });
+  }
+});
+
+test('a colony that A deletes and B later archives returns with every entry and photo', async () => {
+  await deviceA.addPhotoEntry(colonyId, 'brood');
+  await addEntries(deviceA, 20);
+  await syncAll();
+  await deleteColonyOnA();
+  await deviceA.runSync();
+  await deviceB.repository.updateColony(colonyId, { stage: 'Archived' });
+
+  await syncAll();
+
+  expect(countItems(deviceA)).toEqual({ colonyCount: 1, entryCount: 21, photoCount: 1 });
+});
+
+test.each([
+  ['A syncs first', () => syncInOrder(deviceA, deviceB, deviceA)],
+  ['B syncs first and never again', () => syncInOrder(deviceB, deviceA)],
+])("a colony that A deletes is kept with B's 35 later entries when %s", async (_, syncDevices) => {
+  await deleteColonyOnA();
+  await addEntries(deviceB, 35);
+
+  await syncDevices();
+
+  expect(countItems(deviceA)).toMatchObject({ colonyCount: 1, entryCount: 35 });
+});
+
+describe.each([
+  ['that restores a deleted colony', () => deviceA, () => deviceB],
+  ['that overrides a tombstone', () => deviceB, () => deviceA],
+])('a merge %s', (_, getMergingDevice, getOtherDevice) => {
+  test.each([0, 1, 2, 3, 4, 5])(
+    'loses nothing when it is killed after %i writes',
+    async (writeCount) => {
+      await addEntries(deviceA, 60);
+      await syncAll();
+      await deleteColonyOnA();
+      await deviceB.addPhotoEntry(colonyId, 'brood');
+      await addEntries(deviceB, 60);
+      await getOtherDevice().runSync();
+
+      getMergingDevice().killAfterWrites(writeCount);
+      await getMergingDevice().runSync();
+      await getMergingDevice().restartApp();
+      await syncAll();
+
+      expect(countItems(deviceA)).toEqual({ colonyCount: 1, entryCount: 121, photoCount: 1 });
+    },
+  );
+});
+
+describe('a deletion that is newer than every edit', () => {
+  beforeEach(async () => {
+    await deviceB.addPhotoEntry(colonyId, 'synced');
+    await syncAll();
+    await deviceB.addPhotoEntry(colonyId, 'not synced');
+    jest.advanceTimersByTime(DAY_MS);
+    await deleteColonyOnA();
+    await syncInOrder(deviceB, deviceA, deviceB);
+  });
+
+  test('removes the colony, entries and photos from the other device', () => {
+    expect(countItems(deviceB)).toEqual({ colonyCount: 0, entryCount: 0, photoCount: 0 });
+  });
+
+  test('leaves only its tombstone in the cloud', () => {
+    expect(listCloudIds(account, '')).toEqual([`colony.${colonyId}`]);
+  });
+});
+
+test('a deleted entry stays deleted when its colony returns', async () => {
+  const key = await deviceA.addEntry(colonyId);
+  await syncAll();
+  await deviceA.repository.deleteEntry(key);
+  await deleteColonyOnA();
+  await deviceB.repository.updateColony(colonyId, { stage: 'Archived' });
+
+  await syncAll();
+
+  expect(countItems(deviceB)).toMatchObject({ colonyCount: 1, entryCount: 0 });
+});
+
+test('a tombstone is not applied while the journal is unreadable', async () => {
+  await deleteColonyOnA();
+  deviceB.storedValues.set(`journalEntries:${colonyId}`, '{"formatVersion":99,"data":[]}');
+  await deviceB.restartApp();
+
+  await syncAll();
+
+  expect(deviceB.colonies).toHaveLength(1);
+});
+
+test("a tombstone removes no cloud entry after the journal's merge failed", async () => {
+  await deleteColonyOnA();
+  await addEntries(deviceB, 1);
+  deviceA.beforeWrite = (_, key) => {
+    if (key === `journalEntries:${colonyId}`) throw new Error(`cannot write key "${key}"`);
+  };
+
+  await syncInOrder(deviceB, deviceA);
+
+  expect(listCloudIds(account, 'entry.')).toHaveLength(1);
+});
