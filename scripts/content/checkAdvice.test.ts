@@ -66,7 +66,7 @@ describe('diapause step', () => {
   test('rejects a mild diapause without a food', () => {
     expect(
       checkOverrides({ diapauseTempC: MILD_DIAPAUSE_C, foundingSteps: [DIAPAUSE_STEP] }),
-    ).toEqual(['diapauseTempC (15 to 18) requires a food in the diapause step']);
+    ).toEqual(['diapauseTempC.max (18) requires a food in the diapause step']);
   });
 
   test('accepts a mild diapause with a food', () => {

@@ -3,7 +3,7 @@ import type { Species } from '~/types/species';
 
 export const PARAGRAPH_FIELDS = ['behavior', 'defenses', 'foraging', 'feeding'] as const;
 
-/** Above this mean `diapauseTempC`, the guides tell the keeper to continue feeding. */
+/** Above this diapause temperature, the guides tell the keeper to continue feeding. */
 const MAX_UNFED_DIAPAUSE_C = 10;
 
 const DISALLOWED_TERMS = [
@@ -38,12 +38,11 @@ function* checkHumidity(species: Species): Generator<string> {
 
 function* checkDiapauseStep({ diapauseTempC, foundingSteps }: Species): Generator<string> {
   if (!diapauseTempC) return;
-  const { min, max } = diapauseTempC;
   const step = foundingSteps.find((text) => NO_PUPAE_REGEX.test(text));
   if (!step) {
     yield 'foundingSteps has no diapause step with the condition "no pupae are left"';
-  } else if ((min + max) / 2 > MAX_UNFED_DIAPAUSE_C && !FOOD_REGEX.test(step)) {
-    yield `diapauseTempC (${min} to ${max}) requires a food in the diapause step`;
+  } else if (diapauseTempC.max > MAX_UNFED_DIAPAUSE_C && !FOOD_REGEX.test(step)) {
+    yield `diapauseTempC.max (${diapauseTempC.max}) requires a food in the diapause step`;
   }
 }
 
