@@ -7,6 +7,7 @@ import { PALETTES } from '~/theme/colors';
 import { FakeLogger } from '../../dev/fakes/FakeLogger';
 import { FakeTipStore } from '../../dev/fakes/FakeTipStore';
 import {
+  advanceTime,
   getControl,
   launchApp,
   listLabels,
