@@ -33,7 +33,7 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.js'],
     clearMocks: true,
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/support/emptyModule.js',
+      '\\.css$': '<rootDir>/test/support/nativeStyles.js',
       '^~/(.*)$': '<rootDir>/src/$1',
     },
   };
@@ -41,6 +41,7 @@ function createProject(platform, testMatch) {
 
 // Suites whose behavior depends on the platform run under both presets; the rest run once.
 module.exports = {
+  globalSetup: '<rootDir>/test/support/compileStyles.js',
   maxWorkers: '100%',
   // With a cold cache, a suite's first test also waits for React Native's lazy modules to compile.
   testTimeout: 120_000,

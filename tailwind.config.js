@@ -1,6 +1,6 @@
 const { PALETTES } = require('./src/theme/colors');
 
-// Each token resolves to a CSS variable that ThemeProvider sets for the active color scheme.
+// Each token resolves to a CSS variable that ThemeScope sets for the active color scheme.
 const colors = Object.fromEntries(
   Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`]),
 );
