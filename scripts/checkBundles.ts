@@ -1,73 +1,54 @@
-// Exports the production entry for both platforms and checks what the bundles hold.
+// Exports the production entry for both platforms and checks the bundles' contents.
 import assert from 'node:assert/strict';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 
+import licenses from '~/generated/licenses.json';
 import { FONT_FAMILIES } from '~/theme/typography';
 
-import { resolveProjectPath } from './paths';
-import { runExpo } from './runExpo';
+import { buildLicenseList } from './assets/licenses';
+import {
+  exportBundles,
+  getBundlePath,
+  listBundledPackageDirectories,
+  listBundledSources,
+  PLATFORMS,
+  readExportJson,
+} from './productionBundles';
 
 const MAX_ANDROID_BYTECODE_BYTES = 6_300_000;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'nanitic-export-'));
-
-function exportBundles(exportName: string, options: string[]): void {
-  runExpo(
-    ['export', '--output-dir', path.join(outputDirectory, exportName), ...options],
-    resolveProjectPath(),
-  );
-}
-
-function readOutputJson<T>(...segments: string[]): T {
-  return JSON.parse(readFileSync(path.join(outputDirectory, ...segments), 'utf8'));
-}
-
-function getBundlePath(exportName: string, platform: string): string {
-  type Metadata = { fileMetadata: Record<string, { bundle: string }> };
-  return path.join(
-    exportName,
-    readOutputJson<Metadata>(exportName, 'metadata.json').fileMetadata[platform].bundle,
-  );
-}
+const sourceMapDirectory = path.join(outputDirectory, 'source-maps');
+const bytecodeDirectory = path.join(outputDirectory, 'bytecode');
 
 function findSources(platform: string, pattern: RegExp): string[] {
-  const { sources } = readOutputJson<{ sources: string[] }>(
-    `${getBundlePath('mapped', platform)}.map`,
-  );
-  return sources.filter((source) => pattern.test(source));
+  return listBundledSources(sourceMapDirectory, platform).filter((source) => pattern.test(source));
 }
 
 before(() => {
-  exportBundles('mapped', [
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--source-maps',
-    '--dump-assetmap',
-  ]);
+  exportBundles(sourceMapDirectory, PLATFORMS, ['--source-maps', '--dump-assetmap']);
   // Without a source map, the bytecode keeps its debug information and is larger.
-  exportBundles('plain', ['--platform', 'android']);
+  exportBundles(bytecodeDirectory, ['android']);
 });
 
 after(() => rmSync(outputDirectory, { recursive: true }));
 
-for (const platform of ['ios', 'android']) {
+for (const platform of PLATFORMS) {
   describe(`${platform} bundle`, () => {
-    it('holds the app and nothing from dev/, test/ or scripts/', () => {
+    test('contains the app and nothing from dev/, test/ or scripts/', () => {
       assert.deepEqual(findSources(platform, /^\/(src\/App\.|dev\/|test\/|scripts\/)/), [
         '/src/App.tsx',
       ]);
     });
 
-    it('holds no locale but English', () => {
+    test('contains no locale but English', () => {
       assert.deepEqual(findSources(platform, /\/locales?\/(?!en\b|_lib\/)/), []);
     });
 
-    it('holds one icon set', () => {
+    test('contains one icon set', () => {
       assert.deepEqual(
         findSources(platform, /vector-icons\/build\/[A-Z]/).map((source) => path.basename(source)),
         ['Ionicons.js'],
@@ -76,16 +57,23 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-it('exports the four text faces and the icon font only', () => {
+test('exports the four text faces and the icon font only', () => {
   const assets = Object.values(
-    readOutputJson<Record<string, { name: string; type: string }>>('mapped', 'assetmap.json'),
+    readExportJson<Record<string, { name: string; type: string }>>(
+      sourceMapDirectory,
+      'assetmap.json',
+    ),
   );
   const fontNames = new Set(assets.filter(({ type }) => type === 'ttf').map(({ name }) => name));
   assert.deepEqual(fontNames, new Set([...Object.values(FONT_FAMILIES), 'Ionicons']));
 });
 
-it('keeps the Android bytecode within 6.3 MB', (context) => {
-  const { size } = statSync(path.join(outputDirectory, getBundlePath('plain', 'android')));
+test('licenses.json equals the output of "npm run generate:assets -- licenses"', () => {
+  assert.deepEqual(licenses, buildLicenseList(listBundledPackageDirectories(sourceMapDirectory)));
+});
+
+test('keeps the Android bytecode within 6.3 MB', (context) => {
+  const { size } = statSync(getBundlePath(bytecodeDirectory, 'android'));
   context.diagnostic(`Android bytecode: ${size} bytes`);
   assert.ok(
     size <= MAX_ANDROID_BYTECODE_BYTES,

@@ -5,11 +5,12 @@ import { speciesSchema } from '~/types/species';
 import { buildContentModules } from './assets/contentModules';
 import { renderDrawings } from './assets/drawings';
 import { generateIdentityImages } from './assets/identity';
-import { buildLicensesJson } from './assets/licenses';
+import { buildLicenseList } from './assets/licenses';
 import { buildPdfFontsModule } from './assets/pdfFonts';
 import { generateThumbnails } from './assets/thumbnails';
 import { readSpeciesRecords } from './content/readContent';
 import { resolveProjectPath } from './paths';
+import { exportBundles, listBundledPackageDirectories, PLATFORMS } from './productionBundles';
 
 /** A 358 pt plate at MAX_ZOOM_SCALE on a 3× screen. */
 const PLATE_WIDTH_PX = 3200;
@@ -35,14 +36,23 @@ async function generateData(): Promise<void> {
   const files = {
     ...buildContentModules(),
     'src/generated/pdfFonts.ts': await buildPdfFontsModule(),
-    'src/generated/licenses.json': buildLicensesJson(),
   };
   for (const [projectPath, text] of Object.entries(files)) {
     await writeFile(resolveProjectPath(projectPath), text);
   }
 }
 
-// `data` is last, because it lists the images that the other targets write.
+async function generateLicenses(): Promise<void> {
+  const exportDirectory = resolveProjectPath('dist/licenses');
+  exportBundles(exportDirectory, PLATFORMS, ['--source-maps', '--no-bytecode']);
+  const licenseList = buildLicenseList(listBundledPackageDirectories(exportDirectory));
+  await writeFile(
+    resolveProjectPath('src/generated/licenses.json'),
+    `${JSON.stringify(licenseList, null, 2)}\n`,
+  );
+}
+
+// In dependency order: `data` lists the generated images, and `licenses` bundles the app.
 const TARGETS: Record<string, () => Promise<void>> = {
   identity: () =>
     generateIdentityImages(
@@ -60,6 +70,7 @@ const TARGETS: Record<string, () => Promise<void>> = {
     ),
   illustrations: generateIllustrations,
   data: generateData,
+  licenses: generateLicenses,
 };
 
 async function generateAssets(targetNames: string[]): Promise<void> {

@@ -11,7 +11,11 @@ import { TouchTarget } from '~/components/ui/TouchTarget';
 import licenses from '~/generated/licenses.json';
 import { t } from '~/i18n';
 
-function LicenseRow({ name, license, text }: (typeof licenses)[number]): ReactNode {
+function LicenseRow({
+  name,
+  license,
+  paragraphIndexes,
+}: (typeof licenses.packages)[number]): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View className="bg-surface px-4">
@@ -27,7 +31,11 @@ function LicenseRow({ name, license, text }: (typeof licenses)[number]): ReactNo
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" size={16} />
       </TouchTarget>
-      {isExpanded && <SecondaryText className="pb-4">{text}</SecondaryText>}
+      {isExpanded && (
+        <SecondaryText className="pb-4">
+          {paragraphIndexes.map((index) => licenses.paragraphs[index]).join('\n\n')}
+        </SecondaryText>
+      )}
     </View>
   );
 }
@@ -38,7 +46,7 @@ export function LicensesScreen(): ReactNode {
     <StackScreen title={t('about.licenses')}>
       <Divider />
       <FlatList
-        data={licenses}
+        data={licenses.packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseRow {...item} />}
         ItemSeparatorComponent={Divider}
