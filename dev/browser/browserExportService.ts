@@ -1,5 +1,5 @@
 import { toPng } from 'html-to-image';
-import { IMAGE_SCALE, IMAGE_WIDTH } from '~/lib/sheet/figureOptions';
+import { IMAGE_SCALE } from '~/lib/sheet/figureOptions';
 import type { SheetFile, ExportService } from '~/services/exportService';
 
 function downloadFile({ uri, name }: SheetFile): void {
@@ -15,11 +15,11 @@ function printDocument({ uri, name }: SheetFile): void {
 }
 
 export const browserExportService: ExportService = {
-  canShare: async () => true,
+  async assertCanShare() {},
 
-  async createImage({ view, height }, baseName) {
+  async createImage({ view, width, height }, baseName) {
     const uri = await toPng(view as unknown as HTMLElement, {
-      width: IMAGE_WIDTH,
+      width,
       height: Math.floor(height),
       pixelRatio: IMAGE_SCALE,
       style: { position: 'static' },

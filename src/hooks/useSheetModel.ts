@@ -1,15 +1,23 @@
-import { getSpecies } from '~/lib/catalog/catalog';
-import { buildSheetModel } from '~/lib/sheet/buildSheetModel';
-import type { SheetModel, SheetOptions } from '~/lib/sheet/sheetModel';
+import { buildSheetModel, buildSheetOverview } from '~/lib/sheet/buildSheetModel';
+import type { SheetModel, SheetOptions, SheetOverview } from '~/lib/sheet/sheetModel';
 import { PALETTES } from '~/theme/colors';
+import type { Species } from '~/types/species';
 
 import { useSettingsStore } from './useStores';
 import { usePalette } from './useTheme';
 
-export function useSheetModel(speciesId: string, medium: SheetOptions['medium']): SheetModel {
+function useSheetOptions(medium: SheetOptions['medium']): SheetOptions {
   const hemisphere = useSettingsStore((state) => state.hemisphere);
   const temperatureUnit = useSettingsStore((state) => state.temperatureUnit);
   const activePalette = usePalette();
   const palette = medium === 'pdf' ? PALETTES.light : activePalette;
-  return buildSheetModel(getSpecies(speciesId), { medium, hemisphere, temperatureUnit, palette });
+  return { medium, hemisphere, temperatureUnit, palette };
+}
+
+export function useSheetOverview(species: Species): SheetOverview {
+  return buildSheetOverview(species, useSheetOptions('screen'));
+}
+
+export function useSheetModel(species: Species, medium: SheetOptions['medium']): SheetModel {
+  return buildSheetModel(species, useSheetOptions(medium));
 }

@@ -1,67 +1,85 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import type { OffscreenSheetProps } from '~/components/share/OffscreenSheet';
 import { t } from '~/i18n';
+import { applyTimeout } from '~/lib/async/applyTimeout';
 import { renderSheetHtml } from '~/lib/sheet/html/renderSheetHtml';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
 import type { CaptureTarget, SheetFile } from '~/services/exportService';
-import { announceMessage, showToast } from '~/services/feedback';
-import { shareSheetFile } from '~/services/shareSheetFile';
-import type { SheetFormat } from '~/types/settings';
+import { announceMessage } from '~/services/feedback';
+import type { ImageLayout, SheetFormat } from '~/types/settings';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
-interface CaptureRequest {
-  onReady(target: CaptureTarget): void;
-}
+export const EXPORT_TIMEOUT_MS = 20_000;
+
+type ShareOperation = 'checkSharing' | 'createSheetFile' | 'shareSheetFile';
 
 interface SheetSharing {
-  isCreatingFile: boolean;
-  /** While this is set, the screen mounts an offscreen sheet and passes it to `onReady`. */
-  captureRequest: CaptureRequest | null;
+  /** The format of the file that is being created. */
+  pendingFormat: SheetFormat | null;
+  /** The last attempt's failure, until the next attempt starts. */
+  shareErrorMessage: string | null;
+  /** While this is set, the screen mounts an OffscreenSheet with these props. */
+  captureRequest: OffscreenSheetProps | null;
   shareCareSheet(): Promise<void>;
 }
 
-export function useSheetSharing(model: SheetModel, format: SheetFormat): SheetSharing {
-  const { exportService, analytics } = useServices();
+export function useSheetSharing(
+  model: SheetModel,
+  format: SheetFormat,
+  layout: ImageLayout,
+): SheetSharing {
+  const { exportService, analytics, logger } = useServices();
   const navigation = useNavigation();
-  const [isCreatingFile, setIsCreatingFile] = useState(false);
-  const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(null);
-  // Stays set while the system sheet is open: Android rejects a second share.
-  const isSharingRef = useRef(false);
+  const [pendingFormat, setPendingFormat] = useState<SheetFormat | null>(null);
+  const [shareErrorMessage, setShareErrorMessage] = useState<string | null>(null);
+  const [captureRequest, setCaptureRequest] = useState<OffscreenSheetProps | null>(null);
+  // The task lasts until the system share sheet closes: Android rejects a concurrent share.
+  const { runTask } = useExclusiveTask();
 
   async function createFile(): Promise<SheetFile> {
     if (format === 'pdf') return exportService.createPdf(renderSheetHtml(model), model.fileName);
-    const target = await new Promise<CaptureTarget>((onReady) => setCaptureRequest({ onReady }));
+    const target = await new Promise<CaptureTarget>((onReady) =>
+      setCaptureRequest({ model, layout, onReady }),
+    );
     return exportService.createImage(target, model.fileName);
   }
 
   function endProgress(): void {
-    setIsCreatingFile(false);
+    setPendingFormat(null);
     setCaptureRequest(null);
   }
 
   async function shareCareSheet(): Promise<void> {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
-    setIsCreatingFile(true);
-    announceMessage(t(`share.progress.${format}`));
+    setShareErrorMessage(null);
+    let operation: ShareOperation = 'checkSharing';
+    try {
+      await exportService.assertCanShare();
 
-    const outcome = await shareSheetFile(exportService, {
-      createFile,
-      onFileCreated: () => {
-        endProgress();
-        return navigation.isFocused();
-      },
-    });
+      operation = 'createSheetFile';
+      setPendingFormat(format);
+      announceMessage(t(`share.progress.${format}`));
+      const file = await applyTimeout(createFile(), EXPORT_TIMEOUT_MS).finally(endProgress);
 
-    isSharingRef.current = false;
-    endProgress();
-    if (outcome === 'opened') analytics.track(`sheet_exported_${format}`);
-    else if (outcome !== 'abandoned' && navigation.isFocused()) {
-      showToast('error', t(`share.${outcome}`));
+      operation = 'shareSheetFile';
+      if (navigation.isFocused()) {
+        await exportService.shareFile(file);
+        analytics.track(`sheet_exported_${format}`);
+      }
+    } catch (cause) {
+      logger.logError(operation, cause);
+      setShareErrorMessage(t(`share.error.${operation}`));
+      if (navigation.isFocused()) announceMessage(t(`share.error.${operation}`));
     }
   }
 
-  return { isCreatingFile, captureRequest, shareCareSheet };
+  return {
+    pendingFormat,
+    shareErrorMessage,
+    captureRequest,
+    shareCareSheet: () => runTask(shareCareSheet),
+  };
 }

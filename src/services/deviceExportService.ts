@@ -35,7 +35,9 @@ function toSheetFile({ uri, name, size }: File, format: SheetFormat): SheetFile 
 }
 
 export const deviceExportService: ExportService = {
-  canShare: () => isAvailableAsync(),
+  async assertCanShare() {
+    if (!(await isAvailableAsync())) throw new Error('isAvailableAsync returned false');
+  },
 
   async createImage(target, baseName) {
     const file = getExportFile(baseName, 'image');

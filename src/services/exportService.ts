@@ -2,9 +2,10 @@ import type { View } from 'react-native';
 
 import type { SheetFormat } from '~/types/settings';
 
-/** A laid-out sheet view of IMAGE_WIDTH, and its height in points. */
+/** A laid-out sheet view, and its size in points. */
 export interface CaptureTarget {
   view: View;
+  width: number;
   height: number;
 }
 
@@ -17,7 +18,8 @@ export interface SheetFile {
 
 /** `baseName` has no extension. Creating a file rejects when the result is empty. */
 export interface ExportService {
-  canShare(): Promise<boolean>;
+  /** Rejects on a device that has no system share sheet. */
+  assertCanShare(): Promise<void>;
   createImage(target: CaptureTarget, baseName: string): Promise<SheetFile>;
   createPdf(html: string, baseName: string): Promise<SheetFile>;
   /** Resolves in the same way whether the user shares or cancels. */

@@ -1,8 +1,5 @@
-/** Gradient colors from the low end of a scale to the high end. */
-export const SCALE_COLORS = {
-  temperature: ['#4F8FEA', '#7CC8B8', '#F6C33B', '#F08A33', '#E04A34'],
-  humidity: ['#E6BE78', '#A3CDA0', '#4CC0BE', '#3D96D8', '#3366C8'],
-};
+/** The band of a range figure. Each has a contrast of 3 against the scale in both schemes. */
+export const RANGE_COLORS = { temperature: '#DB5A1A', humidity: '#2585D0' };
 
 /** The sky's color at each hour, in step with `getSkyPhase`. */
 export const DAY_SKY_STOPS: readonly (readonly [hour: number, color: string])[] = [

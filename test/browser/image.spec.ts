@@ -8,32 +8,18 @@ import { PALETTES } from '~/theme/colors';
 
 import { test } from './appFixture';
 import { findMissingTexts } from './modelText';
-import { downloadSheetImage, openSpeciesSheet, pressControl } from '../../scripts/preview/actions';
+import {
+  downloadSheetImage,
+  fillField,
+  goBack,
+  openSpeciesSheet,
+  pressControl,
+} from '../../scripts/preview/actions';
+import { openPreview } from '../../scripts/preview/preview';
 
-function findExtremes(getValue) {
-  const sortedSpecies = [...SPECIES_LIST].sort((a, b) => getValue(a) - getValue(b));
-  return [sortedSpecies[0], sortedSpecies.at(-1)];
-}
-
-const [shortestSheet, longestSheet] = findExtremes(
-  ({ behavior, defenses, foraging, feeding, foundingSteps, legalNote }) =>
-    [behavior, defenses, foraging, feeding, foundingSteps, legalNote].join().length,
-);
-const [smallestAnt, largestAnt] = findExtremes(({ sizesMm }) => sizesMm.queen + sizesMm.worker);
-
-const CASES = {
-  'the shortest sheet': shortestSheet,
-  'the longest sheet': longestSheet,
-  'the smallest ant': smallestAnt,
-  'the largest ant': largestAnt,
-  'a species with no diapause': SPECIES_LIST.find(
-    (species) => species.diapauseRequirement === 'none',
-  ),
-  'a species active across midnight': SPECIES_LIST.findLast(
-    ({ activeHours }) =>
-      [0, 23].every((hour) => activeHours.includes(hour)) && !activeHours.includes(12),
-  ),
-};
+/** At 2×, a chat app's limit of 1,600 px then leaves at least 1.25 px per point. */
+const MAX_WHOLE_SHEET_HEIGHT = 1280;
+const MAX_SPARE_HEIGHT_FRACTION = 1 / 3;
 
 async function openShareScreen(page, species = getSpecies('lasius-niger')) {
   await openSpeciesSheet(page, species.scientificName);
@@ -41,48 +27,117 @@ async function openShareScreen(page, species = getSpecies('lasius-niger')) {
   return page.getByTestId('exported-sheet').first();
 }
 
-for (const [caseName, species] of Object.entries(CASES)) {
-  test(`the image of ${caseName} is opaque and holds the whole sheet at 2×`, async ({
+/** Runs in the page. The first card is skipped, because its portrait scales with it. */
+function measureColumns(row) {
+  const columns = [...row.children];
+  const cards = columns.flatMap((column) => [...column.children]).slice(1);
+  const heights = cards.map((card) => card.offsetHeight);
+  const columnBottoms = columns.map(
+    ({ lastChild }) => lastChild.offsetTop + lastChild.offsetHeight,
+  );
+  row.style.alignItems = 'flex-start';
+  const spareFractions = cards.map((card, index) => 1 - card.offsetHeight / heights[index]);
+  return { columnBottoms, spareFractions };
+}
+
+test.describe('the whole-sheet layout', () => {
+  // One worker runs these tests in order, on one page.
+  test.describe.configure({ mode: 'default' });
+  let page;
+
+  test.beforeAll(async ({ browser }) => {
+    page = await openPreview(browser);
+  });
+  test.afterAll(() => page.close());
+
+  for (const species of SPECIES_LIST) {
+    test.describe(species.id, () => {
+      let layout;
+
+      test.beforeAll(async () => {
+        const sheet = await openShareScreen(page, species);
+        layout = {
+          text: await sheet.textContent(),
+          height: await sheet.evaluate((element) => element.offsetHeight),
+          ...(await sheet.getByTestId('sheet-columns').evaluate(measureColumns)),
+        };
+        await goBack(page, 2);
+      });
+
+      test('contains every text of its model', () => {
+        const model = buildSheetModel(species, {
+          medium: 'image',
+          hemisphere: 'north',
+          temperatureUnit: 'celsius',
+          palette: PALETTES.light,
+        });
+
+        expect(findMissingTexts({ ...model, ruledLinesTitle: null }, layout.text)).toEqual([]);
+      });
+
+      test(`is at most ${MAX_WHOLE_SHEET_HEIGHT} pt high`, () => {
+        expect(layout.height).toBeLessThanOrEqual(MAX_WHOLE_SHEET_HEIGHT);
+      });
+
+      test('has columns that end within 1 pt of each other', () => {
+        const { columnBottoms } = layout;
+
+        expect(Math.max(...columnBottoms) - Math.min(...columnBottoms)).toBeLessThanOrEqual(1);
+      });
+
+      test('has no card that is more than one third spare height', () => {
+        expect(Math.max(...layout.spareFractions)).toBeLessThanOrEqual(MAX_SPARE_HEIGHT_FRACTION);
+      });
+    });
+  }
+});
+
+for (const [layoutName, width] of [
+  ['Whole sheet', 2260],
+  ['Summary', 780],
+]) {
+  test(`the ${layoutName} image has twice the size of its preview's layout`, async ({
     openApp,
   }) => {
-    const page = await openApp();
-    const sheet = await openShareScreen(page, species);
-    const model = buildSheetModel(species, {
-      medium: 'image',
-      hemisphere: 'north',
-      temperatureUnit: 'celsius',
-      palette: PALETTES.light,
-    });
+    const page = await openApp({ viewport: { width: 320, height: 568 } });
+    const sheet = await openShareScreen(page);
+    await pressControl(page, layoutName, 'radio');
+    await fillField(page, 'Your note', 'Stall 14');
 
     const image = sharp(await downloadSheetImage(page));
 
     const height = 2 * (await sheet.evaluate((element) => element.offsetHeight));
-    const footer = await image
-      .clone()
-      .extract({ left: 0, top: height - 100, width: 780, height: 100 })
-      .toBuffer();
-    expect(await image.metadata()).toMatchObject({ format: 'png', width: 780, height });
-    expect((await image.stats()).isOpaque).toBe(true);
-    expect((await sharp(footer).stats()).entropy).toBeGreaterThan(0);
-    expect(findMissingTexts({ ...model, notesTitle: '' }, await sheet.textContent())).toEqual([]);
+    expect(await image.metadata()).toMatchObject({ format: 'png', width, height });
+  });
+
+  test(`the ${layoutName} preview is entirely visible at 320 × 568`, async ({ openApp }) => {
+    const page = await openApp({ viewport: { width: 320, height: 568 } });
+    const sheet = await openShareScreen(page);
+
+    await pressControl(page, layoutName, 'radio');
+
+    await expect.poll(async () => (await sheet.boundingBox()).height).toBeGreaterThan(150);
+    await expect(sheet).toBeInViewport({ ratio: 0.99 });
   });
 }
 
-for (const [width, deviceScaleFactor] of [
-  [320, 2],
-  [412, 2.625],
-  [440, 3],
-]) {
-  test(`the image is 780 px wide on a ${width} pt screen at ${deviceScaleFactor}×`, async ({
-    openApp,
-  }) => {
-    const page = await openApp({ viewport: { width, height: 700 }, deviceScaleFactor });
-    await openShareScreen(page);
-    await pressControl(page, 'Summary', 'radio');
+test('Zoom in enlarges the preview beyond the screen width', async ({ openApp }) => {
+  const page = await openApp();
+  const sheet = await openShareScreen(page);
 
-    expect((await sharp(await downloadSheetImage(page)).metadata()).width).toBe(780);
-  });
-}
+  await pressControl(page, 'Zoom in');
+
+  await expect.poll(async () => (await sheet.boundingBox()).width).toBeGreaterThan(390);
+});
+
+test('the image is opaque', async ({ openApp }) => {
+  const page = await openApp();
+  await openShareScreen(page);
+
+  const { isOpaque } = await sharp(await downloadSheetImage(page)).stats();
+
+  expect(isOpaque).toBe(true);
+});
 
 for (const [colorScheme, palette] of Object.entries(PALETTES)) {
   test(`the image has the ${colorScheme} background in ${colorScheme} appearance`, async ({
@@ -103,7 +158,9 @@ for (const [colorScheme, palette] of Object.entries(PALETTES)) {
 test('each view with a background has one radius, and a uniform, clipping border or none', async ({
   openApp,
 }) => {
-  const sheet = await openShareScreen(await openApp(), getSpecies('solenopsis-invicta'));
+  const page = await openApp();
+  const sheet = await openShareScreen(page, getSpecies('solenopsis-invicta'));
+  await fillField(page, 'Your note', 'Stall 14');
 
   const styles = await sheet.locator('div').evaluateAll((elements) =>
     elements

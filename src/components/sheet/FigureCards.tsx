@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AxisLabel } from '~/components/ui/AxisLabel';
-import { Card } from '~/components/ui/Card';
 import { FigureView } from '~/components/ui/FigureView';
 import type { ActivitySection, CalendarSection, SizeSection } from '~/lib/sheet/sheetModel';
 
+import { SheetCard } from './SheetCard';
 import { TermText } from './TermText';
 import { TickRow } from './TickRow';
 
@@ -26,18 +26,18 @@ function DescribedFigure({ sentence, children }: DescribedFigureProps): ReactNod
 
 export function ActivityCard({ title, figure, ticks, sentence }: ActivitySection): ReactNode {
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       <DescribedFigure sentence={sentence}>
         <FigureView figure={figure} />
         <TickRow ticks={ticks} />
       </DescribedFigure>
-    </Card>
+    </SheetCard>
   );
 }
 
 export function CalendarCard(calendar: CalendarSection): ReactNode {
   return (
-    <Card title={calendar.title}>
+    <SheetCard title={calendar.title}>
       <DescribedFigure sentence={calendar.sentence}>
         <FigureView figure={calendar.figure} />
         <View className="flex-row">
@@ -51,7 +51,7 @@ export function CalendarCard(calendar: CalendarSection): ReactNode {
       {calendar.flightSentence !== null && (
         <TermText variant="secondary" color="textSecondary" text={calendar.flightSentence} />
       )}
-    </Card>
+    </SheetCard>
   );
 }
 
@@ -63,7 +63,7 @@ export function SizeCard({
   sentence,
 }: SizeSection): ReactNode {
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       <DescribedFigure sentence={sentence}>
         <View className="rounded-xl bg-illustrationBackground">
           <FigureView figure={figure} />
@@ -91,6 +91,6 @@ export function SizeCard({
           ))}
         </View>
       </DescribedFigure>
-    </Card>
+    </SheetCard>
   );
 }

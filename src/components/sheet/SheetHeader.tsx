@@ -3,20 +3,27 @@ import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
 import { Badge } from '~/components/ui/Badge';
-import { FigureView } from '~/components/ui/FigureView';
+import { FigureBackdrop } from '~/components/ui/FigureView';
 import { Notice } from '~/components/ui/Notice';
 import type { SheetHeading } from '~/lib/sheet/sheetModel';
 
-export function SheetHeader(heading: SheetHeading): ReactNode {
+interface SheetHeaderProps {
+  heading: SheetHeading;
+  /** In a column with spare height, the portrait grows by most of it. */
+  minPortraitHeight?: number;
+}
+
+export function SheetHeader({ heading, minPortraitHeight = 210 }: SheetHeaderProps): ReactNode {
   return (
-    <View className="gap-2 pb-0.5">
+    <View className="grow-[6] gap-2 pb-0.5">
       <View
         accessible
         role="img"
         aria-label={heading.portraitLabel}
-        className="rounded-2xl bg-illustrationBackground"
+        className="grow rounded-2xl bg-illustrationBackground"
+        style={{ minHeight: minPortraitHeight }}
       >
-        <FigureView figure={heading.portrait} />
+        <FigureBackdrop figure={heading.portrait} fit="contain" />
       </View>
       <View className="pt-1">
         <AppText role="heading" variant="speciesTitle">

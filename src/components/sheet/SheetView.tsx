@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SheetModel } from '~/lib/sheet/sheetModel';
-import type { ImageLayout } from '~/types/settings';
+import { useSheetModel, useSheetOverview } from '~/hooks/useSheetModel';
+import type { Species } from '~/types/species';
 
 import { ActivityCard, CalendarCard, SizeCard } from './FigureCards';
 import { SheetFooter } from './SheetFooter';
@@ -11,32 +11,34 @@ import { SummaryTiles } from './SummaryTiles';
 import { TermsCard } from './TermsCard';
 import { FoundingStepsCard, LifespanCard, TextCard } from './TextCards';
 
-export interface SheetViewProps {
-  model: SheetModel;
-  layout: ImageLayout;
-}
-
-/** The species sheet, for the screen and for the shared image. */
-export function SheetView({ model, layout }: SheetViewProps): ReactNode {
+function DetailCards({ species }: { species: Species }): ReactNode {
+  const model = useSheetModel(species, 'screen');
   return (
-    <View className="gap-2.5">
-      <SheetHeader {...model.heading} />
-      <SummaryTiles model={model} />
+    <>
       <ActivityCard {...model.activity} />
       <CalendarCard {...model.calendar} />
-      {layout === 'whole' && (
-        <>
-          <TextCard {...model.behavior} />
-          <TextCard {...model.defenses} />
-          <TextCard {...model.foraging} />
-          <FoundingStepsCard {...model.foundingSteps} />
-          <TextCard {...model.feeding} />
-          <LifespanCard {...model.lifespans} />
-          <SizeCard {...model.size} />
-          <TermsCard {...model.terms} />
-        </>
-      )}
+      <TextCard {...model.behavior} />
+      <TextCard {...model.defenses} />
+      <TextCard {...model.foraging} />
+      <FoundingStepsCard {...model.foundingSteps} />
+      <TextCard {...model.feeding} />
+      <LifespanCard {...model.lifespans} />
+      <SizeCard {...model.size} />
+      <TermsCard {...model.terms} />
       <SheetFooter {...model.footer} />
+    </>
+  );
+}
+
+/** The sheet on screen. The cards below the fold are built and mounted after the first frame. */
+export function SheetView({ species }: { species: Species }): ReactNode {
+  const overview = useSheetOverview(species);
+  const isPastFirstFrame = useDeferredValue(true, false);
+  return (
+    <View className="gap-2.5">
+      <SheetHeader heading={overview.heading} />
+      <SummaryTiles overview={overview} />
+      {isPastFirstFrame && <DetailCards species={species} />}
     </View>
   );
 }

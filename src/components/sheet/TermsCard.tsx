@@ -3,16 +3,17 @@ import { View } from 'react-native';
 
 import { DefinitionContext } from '~/components/guides/DefinitionProvider';
 import { AppText } from '~/components/ui/AppText';
-import { Card } from '~/components/ui/Card';
 import { ChipButton, ChipGroup } from '~/components/ui/ChipButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import type { SheetModel } from '~/lib/sheet/sheetModel';
+
+import { SheetCard } from './SheetCard';
 
 /** Chips that open definitions; in an image, where nothing can be tapped, short explanations. */
 export function TermsCard({ title, items }: SheetModel['terms']): ReactNode {
   const showDefinition = use(DefinitionContext);
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       {showDefinition ? (
         <ChipGroup>
           {items.map(({ glossaryId, name }) => (
@@ -33,6 +34,6 @@ export function TermsCard({ title, items }: SheetModel['terms']): ReactNode {
           ))}
         </View>
       )}
-    </Card>
+    </SheetCard>
   );
 }

@@ -2,36 +2,36 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Card } from '~/components/ui/Card';
 import { Divided } from '~/components/ui/Divider';
 import { StepList } from '~/components/ui/StepList';
 import type { SheetModel, TextSection } from '~/lib/sheet/sheetModel';
 
+import { SheetCard } from './SheetCard';
 import { TermText } from './TermText';
 
 export function TextCard({ title, text }: TextSection): ReactNode {
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       <TermText text={text} />
-    </Card>
+    </SheetCard>
   );
 }
 
 export function FoundingStepsCard({ title, steps }: SheetModel['foundingSteps']): ReactNode {
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       <StepList>
         {steps.map((step) => (
           <TermText key={step} text={step} />
         ))}
       </StepList>
-    </Card>
+    </SheetCard>
   );
 }
 
 export function LifespanCard({ title, rows }: SheetModel['lifespans']): ReactNode {
   return (
-    <Card title={title}>
+    <SheetCard title={title}>
       <Divided>
         {rows.map(({ caste, value }) => (
           <View key={caste} accessible className="flex-row flex-wrap justify-between gap-x-3">
@@ -42,6 +42,6 @@ export function LifespanCard({ title, rows }: SheetModel['lifespans']): ReactNod
           </View>
         ))}
       </Divided>
-    </Card>
+    </SheetCard>
   );
 }

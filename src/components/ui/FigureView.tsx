@@ -4,11 +4,22 @@ import { SvgXml } from 'react-native-svg';
 
 import type { Figure } from '~/lib/figures/figure';
 
-/** Stretches `figure` over its parent, behind the parent's other children. */
-export function FigureBackdrop({ figure }: { figure: Figure }): ReactNode {
+interface FigureBackdropProps {
+  figure: Figure;
+  /** `fill` stretches the figure; `contain` centers it at its own aspect ratio. */
+  fit?: 'fill' | 'contain';
+}
+
+/** Draws `figure` over its parent's whole area, behind the parent's other children. */
+export function FigureBackdrop({ figure, fit = 'fill' }: FigureBackdropProps): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
-      <SvgXml xml={figure.svg} width="100%" height="100%" preserveAspectRatio="none" />
+      <SvgXml
+        xml={figure.svg}
+        width="100%"
+        height="100%"
+        preserveAspectRatio={fit === 'fill' ? 'none' : 'xMidYMid meet'}
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ export const sheet = {
   share: 'Share',
   startColony: 'Start colony',
   nativeTo: 'Native to {{regions}}',
+  introducedIn: 'Introduced in {{regions}}',
   pair: '{{first}} and {{last}}',
   queenNumber: {
     single: 'One queen',
@@ -23,6 +24,7 @@ export const sheet = {
     moderate: 'moderate',
     humid: 'humid',
     wet: 'very humid',
+    hint: 'Keep one zone damp',
   },
   colonySize: {
     title: 'Colony size',
@@ -45,6 +47,7 @@ export const sheet = {
     },
     caption: {
       claustral: 'A claustral queen lives on her reserves until her first workers arrive.',
+      fedClaustral: 'She is claustral, but may need a little food before her first workers arrive.',
       semiClaustral: 'A semi-claustral queen forages for her first brood, so she must be fed.',
       parasitic: 'The queen is a social parasite: she needs workers of a host species.',
       fission: 'Fission means that a colony splits, so start with a queen and her workers.',
@@ -66,6 +69,10 @@ export const sheet = {
     optional: 'Optional diapause, a cool winter rest: {{months}} at {{temperature}}',
     flights: 'Nuptial flights {{months}} in its native range',
     flightsExplained: 'Nuptial (mating) flights {{months}} in its native range',
+    nativeHemisphere: {
+      north: '{{sentence}}, in the northern hemisphere',
+      south: '{{sentence}}, in the southern hemisphere',
+    },
     allYear: 'all year',
   },
   section: {
@@ -76,7 +83,8 @@ export const sheet = {
     feeding: 'Feeding',
     lifespans: 'Lifespan by caste',
     terms: 'Terms',
-    notes: 'Notes',
+    note: 'Note',
+    ruledLines: 'Notes',
   },
   size: {
     title: 'Size to scale',
@@ -107,7 +115,6 @@ export const sheet = {
     'sugar-water': '1 part sugar to 3 parts water',
     'beetle-jelly': 'a sweet gel sold for pet beetles',
     fluon: 'a slippery coating that stops escapes',
-    ptfe: 'a slippery plastic, painted on as a barrier',
   },
   footer: {
     description: 'Ant care sheet',
@@ -121,15 +128,19 @@ export const share = {
   format: { image: 'Image', pdf: 'PDF' },
   layout: { whole: 'Whole sheet', summary: 'Summary' },
   description: {
-    whole: 'Sends one PNG, 780 px wide, with every section.',
-    summary: 'Sends one short PNG, 780 px wide. Best for chats.',
-    pdf: 'Sends a two-page A4 PDF, with the ants at life size.',
+    whole: 'Everything in one picture that stays sharp in a chat.',
+    summary: 'The essentials and feeding, to read at a glance.',
+    pdf: 'Two pages to print. The first works alone as a handout.',
   },
-  imagePreview: 'Preview of the image',
-  page: 'Page {{number}}',
+  preview: { image: 'Preview of the image', pdf: 'Preview of the two pages' },
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  note: { label: 'Your note', placeholder: 'Your name or contact details', clear: 'Clear note' },
   action: { image: 'Share image', pdf: 'Share PDF' },
   progress: { image: 'Creating image…', pdf: 'Creating PDF…' },
-  failed: 'Could not create file',
-  unavailable: 'Sharing is not available on this device',
-  notOpened: 'Could not open sharing. Try again.',
+  error: {
+    checkSharing: 'Sharing is not available on this device',
+    createSheetFile: 'Could not create file',
+    shareSheetFile: 'Could not open sharing. Try again.',
+  },
 };

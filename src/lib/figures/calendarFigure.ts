@@ -1,15 +1,17 @@
 import type { Palette } from '~/theme/colors';
+import { ACTIVITY_COLORS } from '~/theme/figureColors';
 
 import { mixColors } from './colorMath';
 import { createFigure, roundCoordinate, type Figure } from './figure';
 import { buildEllipsePath, repeatPath, type Transform } from './pathData';
-import { renderStroke } from './svgElements';
+import { renderOutlinedFill, renderStroke } from './svgElements';
 
 const HEIGHT = 32;
 const CELL_GAP = 3;
 const MONTH_COUNT = 12;
 const SNOWFLAKE_ARM = 'M0,0L0,-7.5M-2.2,-6.2L0,-4L2.2,-6.2';
-const SUN_RAY = 'M0,-4.8L0,-6.2';
+const SUN_RAY = 'M0,-5.4L0,-7.8';
+const ICON_STROKE_WIDTH = 1.2;
 
 export interface CalendarOptions {
   /** Months 1–12, already shifted to the keeper's hemisphere. */
@@ -29,29 +31,35 @@ function repeatAroundCenter(pathData: string, centerX: number, count: number): s
   return repeatPath(pathData, transforms);
 }
 
-function getCellColors(month: number, options: CalendarOptions): { fill: string; icon: string } {
-  const { palette } = options;
-  if (!options.diapauseMonths.includes(month)) {
-    const icon = mixColors(palette.textSecondary, palette.surfaceSecondary, 0.45);
-    return { fill: palette.surfaceSecondary, icon };
-  }
-  return options.isOptional
-    ? { fill: mixColors(palette.diapause, palette.surface, 0.72), icon: palette.diapause }
-    : { fill: palette.diapause, icon: palette.surface };
+function renderCell(centerX: number, fill: string, { width }: CalendarOptions): string {
+  const cellWidth = roundCoordinate(width / MONTH_COUNT - CELL_GAP);
+  return `<rect x="${roundCoordinate(centerX - cellWidth / 2)}" width="${cellWidth}" height="${HEIGHT}" rx="7" fill="${fill}"/>`;
+}
+
+function renderActiveMonth(centerX: number, options: CalendarOptions): string {
+  const { warning, warningSoft } = options.palette;
+  const sun =
+    repeatAroundCenter(SUN_RAY, centerX, 8) + buildEllipsePath(centerX, HEIGHT / 2, 3.6, 3.6);
+  return (
+    renderCell(centerX, mixColors(warningSoft, ACTIVITY_COLORS.sun, 0.12), options) +
+    renderOutlinedFill(sun, ACTIVITY_COLORS.sun, warning, ICON_STROKE_WIDTH)
+  );
+}
+
+function renderDiapauseMonth(centerX: number, options: CalendarOptions): string {
+  const { diapause, surface } = options.palette;
+  const [fill, iconColor] = options.isOptional
+    ? [mixColors(diapause, surface, 0.72), diapause]
+    : [diapause, surface];
+  const snowflake = repeatAroundCenter(SNOWFLAKE_ARM, centerX, 6);
+  return renderCell(centerX, fill, options) + renderStroke(snowflake, iconColor, ICON_STROKE_WIDTH);
 }
 
 function renderMonth(month: number, options: CalendarOptions): string {
-  const columnWidth = options.width / MONTH_COUNT;
-  const centerX = (month - 0.5) * columnWidth;
-  const cellWidth = roundCoordinate(columnWidth - CELL_GAP);
-  const colors = getCellColors(month, options);
-  const icon = options.diapauseMonths.includes(month)
-    ? repeatAroundCenter(SNOWFLAKE_ARM, centerX, 6)
-    : repeatAroundCenter(SUN_RAY, centerX, 8) + buildEllipsePath(centerX, HEIGHT / 2, 2.6, 2.6);
-  return (
-    `<rect x="${roundCoordinate(centerX - cellWidth / 2)}" width="${cellWidth}" height="${HEIGHT}" rx="7" fill="${colors.fill}"/>` +
-    renderStroke(icon, colors.icon, 1.2)
-  );
+  const centerX = ((month - 0.5) * options.width) / MONTH_COUNT;
+  return options.diapauseMonths.includes(month)
+    ? renderDiapauseMonth(centerX, options)
+    : renderActiveMonth(centerX, options);
 }
 
 /** Twelve equal columns: a snowflake for a month of diapause and a sun for an active month. */

@@ -18,6 +18,14 @@ export function createFigure(width: number, height: number, content: string): Fi
   return { svg, width, height };
 }
 
+/** Prefixes every id and reference, so that one document can hold several copies of `figure`. */
+export function prefixFigureIds(figure: Figure, idPrefix: string): Figure {
+  const svg = figure.svg
+    .replaceAll(' id="', ` id="${idPrefix}-`)
+    .replaceAll('url(#', `url(#${idPrefix}-`);
+  return { ...figure, svg };
+}
+
 /** Rounds to two decimals, which keeps the markup short. */
 export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;

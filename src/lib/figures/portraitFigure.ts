@@ -55,5 +55,5 @@ export function buildPortraitFigure(portrait: Portrait, options: PortraitOptions
     width / 2 - (bounds.left + bounds.width / 2) * scale,
     height / 2 - (bounds.top + bounds.height / 2) * scale,
   ];
-  return createFigure(width, height, positionAnt(drawing, origin, scale, rotation));
+  return createFigure(width, height, positionAnt(drawing.markup, origin, scale, rotation));
 }

@@ -1,48 +1,49 @@
-import { SCALE_COLORS } from '~/theme/figureColors';
+import type { Palette } from '~/theme/colors';
 
 import { mixColors } from './colorMath';
-import { createFigure, roundCoordinate, type Figure, type FigureStyle } from './figure';
-import { renderHorizontalGradient } from './horizontalGradient';
+import { createFigure, roundCoordinate, type Figure } from './figure';
+import { renderStroke } from './svgElements';
 
 export interface NumberRange {
   min: number;
   max: number;
 }
 
+export interface RangeScale {
+  domain: NumberRange;
+  /** The number of intervals between tick marks. It is even, so that one mark is central. */
+  intervalCount: number;
+  bandColor: string;
+}
+
 const WIDTH = 144;
-const HEIGHT = 14;
-const MARKER_STROKE_WIDTH = 1.5;
-const MIN_MARKER_WIDTH = 4;
-/** The fraction of the card's color in the part of the scale outside the range. */
-const TRACK_TINT = 0.5;
+const HEIGHT = 15;
+const BAR_HEIGHT = 10;
+const MIN_BAND_WIDTH = 4;
+const TICK_WIDTH = 1;
+const MINOR_TICK_LENGTH = 2;
+const MAJOR_TICK_LENGTH = 4.5;
 
-/** Marks `range` on a bar that spans `domain`. */
-export function buildRangeFigure(
-  scaleName: keyof typeof SCALE_COLORS,
-  range: NumberRange,
-  domain: NumberRange,
-  { palette, idPrefix }: FigureStyle,
-): Figure {
-  const toX = (value: number): number => {
-    const x = ((value - domain.min) / (domain.max - domain.min)) * WIDTH;
-    return Math.min(Math.max(x, MARKER_STROKE_WIDTH / 2), WIDTH - MARKER_STROKE_WIDTH / 2);
-  };
-  const renderGradient = (id: string, tint: number): string =>
-    renderHorizontalGradient(
-      id,
-      WIDTH,
-      SCALE_COLORS[scaleName].map((color, index, colors) => [
-        index / (colors.length - 1),
-        mixColors(color, palette.surface, tint),
-      ]),
-    );
+/** The marks at the ends and the center are longer, because those have labels. */
+function buildTickPath(intervalCount: number): string {
+  return Array.from({ length: intervalCount + 1 }, (_, index) => {
+    const x = TICK_WIDTH / 2 + ((WIDTH - TICK_WIDTH) * index) / intervalCount;
+    const length = index % (intervalCount / 2) === 0 ? MAJOR_TICK_LENGTH : MINOR_TICK_LENGTH;
+    return `M${roundCoordinate(x)} ${BAR_HEIGHT}v${length}`;
+  }).join('');
+}
 
-  const markerX = roundCoordinate(toX(range.min));
-  const markerWidth = roundCoordinate(Math.max(toX(range.max) - markerX, MIN_MARKER_WIDTH));
+/** Draws `range` as a flat band on a gray, ruled scale. */
+export function buildRangeFigure(range: NumberRange, scale: RangeScale, palette: Palette): Figure {
+  const { domain, intervalCount, bandColor } = scale;
+  const unitWidth = WIDTH / (domain.max - domain.min);
+  const bandX = roundCoordinate((range.min - domain.min) * unitWidth);
+  const bandWidth = roundCoordinate(Math.max((range.max - range.min) * unitWidth, MIN_BAND_WIDTH));
+  const tickColor = mixColors(palette.border, palette.textSecondary, 0.5);
   const layers = [
-    `<defs>${renderGradient(`${idPrefix}-track`, TRACK_TINT)}${renderGradient(`${idPrefix}-marker`, 0)}</defs>`,
-    `<rect y="3.5" width="${WIDTH}" height="7" rx="3.5" fill="url(#${idPrefix}-track)"/>`,
-    `<rect x="${markerX}" y="1" width="${markerWidth}" height="12" rx="4" fill="url(#${idPrefix}-marker)" stroke="${palette.text}" stroke-width="${MARKER_STROKE_WIDTH}"/>`,
+    renderStroke(buildTickPath(intervalCount), tickColor, TICK_WIDTH),
+    `<rect width="${WIDTH}" height="${BAR_HEIGHT}" fill="${palette.border}"/>`,
+    `<rect x="${bandX}" width="${bandWidth}" height="${BAR_HEIGHT}" fill="${bandColor}"/>`,
   ];
   return createFigure(WIDTH, HEIGHT, layers.join(''));
 }

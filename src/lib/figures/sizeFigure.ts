@@ -3,10 +3,9 @@ import type { Caste, Species } from '~/types/species';
 import { deriveGamergate, deriveMale, deriveQueen, deriveWorker } from './ant/anatomy';
 import type { Anatomy } from './ant/anatomy';
 import { drawAnt, measureAnt, positionAnt } from './ant/drawAnt';
-import type { AntDrawing } from './ant/drawAnt';
 import { SPECIMEN_POSE } from './ant/pose';
-import { createFigure, roundCoordinate } from './figure';
-import type { Figure } from './figure';
+import { createFigure, prefixFigureIds, roundCoordinate, type Figure } from './figure';
+import { memoizeByIdentity } from './memoizeByIdentity';
 
 /** All positions are in viewBox units. */
 export interface SizeFigure extends Figure {
@@ -27,7 +26,7 @@ export interface SizeFigureOptions {
 
 /** One ant, with the size of its whole drawing in millimeters. */
 interface SpecimenDrawing {
-  drawing: AntDrawing;
+  markup: string;
   mmPerAntUnit: number;
   topMm: number;
   widthMm: number;
@@ -51,13 +50,23 @@ function createSpecimen(anatomy: Anatomy, lengthMm: number, idPrefix: string): S
   const mmPerAntUnit = lengthMm / drawing.bodyBounds.height;
   const { top, width, height } = measureAnt(drawing, 0);
   return {
-    drawing,
+    markup: drawing.markup,
     mmPerAntUnit,
     topMm: top * mmPerAntUnit,
     widthMm: width * mmPerAntUnit * COLUMN_WIDTH_RATIO,
     heightMm: height * mmPerAntUnit,
   };
 }
+
+/** Draws the three castes once per species. */
+const getSpecimens = memoizeByIdentity(({ portrait, sizesMm, queenNumber }: Species) => {
+  const queen = queenNumber === 'queenless' ? deriveGamergate(portrait) : deriveQueen(portrait);
+  return [
+    createSpecimen(queen, sizesMm.queen, 'queen'),
+    createSpecimen(deriveWorker(portrait), sizesMm.worker, 'worker'),
+    createSpecimen(deriveMale(portrait), sizesMm.male, 'male'),
+  ];
+});
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -100,32 +109,24 @@ function drawScaleBar({ x, y, length }: SizeFigure['scaleBar'], color: string): 
 }
 
 /** Draws the queen, a worker and a male head-up at one scale, above a 1 cm bar. */
-export function buildSizeFigure(
-  species: Pick<Species, 'portrait' | 'sizesMm' | 'queenNumber'>,
-  options: SizeFigureOptions,
-): SizeFigure {
-  const { portrait, sizesMm, queenNumber } = species;
+export function buildSizeFigure(species: Species, options: SizeFigureOptions): SizeFigure {
   const { width, idPrefix, barColor } = options;
-  const queen = queenNumber === 'queenless' ? deriveGamergate(portrait) : deriveQueen(portrait);
-  const specimens = [
-    createSpecimen(queen, sizesMm.queen, `${idPrefix}-queen`),
-    createSpecimen(deriveWorker(portrait), sizesMm.worker, `${idPrefix}-worker`),
-    createSpecimen(deriveMale(portrait), sizesMm.male, `${idPrefix}-male`),
-  ];
+  const specimens = getSpecimens(species);
 
   const unitsPerMm = options.unitsPerMm ?? getLargestScale(specimens, width);
   const centers = getColumnCenters(specimens, width, unitsPerMm);
   const antHeights = specimens.map(({ heightMm }) => heightMm * unitsPerMm);
   const rowHeight = Math.round(Math.max(MIN_ANT_ROW_HEIGHT, ...antHeights));
-  const ants = specimens.map(({ drawing, mmPerAntUnit, topMm }, index) => {
+  const ants = specimens.map(({ markup, mmPerAntUnit, topMm }, index) => {
     const y = TOP_MARGIN + (rowHeight - antHeights[index]) / 2 - topMm * unitsPerMm;
-    return positionAnt(drawing, [centers[index], y], mmPerAntUnit * unitsPerMm, 0);
+    return positionAnt(markup, [centers[index], y], mmPerAntUnit * unitsPerMm, 0);
   });
 
   const height = TOP_MARGIN + rowHeight + BAR_ROW_HEIGHT;
   const scaleBar = { x: BAR_X, y: height - 10, length: BAR_LENGTH_MM * unitsPerMm };
+  const figure = createFigure(width, height, ants.join('') + drawScaleBar(scaleBar, barColor));
   return {
-    ...createFigure(width, height, ants.join('') + drawScaleBar(scaleBar, barColor)),
+    ...prefixFigureIds(figure, idPrefix),
     casteCenters: { queen: centers[0], worker: centers[1], male: centers[2] },
     scaleBar,
   };

@@ -1,8 +1,10 @@
 import { getSpecies } from '~/lib/catalog/catalog';
+import * as antDrawing from '~/lib/figures/ant/drawAnt';
 import { PALETTES } from '~/theme/colors';
 
-import { buildSheetModel } from './buildSheetModel';
+import { buildSheetModel, buildSheetOverview } from './buildSheetModel';
 
+const MEDIA = ['screen', 'image', 'pdf'];
 const SCREEN_OPTIONS = {
   medium: 'screen',
   hemisphere: 'north',
@@ -66,6 +68,26 @@ describe('calendar', () => {
 
   test('flight months are not shifted in the south', () => {
     expect(buildModel({}, { hemisphere: 'south' }).calendar.flightSentence).toBe(
+      'Nuptial flights Jul–Aug in its native range, in the northern hemisphere',
+    );
+  });
+
+  test.each([
+    [['SouthAmerica'], [], 'southern'],
+    [['NorthAmerica', 'SouthAmerica'], ['NorthAmerica'], 'southern'],
+    [['NorthAmerica', 'SouthAmerica'], [], 'northern'],
+    [['Europe', 'SouthAmerica'], ['SouthAmerica'], 'northern'],
+  ])(
+    'regions %j with introducedRegions %j have %s flights',
+    (regions, introducedRegions, hemisphere) => {
+      expect(buildModel({ regions, introducedRegions }).calendar.flightSentence).toContain(
+        `${hemisphere} hemisphere`,
+      );
+    },
+  );
+
+  test('the flight sentence names no hemisphere without a diapause', () => {
+    expect(buildModel({ diapauseRequirement: 'none' }).calendar.flightSentence).toBe(
       'Nuptial flights Jul–Aug in its native range',
     );
   });
@@ -100,6 +122,64 @@ test.each([
   [{ stingSeverity: 'severe', legalNote: 'Banned.' }, ['Dangerous sting', 'Restricted']],
 ])('%j gives the warnings %j', (overrides, expectedLabels) => {
   expect(buildModel(overrides).heading.warnings.map(({ label }) => label)).toEqual(expectedLabels);
+});
+
+test.each([
+  [[], ['Native to Europe, Asia and North America']],
+  [
+    ['Asia', 'NorthAmerica'],
+    ['Native to Europe', 'Introduced in Asia and North America'],
+  ],
+])('introducedRegions %j give the badges %j', (introducedRegions, expectedLabels) => {
+  const { badges } = buildModel({
+    regions: ['Europe', 'Asia', 'NorthAmerica'],
+    introducedRegions,
+  }).heading;
+
+  expect(badges.slice(2).map(({ label }) => label)).toEqual(expectedLabels);
+});
+
+test.each(['painful', 'severe'])(
+  'the warning for a %s sting has the emergency line',
+  (stingSeverity) => {
+    expect(buildModel({ stingSeverity }).heading.warnings[0].detail).toContain(
+      'Call emergency services',
+    );
+  },
+);
+
+test.each([
+  [false, 'lives on her reserves'],
+  [true, 'may need a little food'],
+])('a claustral queen with isFedWhileFounding %s "%s"', (isFedWhileFounding, expectedText) => {
+  expect(buildModel({ isFedWhileFounding }).founding.caption).toContain(expectedText);
+});
+
+describe('drawing cache', () => {
+  const drawAntSpy = jest.spyOn(antDrawing, 'drawAnt');
+
+  test('buildSheetOverview draws only the portrait', () => {
+    buildSheetOverview({ ...SPECIES }, SCREEN_OPTIONS);
+
+    expect(drawAntSpy).toHaveBeenCalledTimes(1);
+  });
+
+  test('the three media of one species share four drawings', () => {
+    const species = { ...SPECIES };
+
+    for (const medium of MEDIA) buildSheetModel(species, { ...SCREEN_OPTIONS, medium });
+
+    expect(drawAntSpy).toHaveBeenCalledTimes(4);
+  });
+
+  test('the three media share no SVG id', () => {
+    const ids = MEDIA.flatMap((medium) => {
+      const { heading, size } = buildSheetModel(SPECIES, { ...SCREEN_OPTIONS, medium });
+      return (heading.portrait.svg + size.figure.svg).match(/ id="[^"]+"/g);
+    });
+
+    expect([...new Set(ids)]).toEqual(ids);
+  });
 });
 
 test('fileName keeps only letters and digits of the name', () => {

@@ -1,12 +1,10 @@
 import { t } from '~/i18n';
-import { getDifficultyBadge, getSpeciesWarnings } from '~/lib/catalog/badges';
-import { buildPortraitFigure } from '~/lib/figures/portraitFigure';
 import type { Species } from '~/types/species';
 
-import { getFigureSizes, getFigureStyle } from './figureOptions';
 import { buildActivitySection, buildCalendarSection, buildSizeSection } from './figureSections';
-import { formatList, getCasteName } from './formatting';
-import type { SheetHeading, SheetModel, SheetOptions } from './sheetModel';
+import { getCasteName } from './formatting';
+import { buildHeading } from './heading';
+import type { SheetModel, SheetOptions, SheetOverview } from './sheetModel';
 import { findSheetTerms } from './terms';
 import {
   buildColonySizeTile,
@@ -16,44 +14,37 @@ import {
   buildTemperatureTile,
 } from './tiles';
 
-function buildHeading(species: Species, options: SheetOptions): SheetHeading {
-  const regions = formatList(species.regions.map((region) => t(`catalog.region.${region}`)));
+export function buildSheetOverview(species: Species, options: SheetOptions): SheetOverview {
   return {
-    scientificName: species.scientificName,
-    subtitle: `${species.commonName} · ${species.subfamily}`,
-    portrait: buildPortraitFigure(species.portrait, {
-      ...getFigureSizes(options).portrait,
-      ...getFigureStyle(options, 'portrait'),
-    }),
-    portraitLabel: t('sheet.portrait', { name: species.scientificName }),
-    warnings: getSpeciesWarnings(species),
-    badges: [
-      getDifficultyBadge(species),
-      { label: t('sheet.nativeTo', { regions }), tone: 'neutral' },
-      { label: t(`sheet.queenNumber.${species.queenNumber}`), tone: 'neutral' },
-    ],
+    heading: buildHeading(species, options),
+    temperature: buildTemperatureTile(species, options),
+    humidity: buildHumidityTile(species, options),
+    colonySize: buildColonySizeTile(species),
+    queenLifespan: buildQueenLifespanTile(species),
+    founding: buildFoundingTile(species),
   };
 }
 
 export function buildSheetModel(species: Species, options: SheetOptions): SheetModel {
   const { behavior, defenses, foraging, feeding, foundingSteps } = species;
   const documentTitle = t('sheet.documentTitle', { name: species.scientificName });
-  const founding = buildFoundingTile(species);
+  const overview = buildSheetOverview(species, options);
   const calendar = buildCalendarSection(species, options);
-  const prose = [founding.caption, calendar.sentence, calendar.flightSentence ?? ''].concat(
-    [behavior, defenses, foraging, feeding],
-    foundingSteps,
-  );
+  const bodyTexts = [
+    overview.founding.caption,
+    calendar.sentence,
+    calendar.flightSentence ?? '',
+    behavior,
+    defenses,
+    foraging,
+    feeding,
+    ...foundingSteps,
+  ];
 
   return {
+    ...overview,
     documentTitle,
     fileName: (documentTitle.match(/[a-z0-9]+/gi) ?? []).join('-'),
-    heading: buildHeading(species, options),
-    temperature: buildTemperatureTile(species, options),
-    humidity: buildHumidityTile(species, options),
-    colonySize: buildColonySizeTile(species),
-    queenLifespan: buildQueenLifespanTile(species),
-    founding,
     activity: buildActivitySection(species, options),
     calendar,
     behavior: { title: t('sheet.section.behavior'), text: behavior },
@@ -69,8 +60,9 @@ export function buildSheetModel(species: Species, options: SheetOptions): SheetM
       })),
     },
     size: buildSizeSection(species, options),
-    terms: { title: t('sheet.section.terms'), items: findSheetTerms(prose) },
-    notesTitle: t('sheet.section.notes'),
+    terms: { title: t('sheet.section.terms'), items: findSheetTerms(bodyTexts) },
+    note: null,
+    ruledLinesTitle: t('sheet.section.ruledLines'),
     footer: {
       appName: t('common.appName'),
       description: t('sheet.footer.description'),

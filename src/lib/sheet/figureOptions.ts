@@ -2,31 +2,27 @@ import type { FigureStyle } from '~/lib/figures/figure';
 
 import type { SheetOptions } from './sheetModel';
 
-/** The width of the shared image, in points. Its pixel width is IMAGE_SCALE times that. */
-export const IMAGE_WIDTH = 390;
+/** The shared image's pixels per point. */
 export const IMAGE_SCALE = 2;
 
 const CSS_PIXELS_PER_MM = 96 / 25.4;
 
 interface FigureSizes {
-  portrait: { width: number; height: number };
   /** The width of the activity strip and the calendar. */
   stripWidth: number;
   size: { width: number; unitsPerMm?: number };
 }
 
-/** In points at IMAGE_WIDTH. On a narrower or wider phone the figures scale. */
+/** In points on a screen 390 pt wide. At another width the figures scale. */
 const VIEW_SIZES: FigureSizes = {
-  portrait: { width: 358, height: 210 },
   stripWidth: 326,
   size: { width: 326 },
 };
 
 /** In CSS pixels. The PDF draws the size figure unscaled, which makes it life size. */
 const PDF_SIZES: FigureSizes = {
-  portrait: { width: 480, height: 280 },
-  stripWidth: 660,
-  size: { width: 420, unitsPerMm: CSS_PIXELS_PER_MM },
+  stripWidth: 690,
+  size: { width: 452, unitsPerMm: CSS_PIXELS_PER_MM },
 };
 
 export function getFigureSizes({ medium }: SheetOptions): FigureSizes {

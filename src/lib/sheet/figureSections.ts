@@ -6,6 +6,7 @@ import { joinQuantities } from '~/lib/text/joinQuantities';
 import { groupCyclicValues } from '~/lib/time/cyclicRanges';
 import { shiftMonth } from '~/lib/time/seasons';
 import { CASTES, type Species } from '~/types/species';
+import type { Hemisphere } from '~/types/time';
 
 import { getFigureSizes, getFigureStyle } from './figureOptions';
 import {
@@ -18,6 +19,7 @@ import {
   getOtherUnit,
   MONTH_NAMES,
 } from './formatting';
+import { listNativeRegions } from './heading';
 import type { ActivitySection, CalendarSection, SheetOptions, SizeSection } from './sheetModel';
 
 function describeActivity(activeHours: readonly number[]): string {
@@ -56,12 +58,20 @@ function describeDiapause(species: Species, months: number[], options: SheetOpti
   });
 }
 
-function describeFlights({ nuptialFlightMonths }: Species, options: SheetOptions): string | null {
-  if (nuptialFlightMonths.length === 0) return null;
-  const months = formatMonths(nuptialFlightMonths);
-  return t(`sheet.calendar.${options.medium === 'screen' ? 'flights' : 'flightsExplained'}`, {
-    months,
+function getNativeHemisphere(species: Species): Hemisphere {
+  return listNativeRegions(species).every((region) => region === 'SouthAmerica')
+    ? 'south'
+    : 'north';
+}
+
+/** Flight months are never shifted, so beside a diapause the sentence names their hemisphere. */
+function describeFlights(species: Species, { medium }: SheetOptions): string | null {
+  if (species.nuptialFlightMonths.length === 0) return null;
+  const sentence = t(`sheet.calendar.${medium === 'screen' ? 'flights' : 'flightsExplained'}`, {
+    months: formatMonths(species.nuptialFlightMonths),
   });
+  if (species.diapauseRequirement === 'none') return sentence;
+  return t(`sheet.calendar.nativeHemisphere.${getNativeHemisphere(species)}`, { sentence });
 }
 
 export function buildCalendarSection(species: Species, options: SheetOptions): CalendarSection {

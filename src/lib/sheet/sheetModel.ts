@@ -26,7 +26,7 @@ export interface SheetTile {
   value: string;
   caption: string;
   /** Each row of ticks is evenly spaced from one end of the figure to the other. */
-  scale?: { figure: Figure; tickRows: string[][] };
+  scale?: { figure: Figure; tickRows: string[][]; hint?: string };
 }
 
 export interface ActivitySection {
@@ -64,17 +64,21 @@ export interface SheetTerm {
   explanation: string;
 }
 
-/** Every value, sentence and figure of a species sheet. Renderers only lay it out. */
-export interface SheetModel {
-  documentTitle: string;
-  /** Without an extension. */
-  fileName: string;
+/** The part of a sheet that is above the fold on a phone. */
+export interface SheetOverview {
   heading: SheetHeading;
   temperature: SheetTile;
   humidity: SheetTile;
   colonySize: SheetTile;
   queenLifespan: SheetTile;
   founding: SheetTile;
+}
+
+/** Every value, sentence and figure of a species sheet. Renderers only lay it out. */
+export interface SheetModel extends SheetOverview {
+  documentTitle: string;
+  /** Without an extension. */
+  fileName: string;
   activity: ActivitySection;
   calendar: CalendarSection;
   behavior: TextSection;
@@ -85,6 +89,8 @@ export interface SheetModel {
   lifespans: { title: string; rows: { caste: string; value: string }[] };
   size: SizeSection;
   terms: { title: string; items: SheetTerm[] };
-  notesTitle: string;
+  /** The sender's own text; see `addSheetNote`. */
+  note: TextSection | null;
+  ruledLinesTitle: string;
   footer: { appName: string; description: string; notice: string };
 }

@@ -20,7 +20,6 @@ const TERM_PATTERNS = {
   nanitic: 'nanitics?',
   'nuptial-flight': 'nuptial flights?',
   outworld: 'outworlds?',
-  ptfe: 'ptfe',
   replete: 'repletes?',
   'semi-claustral': 'semi-claustral(?:ly)?',
   'social-parasite': 'social parasites?',

@@ -1,14 +1,22 @@
 import { t } from '~/i18n';
-import { buildRangeFigure, type NumberRange } from '~/lib/figures/rangeFigure';
+import { buildRangeFigure, type NumberRange, type RangeScale } from '~/lib/figures/rangeFigure';
 import { formatInteger } from '~/lib/text/formatInteger';
+import { RANGE_COLORS } from '~/theme/figureColors';
 import type { Species } from '~/types/species';
 
-import { getFigureStyle } from './figureOptions';
 import { formatRange, formatTemperatureRange, getCasteName, getOtherUnit } from './formatting';
 import type { SheetOptions, SheetTile } from './sheetModel';
 
-const TEMPERATURE_DOMAIN_C = { min: 10, max: 40 };
-const HUMIDITY_DOMAIN_PCT = { min: 0, max: 100 };
+const CELSIUS_SCALE: RangeScale = {
+  domain: { min: 10, max: 40 },
+  intervalCount: 6,
+  bandColor: RANGE_COLORS.temperature,
+};
+const HUMIDITY_SCALE: RangeScale = {
+  domain: { min: 0, max: 100 },
+  intervalCount: 10,
+  bandColor: RANGE_COLORS.humidity,
+};
 const ONE_MILLION = 1_000_000;
 
 function getTickValues({ min, max }: NumberRange): number[] {
@@ -27,14 +35,9 @@ export function buildTemperatureTile(species: Species, options: SheetOptions): S
       ? t('sheet.temperature.convertedCaption', { range: formatTemperatureRange(range, otherUnit) })
       : t('sheet.temperature.caption'),
     scale: {
-      figure: buildRangeFigure(
-        'temperature',
-        range,
-        TEMPERATURE_DOMAIN_C,
-        getFigureStyle(options, 'temperature'),
-      ),
+      figure: buildRangeFigure(range, CELSIUS_SCALE, options.palette),
       tickRows: (isExport ? [unit, otherUnit] : [unit]).map((tickUnit) =>
-        getTickValues(TEMPERATURE_DOMAIN_C).map((celsius) =>
+        getTickValues(CELSIUS_SCALE.domain).map((celsius) =>
           formatTemperatureRange({ min: celsius, max: celsius }, tickUnit),
         ),
       ),
@@ -56,13 +59,9 @@ export function buildHumidityTile(species: Species, options: SheetOptions): Shee
     value: `${formatRange(range)}%`,
     caption: t(`sheet.humidity.${getHumidityLevel(species)}`),
     scale: {
-      figure: buildRangeFigure(
-        'humidity',
-        range,
-        HUMIDITY_DOMAIN_PCT,
-        getFigureStyle(options, 'humidity'),
-      ),
-      tickRows: [getTickValues(HUMIDITY_DOMAIN_PCT).map((percentage) => `${percentage}%`)],
+      figure: buildRangeFigure(range, HUMIDITY_SCALE, options.palette),
+      tickRows: [getTickValues(HUMIDITY_SCALE.domain).map((percentage) => `${percentage}%`)],
+      hint: t('sheet.humidity.hint'),
     },
   };
 }
@@ -86,10 +85,16 @@ export function buildQueenLifespanTile(species: Species): SheetTile {
   };
 }
 
-export function buildFoundingTile({ foundingType, queenNumber, growsFungus }: Species): SheetTile {
-  const caption = t(
-    `sheet.founding.caption.${queenNumber === 'queenless' ? queenNumber : foundingType}`,
-  );
+function describeFounding({ foundingType, queenNumber, isFedWhileFounding }: Species): string {
+  if (queenNumber === 'queenless') return t('sheet.founding.caption.queenless');
+  if (foundingType === 'claustral' && isFedWhileFounding)
+    return t('sheet.founding.caption.fedClaustral');
+  return t(`sheet.founding.caption.${foundingType}`);
+}
+
+export function buildFoundingTile(species: Species): SheetTile {
+  const { foundingType, growsFungus } = species;
+  const caption = describeFounding(species);
   return {
     title: t('sheet.founding.title'),
     value: t(`sheet.founding.type.${foundingType}`),

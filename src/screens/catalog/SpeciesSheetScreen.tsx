@@ -8,36 +8,32 @@ import { BottomBar } from '~/components/ui/BottomBar';
 import { Button } from '~/components/ui/Button';
 import { StackScreen } from '~/components/ui/Screen';
 import { useScrollTitle } from '~/hooks/useScrollTitle';
-import { useSheetModel } from '~/hooks/useSheetModel';
 import { useTrackedVisit } from '~/hooks/useTrackedVisit';
 import { t } from '~/i18n';
 import { getSpecies } from '~/lib/catalog/catalog';
 import type { StackScreenProps } from '~/navigation/routes';
 
-/** Under the portrait. */
-const NAME_OFFSET = 250;
+/** The scroll offset at which the name under the portrait leaves the viewport. */
+const TITLE_SCROLL_THRESHOLD = 250;
 
 export function SpeciesSheetScreen({
   route,
   navigation,
 }: StackScreenProps<'SpeciesSheet'>): ReactNode {
   const { speciesId } = route.params;
-  const model = useSheetModel(speciesId, 'screen');
-  const { title, onScroll } = useScrollTitle(model.heading.scientificName, NAME_OFFSET);
+  const species = getSpecies(speciesId);
+  const { title, onScroll } = useScrollTitle(species.scientificName, TITLE_SCROLL_THRESHOLD);
   useTrackedVisit('sheet_opened');
 
   return (
     <DefinitionProvider>
-      <StackScreen
-        title={title}
-        accessory={<FavoriteToggle species={getSpecies(speciesId)} hasDisc />}
-      >
+      <StackScreen title={title} accessory={<FavoriteToggle species={species} hasDisc />}>
         <ScrollView
           onScroll={onScroll}
           scrollEventThrottle={16}
           contentContainerClassName="px-4 pb-4"
         >
-          <SheetView model={model} layout="whole" />
+          <SheetView species={species} />
         </ScrollView>
         <BottomBar>
           <Button

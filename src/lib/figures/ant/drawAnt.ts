@@ -77,14 +77,14 @@ export function measureAnt({ extremities }: AntDrawing, rotation: number): Bound
   };
 }
 
-/** Returns the markup in figure coordinates, with the ant's neck at `origin`. */
+/** Transforms a drawing's `markup` to figure coordinates, with the ant's neck at `origin`. */
 export function positionAnt(
-  drawing: AntDrawing,
+  markup: string,
   origin: Point,
   scale: number,
   rotation: number,
 ): string {
   const translation = `${roundCoordinate(origin[0])} ${roundCoordinate(origin[1])}`;
   const transform = `translate(${translation}) scale(${scale.toPrecision(4)}) rotate(${rotation})`;
-  return `<g transform="${transform}" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round">${drawing.markup}</g>`;
+  return `<g transform="${transform}" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round">${markup}</g>`;
 }

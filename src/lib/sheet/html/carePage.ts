@@ -1,43 +1,70 @@
-import type { SheetModel, TextSection } from '../sheetModel';
+import type { SheetModel, SizeSection } from '../sheetModel';
+import { renderCenteredLabel, renderFigure, renderTextSection } from './elements';
 import { html, type Markup } from './markup';
 
-/** More than fit: the notes take the height that the text leaves, and hide the other lines. */
-const RULED_LINE_COUNT = 24;
-
-function renderTextSection({ title, text }: TextSection): Markup {
-  return html`<h2>${title}</h2>
-    <p>${text}</p>`;
-}
+/** An upper bound: the page shows only the lines that fit its spare height. */
+export const MAX_RULED_LINE_COUNT = 16;
 
 function renderFoundingSteps({ title, steps }: SheetModel['foundingSteps']): Markup {
   const items = steps.map(
     (step, index) => html`<li><b class="tone-accent">${index + 1}</b><span>${step}</span></li>`,
   );
-  return html`<h2>${title}</h2>
+  return html`<section>
+    <h2>${title}</h2>
     <ol class="steps">
       ${items}
-    </ol>`;
+    </ol>
+  </section>`;
 }
 
 function renderTerms({ title, items }: SheetModel['terms']): Markup {
   return html`<section class="terms">
     <h2>${title}</h2>
-    <div>${items.map(({ name, explanation }) => html`<p><b>${name}:</b> ${explanation}</p>`)}</div>
+    ${items.map(({ name, explanation }) => html`<p><b>${name}</b> ${explanation}</p>`)}
   </section>`;
 }
 
+function renderSize({ title, figure, casteLabels, barLabel, sentence }: SizeSection): Markup {
+  const labels = casteLabels.map(({ name, length, center }) =>
+    renderCenteredLabel(center, html`<b>${name}</b> ${length}`),
+  );
+  return html`<section class="size">
+    <h2>${title}</h2>
+    <div class="specimens">
+      ${renderFigure(figure)}
+      <span style="left: ${barLabel.left * 100}%">${barLabel.text}</span>
+    </div>
+    <div class="labels castes">${labels}</div>
+    <p>${sentence}</p>
+  </section>`;
+}
+
+function renderLifespans({ title, rows }: SheetModel['lifespans']): Markup {
+  return html`<section class="lifespans">
+    <h2>${title}</h2>
+    ${rows.map(({ caste, value }) => html`<p>${caste} <b>${value}</b></p>`)}
+  </section>`;
+}
+
+function renderRuledLines(title: string): Markup {
+  return html`<section class="ruled-lines">
+    <h2>${title}</h2>
+    ${Array.from({ length: MAX_RULED_LINE_COUNT }, () => html`<div></div>`)}
+  </section>`;
+}
+
+/** Page 2. */
 export function renderCarePage(model: SheetModel): Markup {
   return html`<header class="running-head">
       <p class="name">${model.heading.scientificName}</p>
       <p class="secondary">${model.heading.subtitle}</p>
     </header>
     <div class="columns">
-      <div>${[model.behavior, model.defenses, model.foraging].map(renderTextSection)}</div>
-      <div>${renderFoundingSteps(model.foundingSteps)} ${renderTextSection(model.feeding)}</div>
+      ${[model.behavior, model.defenses, model.foraging].map(renderTextSection)}
+      <div class="double-column">
+        ${renderFoundingSteps(model.foundingSteps)} ${renderSize(model.size)}
+      </div>
+      <div>${renderLifespans(model.lifespans)} ${renderTerms(model.terms)}</div>
     </div>
-    ${renderTerms(model.terms)}
-    <section class="notes">
-      <h2>${model.notesTitle}</h2>
-      ${Array.from({ length: RULED_LINE_COUNT }, () => html`<div></div>`)}
-    </section>`;
+    ${renderRuledLines(model.ruledLinesTitle)}`;
 }

@@ -6,11 +6,13 @@ import { buildPdfModel } from '../../../../scripts/preview/printSheet';
 
 const sheetHtml = renderSheetHtml(buildPdfModel(getSpecies('solenopsis-invicta')));
 
-test('html escapes text, also inside a list, and keeps nested markup', () => {
-  // prettier-ignore
-  const markup = html`<p>${['<&"\'>', html`<b>${1}</b>`, null]}</p>`;
-
-  expect(markup.html).toBe('<p>&#60;&#38;&#34;&#39;&#62;<b>1</b></p>');
+test.each([
+  ['escapes text', '<&"\'>', '&#60;&#38;&#34;&#39;&#62;'],
+  ['escapes each item of an array', ['<', '>'], '&#60;&#62;'],
+  ['keeps nested markup', html`<b>${1}</b>`, '<b>1</b>'],
+  ['omits null', null, ''],
+])('the html tag %s', (_, value, expectedHtml) => {
+  expect(html`${value}`.html).toBe(expectedHtml);
 });
 
 test('every SVG id is unique in the document', () => {

@@ -1,6 +1,6 @@
 import type { SheetModel } from '../sheetModel';
 import { renderCarePage } from './carePage';
-import { renderFigurePage } from './figurePage';
+import { renderHandoutPage } from './handoutPage';
 import { html, trustMarkup, type Markup } from './markup';
 import { SHEET_CSS } from './styles';
 
@@ -26,7 +26,7 @@ export function renderSheetHtml(model: SheetModel): string {
         </style>
       </head>
       <body>
-        <div class="page">${renderFigurePage(model)} ${renderFooter(model.footer, 1)}</div>
+        <div class="page handout">${renderHandoutPage(model)} ${renderFooter(model.footer, 1)}</div>
         <div class="page care">${renderCarePage(model)} ${renderFooter(model.footer, 2)}</div>
       </body>
     </html>`;
