@@ -2,48 +2,49 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { t } from '~/i18n';
-import { playLightHaptic, reportSaveError } from '~/services/feedback';
+import { playLightHaptic } from '~/services/feedback';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
-type CommitForm = (write: () => Promise<void>, leaveScreen: () => void) => Promise<void>;
+export interface FormExit {
+  isWriting: boolean;
+  /** Runs one `write` at a time, and ignores back navigation meanwhile. */
+  runWrite(write: () => Promise<unknown>): Promise<void>;
+  /** Leaves without a confirmation, after a successful write. `navigate` defaults to going back. */
+  closeForm(navigate?: () => void): void;
+}
 
-/**
- * Asks before the user leaves a form with changes. The returned function runs `write` once however
- * often it is called, then `leaveScreen`; after a failure the form stays open with its input.
- */
-export function useFormExit(hasChanges: boolean): CommitForm {
+/** Requests a confirmation before the user drops changes. `onClose` follows a discard or a write. */
+export function useFormExit(hasChanges: boolean, onClose?: () => void): FormExit {
   const { dialogService } = useServices();
   const navigation = useNavigation();
-  const phaseRef = useRef<'editing' | 'writing' | 'written'>('editing');
+  const { isRunning: isWriting, runTask: runWrite } = useExclusiveTask();
+  const isWrittenRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (phaseRef.current === 'writing') return;
-    const canLeave =
-      phaseRef.current === 'written' ||
-      (await dialogService.requestConfirmation({
-        title: t('forms.discardTitle'),
-        message: t('forms.discardDetail'),
-        confirmLabel: t('forms.discard'),
-        cancelLabel: t('forms.keepEditing'),
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+  usePreventRemove(hasChanges || isWriting, async ({ data }) => {
+    if (isWrittenRef.current) return navigation.dispatch(data.action);
+    if (isWriting) return;
+    const isConfirmed = await dialogService.requestConfirmation({
+      title: t('forms.discardTitle'),
+      message: t('forms.discardDetail'),
+      confirmLabel: t('forms.discard'),
+      cancelLabel: t('forms.keepEditing'),
+    });
+    if (!isConfirmed) return;
+    onClose?.();
+    navigation.dispatch(data.action);
   });
 
-  return async (write, leaveScreen) => {
-    if (phaseRef.current !== 'editing') return;
-    phaseRef.current = 'writing';
-    try {
-      await write();
-    } catch (error) {
-      phaseRef.current = 'editing';
-      reportSaveError(error);
-      return;
-    }
-    phaseRef.current = 'written';
+  function closeForm(navigate?: () => void): void {
+    isWrittenRef.current = true;
     playLightHaptic();
-    // During a slow save, the user may have opened the form's photo on top of it.
+    onClose?.();
+    const leaveScreen = navigate ?? navigation.goBack;
+    // During a slow write, the user may have opened the form's photo on top of it.
     if (navigation.isFocused()) leaveScreen();
     else navigation.addListener('focus', () => leaveScreen());
-  };
+  }
+
+  return { isWriting, runWrite, closeForm };
 }

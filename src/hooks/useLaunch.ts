@@ -34,9 +34,15 @@ async function consumeFormDraft(
 ): Promise<FormDraft | null> {
   const draft = await repository.readFormDraft();
   if (draft === null) return null;
-  const uri = await services.photoService.getPendingPhoto();
-  if (uri !== null) draft.params.draftValues.photo = { kind: 'picked', uri };
   await repository.removeFormDraft();
+  const { photoService } = services;
+  const uri = await photoService.getPendingPhoto();
+  if (uri === null) return draft;
+  const { draftValues } = draft.params;
+  if (draftValues?.photo?.kind === 'picked') {
+    await photoService.discardPickedPhoto(draftValues.photo.uri);
+  }
+  draft.params.draftValues = { ...draftValues, photo: { kind: 'picked', uri } };
   return draft;
 }
 

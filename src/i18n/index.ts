@@ -6,6 +6,7 @@ import { common, errors, tabs } from './en/common';
 import { forms } from './en/forms';
 import { anatomy, guides } from './en/guides';
 import { chart, journal } from './en/journal';
+import { round } from './en/round';
 import { about, backup, settings, tips } from './en/settings';
 import { share, sheet } from './en/sheet';
 
@@ -22,6 +23,7 @@ const translation = {
   guides,
   journal,
   nest,
+  round,
   settings,
   share,
   sheet,

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
@@ -20,6 +25,12 @@ function createNavigationTheme(scheme: ColorScheme): Theme {
   };
 }
 
+function createDraftState(draft: FormDraft): InitialState {
+  const { colonyId } = draft.params;
+  const colonyRoutes = colonyId ? [{ name: 'ColonyDetail', params: { colonyId } }] : [];
+  return { routes: [{ name: 'Tabs' }, ...colonyRoutes, draft] };
+}
+
 /** Mount it once the stores are loaded. With a `formDraft`, it opens on that form. */
 export function AppNavigation({ formDraft }: { formDraft: FormDraft | null }): ReactNode {
   const [initialForm, setInitialForm] = useState(formDraft);
@@ -36,7 +47,7 @@ export function AppNavigation({ formDraft }: { formDraft: FormDraft | null }): R
     >
       <NavigationContainer
         theme={createNavigationTheme(scheme)}
-        initialState={initialForm ? { routes: [{ name: 'Tabs' }, initialForm] } : undefined}
+        initialState={initialForm ? createDraftState(initialForm) : undefined}
       >
         <RootStack />
       </NavigationContainer>

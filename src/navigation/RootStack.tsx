@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, type ReactNode } from 'react';
+import { Fragment, use, type ReactElement, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BlockTapsContext } from '~/components/ui/TapGuard';
@@ -9,6 +9,7 @@ import { ColonyDetailScreen } from '~/screens/colonies/ColonyDetailScreen';
 import { ColonyFormScreen } from '~/screens/colonies/ColonyFormScreen';
 import { EntryFormScreen } from '~/screens/colonies/EntryFormScreen';
 import { PhotoScreen } from '~/screens/colonies/PhotoScreen';
+import { RoundScreen } from '~/screens/colonies/RoundScreen';
 import { AnatomyScreen } from '~/screens/guides/AnatomyScreen';
 import { ArticleScreen } from '~/screens/guides/ArticleScreen';
 import { GlossaryScreen } from '~/screens/guides/GlossaryScreen';
@@ -23,6 +24,17 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 // On iOS 26 the back swipe starts anywhere, and would take over a drag on a chart or picture.
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
+/** `navigate` to the top screen's name only replaces its params, which would keep the old state. */
+function renderKeyedScreen({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactNode;
+}): ReactElement {
+  return <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>;
+}
 
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -41,7 +53,8 @@ export function RootStack(): ReactNode {
       />
       <Stack.Screen name="ColonyForm" component={ColonyFormScreen} />
       <Stack.Screen name="ColonyDetail" component={ColonyDetailScreen} options={EDGE_SWIPE_ONLY} />
-      <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+      <Stack.Screen name="EntryForm" component={EntryFormScreen} layout={renderKeyedScreen} />
+      <Stack.Screen name="Round" component={RoundScreen} />
       <Stack.Screen
         name="Photo"
         component={PhotoScreen}

@@ -6,6 +6,8 @@ import type {
 
 import type { ColonyFormValues } from '~/lib/forms/colonyForm';
 import type { EntryFormValues } from '~/lib/forms/entryForm';
+import type { RoundFormValues } from '~/lib/forms/roundForm';
+import type { DraftParams } from '~/types/formDraft';
 import type { EntryType } from '~/types/records';
 
 export type TabRoutes = {
@@ -20,15 +22,15 @@ export type StackRoutes = {
   SpeciesSheet: { speciesId: string };
   ShareCareSheet: { speciesId: string };
   /** Without `colonyId`, the form creates a colony. */
-  ColonyForm: { colonyId?: string; speciesId?: string; draftValues?: ColonyFormValues };
+  ColonyForm: { colonyId?: string; speciesId?: string } & DraftParams<ColonyFormValues>;
   ColonyDetail: { colonyId: string };
   /** Without `entryId`, the form creates an entry. */
   EntryForm: {
     colonyId: string;
     entryId?: string;
     type?: EntryType;
-    draftValues?: EntryFormValues;
-  };
+  } & DraftParams<EntryFormValues>;
+  Round: DraftParams<RoundFormValues>;
   /** A form's photo by `uri`; or a journal photo, which is the cover without `entryId`. */
   Photo: { uri: string } | { colonyId: string; entryId?: string };
   /** `heading` is the text of the section heading to open at. */

@@ -1,7 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 
 import { requestPhoto } from './photoPicker';
-import { resetDevice } from '../../test/support/mockDevice';
+import { createPickerResult, resetDevice } from '../../test/support/mockDevice';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: false };
 
@@ -16,12 +16,36 @@ test('the camera opens for still images', async () => {
 test('the library opens without a permission request', async () => {
   await requestPhoto('library');
 
-  expect(ImagePicker.launchImageLibraryAsync.mock.calls).toEqual([[PICKER_OPTIONS]]);
+  expect(ImagePicker.launchImageLibraryAsync.mock.calls).toEqual([
+    [{ ...PICKER_OPTIONS, exif: true }],
+  ]);
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test('a refused storage permission, as on Android 9, counts as denied', async () => {
+test('a rejected storage permission, as on Android 9, gives the status denied', async () => {
   ImagePicker.launchCameraAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await requestPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+async function requestTakenAt(DateTimeOriginal) {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(createPickerResult({ DateTimeOriginal }));
+  return (await requestPhoto('library')).takenAt;
+}
+
+test('DateTimeOriginal is parsed as local time', async () => {
+  expect(await requestTakenAt('2024:07:04 18:30:05')).toBe(
+    new Date(2024, 6, 4, 18, 30, 5).toISOString(),
+  );
+});
+
+test.each([
+  undefined,
+  '',
+  '0000:00:00 00:00:00',
+  '    :  :     :  :  ',
+  '2024:02:31 10:00:00',
+  '2999:01:01 00:00:00',
+])('DateTimeOriginal %j is ignored', async (exifTime) => {
+  expect(await requestTakenAt(exifTime)).toBeUndefined();
 });

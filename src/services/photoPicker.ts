@@ -1,3 +1,5 @@
+import { isPast } from 'date-fns/isPast';
+import { parseISO } from 'date-fns/parseISO';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -11,10 +13,17 @@ import type { PhotoPickResult, PickerSource } from '~/types/photos';
 
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: false };
 
+/** Reads "2026:07:04 18:30:05" as local time. Undefined for an absent, invalid or future time. */
+function parseExifTime(exifTime: unknown): string | undefined {
+  if (typeof exifTime !== 'string') return undefined;
+  const date = parseISO(exifTime.replace(/^(\d{4}):(\d\d):/, '$1-$2-'));
+  return isPast(date) ? date.toISOString() : undefined;
+}
+
 function toPickResult(result: ImagePickerResult): PhotoPickResult {
-  return result.canceled
-    ? { status: 'cancelled' }
-    : { status: 'picked', uri: result.assets[0].uri };
+  if (result.canceled) return { status: 'cancelled' };
+  const [{ uri, exif }] = result.assets;
+  return { status: 'picked', uri, takenAt: parseExifTime(exif?.DateTimeOriginal) };
 }
 
 async function requestCameraPhoto(): Promise<PhotoPickResult> {
@@ -34,7 +43,7 @@ async function requestCameraPhoto(): Promise<PhotoPickResult> {
 /** The system's photo picker needs no permission. */
 export async function requestPhoto(source: PickerSource): Promise<PhotoPickResult> {
   if (source === 'camera') return requestCameraPhoto();
-  return toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS));
+  return toPickResult(await launchImageLibraryAsync({ ...PICKER_OPTIONS, exif: true }));
 }
 
 export async function getPendingPhoto(): Promise<string | null> {

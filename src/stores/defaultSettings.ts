@@ -9,6 +9,8 @@ export function getDefaultSettings({ regionCode, temperatureUnit }: DeviceLocale
     exportFormat: 'image',
     imageLayout: 'whole',
     shareNote: '',
+    roundCare: 'feeding',
+    roundExcludedColonyIds: [],
     lastBackupAt: null,
   };
 }

@@ -1,10 +1,17 @@
 export type PickerSource = 'camera' | 'library';
 
-/** A form's photo: a file in the photo directory, or the picker's temporary file. */
-export type PhotoSelection = { kind: 'stored'; path: string } | { kind: 'picked'; uri: string };
+interface PickedPhoto {
+  /** The picker's temporary file. */
+  uri: string;
+  /** The ISO time at which a library photo was taken, if its EXIF data has one. */
+  takenAt?: string;
+}
+
+/** A form's photo: a file in the photo directory, or one from the picker. */
+export type PhotoSelection = { kind: 'stored'; path: string } | ({ kind: 'picked' } & PickedPhoto);
 
 export type PhotoPickResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
+  ({ status: 'picked' } & PickedPhoto) | { status: 'cancelled' } | { status: 'denied' };
 
 /** Every `path` is relative to the document directory. Removing a missing file does nothing. */
 export interface PhotoService {

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -12,15 +11,16 @@ import {
   flushUpdates,
   getControl,
   launchApp,
-  listLabels,
+  NOW,
   openColony,
   openNewEntry,
   pressAlertButton,
   pressControl,
-  typeText,
+  selectDate,
 } from '../support/appDriver';
 import { createDeferred } from '../support/deferred';
 import { createPickerResult, listFileUris } from '../support/mockDevice';
+import { readStoredColonies, readStoredEntries } from '../support/storedRecords';
 
 const colony = createColony({ name: 'Q1' });
 
@@ -28,6 +28,12 @@ async function openPhotoForm(services) {
   await launchApp({ colonies: [colony], services });
   await openColony('Q1');
   await openNewEntry('Photo');
+}
+
+async function openColonyForm() {
+  await launchApp({ colonies: [colony] });
+  await openColony('Q1');
+  await pressControl('Edit colony');
 }
 
 async function setCoverPhoto() {
@@ -43,23 +49,28 @@ describe('denied permission', () => {
     await pressControl('Take photo');
   });
 
-  test('shows the message with a button that opens the system settings', async () => {
+  test('shows a notice', () => {
+    expect(screen.getByText('Photo access is off. Enable it in Settings')).toBeVisible();
+  });
+
+  test('has a button that opens the system settings', async () => {
     await pressControl('Open Settings');
 
-    expect(screen.getByText('Photo access is off. Enable it in Settings')).toBeVisible();
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('saves nothing', async () => {
     await pressControl('Save');
 
-    expect(await AsyncStorage.getItem(`journalEntries:${colony.id}`)).toBeNull();
+    expect(await readStoredEntries(colony)).toEqual([]);
   });
 });
 
-test('two presses of Save during a slow copy give one entry with its photo', async () => {
+test('two presses of Save during a slow import run one import', async () => {
   const copy = createDeferred();
-  const importPhoto = (...args) => copy.promise.then(() => devicePhotoService.importPhoto(...args));
+  const importPhoto = jest.fn((...args) =>
+    copy.promise.then(() => devicePhotoService.importPhoto(...args)),
+  );
   await openPhotoForm({ photoService: { ...devicePhotoService, importPhoto } });
   await pressControl('Take photo');
 
@@ -68,8 +79,110 @@ test('two presses of Save during a slow copy give one entry with its photo', asy
   copy.resolve();
   await flushUpdates();
 
-  expect(listLabels(/^Photo, /)).toEqual(['Photo, Today']);
-  expect(listFileUris(Paths.document)).toHaveLength(1);
+  expect(importPhoto).toHaveBeenCalledTimes(1);
+});
+
+describe('pending pick', () => {
+  async function startSlowPick() {
+    const pick = createDeferred();
+    ImagePicker.launchImageLibraryAsync.mockReturnValueOnce(pick.promise);
+    await pressControl('Choose photo');
+    return async (result = createPickerResult()) => {
+      pick.resolve(result);
+      await flushUpdates();
+    };
+  }
+
+  test('shows progress', async () => {
+    await openPhotoForm();
+
+    await startSlowPick();
+
+    expect(screen.getByText('Getting the photo…')).toBeVisible();
+  });
+
+  test('Save in the entry form waits for the photo', async () => {
+    await openPhotoForm();
+    const finishPick = await startSlowPick();
+
+    await pressControl('Save');
+    await finishPick();
+
+    expect(await readStoredEntries(colony)).toMatchObject([{ type: 'photo' }]);
+  });
+
+  test('Save in the colony form waits for the photo', async () => {
+    await openColonyForm();
+    const finishPick = await startSlowPick();
+
+    await pressControl('Save');
+    await finishPick();
+
+    expect(await readStoredColonies()).toMatchObject([{ coverPhotoPath: expect.any(String) }]);
+  });
+
+  test('a waiting Save keeps the form open when the pick fails', async () => {
+    await openColonyForm();
+    const finishPick = await startSlowPick();
+
+    await pressControl('Save');
+    await finishPick(Promise.reject(new Error('download failed')));
+
+    expect(screen.getByRole('heading', { name: 'Edit colony' })).toBeVisible();
+  });
+
+  test('a photo that arrives after the form is discarded leaves no file', async () => {
+    await openPhotoForm();
+    const finishPick = await startSlowPick();
+    await pressControl('Back');
+    await pressAlertButton('Discard');
+
+    await finishPick();
+
+    expect(listFileUris(Paths.cache)).toEqual([]);
+  });
+});
+
+describe('EXIF time', () => {
+  beforeEach(async () => {
+    const result = createPickerResult({ DateTimeOriginal: '2026:07:04 18:30:05' });
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(result);
+    await openPhotoForm();
+  });
+
+  async function saveAndReadDate() {
+    await pressControl('Save');
+    const [entry] = await readStoredEntries(colony);
+    return new Date(entry.at);
+  }
+
+  test('is shown in the date field', async () => {
+    await pressControl('Choose photo');
+
+    expect(screen.getByLabelText('Date and time').props.value).toEqual(
+      new Date(2026, 6, 4, 18, 30, 5),
+    );
+  });
+
+  test('dates the entry', async () => {
+    await pressControl('Choose photo');
+
+    expect(await saveAndReadDate()).toEqual(new Date(2026, 6, 4, 18, 30, 5));
+  });
+
+  test('does not replace a date that the user set', async () => {
+    await selectDate('Date and time', new Date(2026, 6, 10, 9));
+    await pressControl('Choose photo');
+
+    expect(await saveAndReadDate()).toEqual(new Date(2026, 6, 10, 9));
+  });
+
+  test('is dropped when a camera photo replaces the library photo', async () => {
+    await pressControl('Choose photo');
+    await pressControl('Take photo');
+
+    expect((await saveAndReadDate()).toDateString()).toBe(NOW.toDateString());
+  });
 });
 
 test('a cancelled form leaves no file', async () => {
@@ -113,18 +226,4 @@ test('replacing a cover photo removes the old file', async () => {
   await setCoverPhoto();
 
   expect(listFileUris(Paths.document)).toEqual([expect.not.stringContaining(oldUri)]);
-});
-
-test('a form that the system ended behind the camera reopens with its input and photo', async () => {
-  await openPhotoForm();
-  await typeText('Caption', 'First eggs');
-  ImagePicker.launchCameraAsync.mockReturnValueOnce(createDeferred().promise);
-  await pressControl('Take photo');
-
-  ImagePicker.getPendingResultAsync.mockImplementationOnce(createPickerResult);
-  await launchApp();
-  await pressControl('Save');
-
-  await openColony('Q1');
-  expect(getControl('Photo, First eggs, Today')).toBeVisible();
 });

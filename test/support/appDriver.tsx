@@ -134,6 +134,14 @@ export async function setAppState(state) {
   await flushUpdates();
 }
 
+/** Simulates the system killing the process in the background, and the next launch. */
+export async function restartFromBackground() {
+  await setAppState('background');
+  closeApp();
+  AppState.currentState = 'active';
+  await launchApp();
+}
+
 export async function openTab(name) {
   await pressControl(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }

@@ -26,8 +26,8 @@ export function listFileUris(directory) {
     .flatMap((entry) => (entry instanceof Directory ? listFileUris(entry) : [entry.uri]));
 }
 
-export async function createPickerResult() {
-  return { canceled: false, assets: [{ uri: writeCacheFile(CAMERA_PHOTO) }] };
+export function createPickerResult(exif = null) {
+  return { canceled: false, assets: [{ uri: writeCacheFile(CAMERA_PHOTO), exif }] };
 }
 
 function createManipulatorContext(source) {
@@ -65,7 +65,7 @@ export async function resetDevice() {
   isAvailableAsync.mockResolvedValue(true);
   shareAsync.mockResolvedValue(undefined);
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  ImagePicker.launchCameraAsync.mockImplementation(createPickerResult);
-  ImagePicker.launchImageLibraryAsync.mockImplementation(createPickerResult);
+  ImagePicker.launchCameraAsync.mockImplementation(async () => createPickerResult());
+  ImagePicker.launchImageLibraryAsync.mockImplementation(async () => createPickerResult());
   ImagePicker.getPendingResultAsync.mockResolvedValue(null);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { FADE_IN } from '~/components/ui/animations';
 import { AppText } from '~/components/ui/AppText';
 import { Icon, type IconName } from '~/components/ui/Icon';
+import { BlockTapsContext } from '~/components/ui/TapGuard';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import { useBottomControlsHeight } from '~/hooks/useToastClearance';
@@ -15,40 +16,52 @@ import type { ToastAction, ToastType } from '~/services/feedback';
 /** The tab bar's height at its largest text size. */
 const MAX_TAB_BAR_HEIGHT = 64;
 const TOAST_MARGIN = 10;
+/** A toast does not scroll, and shares its row with its button. */
+const MAX_FONT_SCALE = 1.5;
 
 const styles = StyleSheet.create({
   // Hidden overflow keeps a sliding toast off the controls below it.
   viewport: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
 });
 
+function ToastButton({ label, onPress }: ToastAction): ReactNode {
+  const blockTaps = use(BlockTapsContext);
+
+  function runAction(): void {
+    blockTaps();
+    Toast.hide();
+    onPress();
+  }
+
+  return (
+    <TouchTarget label={label} onPress={runAction} className="-mr-2 justify-center py-2">
+      <View className="rounded-3xl bg-surface px-3.5 py-2">
+        <AppText variant="secondaryLabel" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </AppText>
+      </View>
+    </TouchTarget>
+  );
+}
+
 function renderToast(
   icon: IconName,
-  { isVisible, text1, hide, props: { action } }: ToastConfigParams<{ action?: ToastAction }>,
+  { isVisible, text1, props: { action } }: ToastConfigParams<{ action?: ToastAction }>,
 ): ReactNode {
   if (!isVisible) return null;
   return (
     <Animated.View entering={FADE_IN} style={{ maxWidth: '100%' }}>
       <View className="mx-4 flex-row items-center gap-2.5 rounded-2xl bg-text px-4">
         <Icon name={icon} color="surface" />
-        <AppText variant="label" color="surface" className="shrink py-3">
+        <AppText
+          variant="label"
+          color="surface"
+          className="shrink py-3"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {text1}
         </AppText>
-        {action && (
-          <TouchTarget
-            label={action.label}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-            className="-mr-2 justify-center py-2"
-          >
-            <View className="rounded-3xl bg-surface px-3.5 py-2">
-              <AppText variant="secondaryLabel" color="accent">
-                {action.label}
-              </AppText>
-            </View>
-          </TouchTarget>
-        )}
+        {action && <ToastButton {...action} />}
       </View>
     </Animated.View>
   );

@@ -31,7 +31,9 @@ export function StageFilterBar({
         tone="accent"
         onPress={onClear}
       />
-      <SecondaryText>{t('colonies.filteredCount', { shown: shownCount, total })}</SecondaryText>
+      {totalCount > 0 && (
+        <SecondaryText>{t('colonies.filteredCount', { shown: shownCount, total })}</SecondaryText>
+      )}
     </View>
   );
 }

@@ -1,10 +1,11 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useMinuteClock, useToday } from '~/hooks/useClock';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import type { ColonyFormValues } from '~/lib/forms/colonyForm';
-import type { EntryFormValues } from '~/lib/forms/entryForm';
 import { parseCalendarDate, toCalendarDate } from '~/lib/time/dates';
 
 import { FieldFrame } from './FieldFrame';
@@ -12,28 +13,40 @@ import { FieldFrame } from './FieldFrame';
 export function FoundingDateField(): ReactNode {
   const { DatePicker } = useServices();
   const { field, fieldState } = useController<ColonyFormValues, 'foundedOn'>({ name: 'foundedOn' });
+  const { ref, value, onChange } = field;
+  const today = useToday();
   return (
-    <FieldFrame label={t('forms.foundedOn')} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={t('forms.foundedOn')} error={fieldState.error?.message}>
       <DatePicker
         label={t('forms.foundedOn')}
         mode="date"
-        value={parseCalendarDate(field.value)}
-        onChange={(date) => field.onChange(toCalendarDate(date))}
+        value={value === null ? today : parseCalendarDate(value)}
+        onChange={(date) => onChange(toCalendarDate(date))}
       />
     </FieldFrame>
   );
 }
 
-export function EntryDateField(): ReactNode {
+/** Until the user sets a time, it shows `defaultTime`, or else follows the clock. */
+export function EntryDateField({ defaultTime }: { defaultTime?: string }): ReactNode {
   const { DatePicker } = useServices();
-  const { field, fieldState } = useController<EntryFormValues, 'at'>({ name: 'at' });
+  const { field, fieldState } = useController<{ at: string | null }>({ name: 'at' });
+  const { ref, value, onChange } = field;
+  const now = useMinuteClock();
+  const shownDate = new Date(value ?? defaultTime ?? now);
+
+  function selectDate(date: Date): void {
+    // Confirming the shown minute would drop the seconds, which order the entries within it.
+    if (!isSameMinute(date, shownDate)) onChange(date.toISOString());
+  }
+
   return (
-    <FieldFrame label={t('forms.entryDate')} error={fieldState.error?.message}>
+    <FieldFrame ref={ref} label={t('forms.entryDate')} error={fieldState.error?.message}>
       <DatePicker
         label={t('forms.entryDate')}
         mode="datetime"
-        value={new Date(field.value)}
-        onChange={(date) => field.onChange(date.toISOString())}
+        value={shownDate}
+        onChange={selectDate}
       />
     </FieldFrame>
   );

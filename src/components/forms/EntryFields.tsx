@@ -1,49 +1,41 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import type { PhotoPicker } from '~/hooks/usePhotoPicker';
 import { t } from '~/i18n';
-import { BROOD_FIELDS } from '~/lib/journal/describeEntry';
+import type { Journal } from '~/lib/journal/entries';
 import type { EntryType } from '~/types/records';
 
+import { CountFields } from './CountFields';
+import { FeedingFields } from './FeedingFields';
 import { PhotoField } from './PhotoField';
-import { RecentFoodChips } from './RecentFoodChips';
 import { TextField } from './TextField';
 
 interface EntryFieldsProps {
   type: EntryType;
-  colonyId: string;
+  journal: Journal;
+  photoPicker: PhotoPicker;
   /** A new entry opens the keyboard on a field that has to be typed. */
   isNew: boolean;
 }
 
 /** The return type excludes undefined, so an entry type without a case fails to compile. */
-export function EntryFields({ type, colonyId, isNew }: EntryFieldsProps): ReactElement | null {
+export function EntryFields({
+  type,
+  journal,
+  photoPicker,
+  isNew,
+}: EntryFieldsProps): ReactElement | null {
   switch (type) {
     case 'feeding':
-      return (
-        <>
-          <View className="gap-1">
-            <TextField name="food" placeholder={t('forms.placeholder.food')} />
-            <RecentFoodChips colonyId={colonyId} />
-          </View>
-          <TextField name="amount" placeholder={t('forms.placeholder.amount')} isOptional />
-        </>
-      );
+      return <FeedingFields journal={journal} />;
     case 'watering':
       return null;
     case 'count':
-      return (
-        <>
-          <TextField name="workers" keyboardType="number-pad" autoFocus={isNew} />
-          {BROOD_FIELDS.map((name) => (
-            <TextField key={name} name={name} keyboardType="number-pad" isOptional />
-          ))}
-        </>
-      );
+      return <CountFields autoFocus={isNew} />;
     case 'photo':
       return (
         <>
-          <PhotoField />
+          <PhotoField photoPicker={photoPicker} />
           <TextField name="caption" isOptional />
         </>
       );

@@ -1,6 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '~/components/ui/BottomBar';
@@ -11,29 +16,55 @@ import { t } from '~/i18n';
 /** Keeps a field's error message visible under the focused field. */
 const ERROR_MESSAGE_CLEARANCE = 48;
 
+/** Scrolls the enclosing form so that a view inside it is at the top. */
+export const ScrollToViewContext = createContext<(view: View | null) => void>(() => {});
+
 interface FormLayoutProps {
+  saveLabel?: string;
+  isSaveDisabled?: boolean;
   isSaving: boolean;
   onSave(): void;
   children: ReactNode;
 }
 
 /** Scrolls the focused field clear of the keyboard, and keeps Save on top of the keyboard. */
-export function FormLayout({ isSaving, onSave, children }: FormLayoutProps): ReactNode {
+export function FormLayout({
+  saveLabel,
+  isSaveDisabled,
+  isSaving,
+  onSave,
+  children,
+}: FormLayoutProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const saveBar = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToView(view: View | null): void {
+    if (!contentRef.current) return;
+    view?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }),
+    );
+  }
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={saveBar.height - bottom + ERROR_MESSAGE_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="gap-4 px-4 pb-6 pt-1">{children}</View>
+        <View ref={contentRef} className="gap-4 px-4 pb-6 pt-1">
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }} onLayout={saveBar.onLayout}>
         <BottomBar>
           <Button
-            label={t('common.save')}
+            label={saveLabel ?? t('common.save')}
             icon="checkmark"
+            isDisabled={isSaveDisabled}
             isBusy={isSaving}
             className="flex-1"
             onPress={onSave}

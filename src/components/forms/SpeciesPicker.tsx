@@ -8,6 +8,7 @@ import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
 import { AppText } from '~/components/ui/AppText';
 import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
+import { IconDisc } from '~/components/ui/IconDisc';
 import { ModalLayer } from '~/components/ui/ModalLayer';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
@@ -15,10 +16,10 @@ import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { searchCatalog } from '~/lib/catalog/searchCatalog';
+import { isCustomSpeciesName, speciesNameSchema, type SpeciesChoice } from '~/lib/forms/colonyForm';
 
 interface SpeciesPickerProps {
-  /** Null is the unknown species. */
-  onSelect(speciesId: string | null): void;
+  onSelect(choice: SpeciesChoice): void;
   onClose(): void;
 }
 
@@ -39,12 +40,40 @@ function UnknownSpeciesRow({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
+function CustomSpeciesRow({ name, onPress }: { name: string; onPress(): void }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const label = t('forms.useCustomSpecies', { name });
+  const error = speciesNameSchema.safeParse(name).error?.issues[0].message;
+  return (
+    <View className="border-b border-border bg-surface">
+      <TouchTarget
+        label={label}
+        isDisabled={error !== undefined}
+        onPress={onPress}
+        className="flex-row items-center gap-3 px-4 py-2.5"
+      >
+        {!isLargeText && <IconDisc icon="add" tone="accent" />}
+        <AppText variant="label" color="accent" className="flex-1" numberOfLines={3}>
+          {label}
+        </AppText>
+      </TouchTarget>
+      {error !== undefined && (
+        <SecondaryText color="danger" className="px-4 pb-2.5">
+          {error}
+        </SecondaryText>
+      )}
+    </View>
+  );
+}
+
 export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactNode {
   const [query, setQuery] = useState('');
   const { top, bottom } = useSafeAreaInsets();
   const result = searchCatalog(query);
   const hasUnknownRow = query.trim() === '' || (result.isApproximate && result.matches.length > 0);
-  const selectUnknown = (): void => onSelect(null);
+  const customName = query.trim();
+  const selectUnknown = (): void => onSelect({ speciesId: null, speciesName: null });
+  const selectCustom = (): void => onSelect({ speciesId: null, speciesName: customName });
 
   return (
     <ModalLayer onClose={onClose}>
@@ -66,13 +95,21 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
         <CatalogList
           {...result}
           scrollResetKey={query}
-          onSelect={onSelect}
-          header={hasUnknownRow && <UnknownSpeciesRow onPress={selectUnknown} />}
+          onSelect={(speciesId) => onSelect({ speciesId, speciesName: null })}
+          header={
+            <>
+              {isCustomSpeciesName(customName) && (
+                <CustomSpeciesRow name={customName} onPress={selectCustom} />
+              )}
+              {hasUnknownRow && <UnknownSpeciesRow onPress={selectUnknown} />}
+            </>
+          }
           emptyState={
             <EmptyState
               illustration="no-results"
               title={t('catalog.noMatch')}
               actionLabel={t('forms.useUnknown')}
+              actionTone="accent"
               onAction={selectUnknown}
             />
           }

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { BaseInput, type BaseInputProps } from '~/components/ui/BaseInput';
 import { t } from '~/i18n';
@@ -7,13 +8,18 @@ import type { forms } from '~/i18n/en/forms';
 
 import { FieldFrame, INPUT_CLASSES } from './FieldFrame';
 
-interface TextFieldProps extends Pick<
+interface LabeledTextFieldProps extends Pick<
   BaseInputProps,
   'placeholder' | 'keyboardType' | 'multiline' | 'autoFocus'
 > {
-  /** A field of the enclosing FormProvider. It also selects the label. */
-  name: keyof typeof forms.field;
+  /** A field of the enclosing FormProvider. */
+  name: string;
+  label: string;
+  /** Removes the value from the form on unmount, so that a hidden field cannot be invalid. */
+  shouldUnregister?: boolean;
   isOptional?: boolean;
+  /** Called after the form has taken the typed `text`. */
+  onChangeText?(text: string): void;
 }
 
 function getBorderClass(hasError: boolean, isFocused: boolean): string {
@@ -21,21 +27,39 @@ function getBorderClass(hasError: boolean, isFocused: boolean): string {
   return isFocused ? 'border-accent' : 'border-border';
 }
 
-export function TextField({ name, isOptional, ...inputProps }: TextFieldProps): ReactNode {
-  const { field, fieldState } = useController({ name });
+export function LabeledTextField({
+  name,
+  label,
+  shouldUnregister,
+  isOptional,
+  onChangeText,
+  ...inputProps
+}: LabeledTextFieldProps): ReactNode {
+  const { field, fieldState } = useController({ name, shouldUnregister, defaultValue: '' });
   const { ref, value, onChange } = field;
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const label = t(`forms.field.${name}`);
   const borderClass = getBorderClass(fieldState.invalid, isFocused);
 
+  function changeText(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
-    <FieldFrame label={label} isOptional={isOptional} error={fieldState.error?.message}>
+    <FieldFrame
+      ref={ref}
+      label={label}
+      isOptional={isOptional}
+      error={fieldState.error?.message}
+      onFocusRequest={() => inputRef.current?.focus()}
+    >
       <BaseInput
         {...inputProps}
-        ref={ref}
+        ref={inputRef}
         label={label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -43,4 +67,13 @@ export function TextField({ name, isOptional, ...inputProps }: TextFieldProps): 
       />
     </FieldFrame>
   );
+}
+
+interface TextFieldProps extends Omit<LabeledTextFieldProps, 'label'> {
+  name: keyof typeof forms.field;
+}
+
+/** A field whose `name` also selects its label. */
+export function TextField(props: TextFieldProps): ReactNode {
+  return <LabeledTextField {...props} label={t(`forms.field.${props.name}`)} />;
 }

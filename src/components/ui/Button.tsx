@@ -8,7 +8,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
-interface ButtonProps extends Pick<TouchTargetProps, 'label' | 'onPress' | 'isBusy' | 'className'> {
+interface ButtonProps extends Pick<
+  TouchTargetProps,
+  'label' | 'onPress' | 'isDisabled' | 'isBusy' | 'className'
+> {
   icon?: IconName;
   tone?: Tone;
 }

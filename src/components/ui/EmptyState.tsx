@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ILLUSTRATIONS } from '~/generated/images';
 
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { SecondaryText } from './SecondaryText';
+
+/** In a shorter window, the full-size drawing pushes the action out of view. */
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 interface EmptyStateProps {
   illustration: 'no-colonies' | 'empty-chamber' | 'no-results' | 'empty-journal' | 'error';
@@ -26,9 +29,13 @@ export function EmptyState({
   actionTone,
   onAction,
 }: EmptyStateProps): ReactNode {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View className="items-center gap-3 px-4 py-6">
-      <Illustration source={ILLUSTRATIONS[illustration]} className="size-32 rounded-full" />
+    <View className={`items-center px-4 ${isCompact ? 'gap-2 py-2' : 'gap-3 py-6'}`}>
+      <Illustration
+        source={ILLUSTRATIONS[illustration]}
+        className={`rounded-full ${isCompact ? 'size-16' : 'size-32'}`}
+      />
       <AppText role="heading" variant="title" className="text-center">
         {title}
       </AppText>

@@ -1,12 +1,14 @@
-/** The fields of `input` whose form value differs from the one that the form opened with. */
-export function pickEditedFields<Values extends object, Input extends object>(
-  input: Input,
+/** The names of the fields whose value differs from the one in `initialValues`. */
+export function listEditedFields<Values extends object>(
   values: Values,
   initialValues: Values,
-): Partial<Input> {
-  const isEdited = (name: keyof Values): boolean =>
-    JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]);
-  return Object.fromEntries(
-    Object.entries(input).filter(([name]) => isEdited(name as keyof Values)),
-  ) as Partial<Input>;
+): string[] {
+  return (Object.keys(values) as (keyof Values & string)[]).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
+  );
+}
+
+export function pickFields<Input extends object>(input: Input, names: string[]): Partial<Input> {
+  const fields = Object.entries(input).filter(([name]) => names.includes(name));
+  return Object.fromEntries(fields) as Partial<Input>;
 }

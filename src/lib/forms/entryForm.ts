@@ -1,12 +1,14 @@
 import { z } from 'zod/v3';
 
 import { t } from '~/i18n';
-import { findLatestEntry, type Journal } from '~/lib/journal/entries';
+import { findLatestEntry, omitFutureEntries, type Journal } from '~/lib/journal/entries';
 import type { PhotoSelection } from '~/types/photos';
 import type { EntryType, JournalEntry } from '~/types/records';
 
+import { listEditedFields } from './editedFields';
 import {
   createRequiredTextSchema,
+  entryTimeSchema,
   MAX_NOTE_LENGTH,
   MAX_TEXT_LENGTH,
   optionalCountSchema,
@@ -14,14 +16,19 @@ import {
   optionalTextSchema,
 } from './fieldSchemas';
 
-const MAX_FUTURE_MS = 5 * 60_000;
+export const COUNT_FIELDS = ['workers', 'eggs', 'larvae', 'pupae'] as const;
 
 /** The fields of every type, so that a change of type loses no input. It is plain JSON. */
 export interface EntryFormValues {
   type: EntryType;
-  at: string;
+  /** Null until the user sets it. */
+  at: string | null;
   food: string;
   amount: string;
+  /** True until the user edits the food. The first chip replaces a prefilled food. */
+  isFoodPrefilled: boolean;
+  /** True until the user edits the amount. A prefilled amount changes with the food. */
+  isAmountPrefilled: boolean;
   workers: string;
   eggs: string;
   larvae: string;
@@ -33,50 +40,60 @@ export interface EntryFormValues {
   text: string;
 }
 
-const datedSchema = z.object({
-  at: z
-    .string()
-    .refine((at) => Date.parse(at) <= Date.now() + MAX_FUTURE_MS, t('forms.futureEntryDate')),
-});
+const datedSchema = z.object({ at: entryTimeSchema });
+
+const entryInputSchema = z.discriminatedUnion('type', [
+  datedSchema.extend({
+    type: z.literal('feeding'),
+    food: createRequiredTextSchema(MAX_TEXT_LENGTH, t('forms.foodRequired')),
+    amount: optionalTextSchema,
+  }),
+  datedSchema.extend({ type: z.literal('watering') }),
+  datedSchema.extend({
+    type: z.literal('count'),
+    workers: optionalCountSchema,
+    eggs: optionalCountSchema,
+    larvae: optionalCountSchema,
+    pupae: optionalCountSchema,
+  }),
+  datedSchema.extend({
+    type: z.literal('photo'),
+    photo: optionalPhotoSchema.refine((photo) => photo !== null, t('forms.photoRequired')),
+    caption: optionalTextSchema,
+  }),
+  datedSchema.extend({
+    type: z.literal('move'),
+    fromNest: optionalTextSchema,
+    toNest: createRequiredTextSchema(MAX_TEXT_LENGTH, t('forms.toNestRequired')),
+  }),
+  datedSchema.extend({
+    type: z.literal('note'),
+    text: createRequiredTextSchema(MAX_NOTE_LENGTH, t('forms.noteRequired')),
+  }),
+]);
+
+/** The capture time of a photo entry's library photo, which is the default for `at`. */
+export function getPhotoTime({ type, photo }: EntryFormValues): string | undefined {
+  return type === 'photo' && photo?.kind === 'picked' ? photo.takenAt : undefined;
+}
 
 /** Validates and keeps only the fields of the selected type. */
-export const entryFormSchema = z.custom<EntryFormValues>().pipe(
-  z.discriminatedUnion('type', [
-    datedSchema.extend({
-      type: z.literal('feeding'),
-      food: createRequiredTextSchema(MAX_TEXT_LENGTH, t('forms.foodRequired')),
-      amount: optionalTextSchema,
-    }),
-    datedSchema.extend({ type: z.literal('watering') }),
-    datedSchema.extend({
-      type: z.literal('count'),
-      workers: optionalCountSchema.refine((count) => count !== null, t('forms.workersRequired')),
-      eggs: optionalCountSchema,
-      larvae: optionalCountSchema,
-      pupae: optionalCountSchema,
-    }),
-    datedSchema.extend({
-      type: z.literal('photo'),
-      photo: optionalPhotoSchema.refine((photo) => photo !== null, t('forms.photoRequired')),
-      caption: optionalTextSchema,
-    }),
-    datedSchema.extend({
-      type: z.literal('move'),
-      fromNest: optionalTextSchema,
-      toNest: createRequiredTextSchema(MAX_TEXT_LENGTH, t('forms.toNestRequired')),
-    }),
-    datedSchema.extend({
-      type: z.literal('note'),
-      text: createRequiredTextSchema(MAX_NOTE_LENGTH, t('forms.noteRequired')),
-    }),
-  ]),
-);
+export const entryFormSchema = z
+  .custom<EntryFormValues>()
+  .transform((values) => ({ ...values, at: values.at ?? getPhotoTime(values) ?? null }))
+  .pipe(entryInputSchema)
+  .refine((input) => input.type !== 'count' || COUNT_FIELDS.some((name) => input[name] !== null), {
+    path: ['workers'],
+    message: t('forms.countRequired'),
+  });
 
 export type EntryInput = z.output<typeof entryFormSchema>;
 
 const EMPTY_FIELDS = {
   food: '',
   amount: '',
+  isFoodPrefilled: false,
+  isAmountPrefilled: false,
   workers: '',
   eggs: '',
   larvae: '',
@@ -118,25 +135,26 @@ export function toEntryFormValues(entry: JournalEntry): EntryFormValues {
 
 /** A new feeding repeats the last one, and a new move starts from the last nest. */
 export function createEntryFormValues(type: EntryType, journal: Journal): EntryFormValues {
-  const lastFeeding = findLatestEntry(journal, 'feeding');
+  const pastJournal = omitFutureEntries(journal, new Date());
+  const lastFeeding = findLatestEntry(pastJournal, 'feeding');
   return {
     ...EMPTY_FIELDS,
     type,
-    at: new Date().toISOString(),
+    at: null,
     food: lastFeeding?.food ?? '',
     amount: lastFeeding?.amount ?? '',
-    fromNest: findLatestEntry(journal, 'move')?.toNest ?? '',
+    isFoodPrefilled: true,
+    isAmountPrefilled: true,
+    fromNest: findLatestEntry(pastJournal, 'move')?.toNest ?? '',
   };
 }
 
-/** Leaves out `type`, since a change of type alone is nothing that the user could lose. */
-export function listEditedFields(
+/** The fields that hold the form's state, not input that the user could lose. */
+const STATE_FIELDS = ['type', 'isFoodPrefilled', 'isAmountPrefilled'];
+
+export function listEditedEntryFields(
   values: EntryFormValues,
   initialValues: EntryFormValues,
 ): string[] {
-  const names = Object.keys(values) as (keyof EntryFormValues)[];
-  return names.filter(
-    (name) =>
-      name !== 'type' && JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
-  );
+  return listEditedFields(values, initialValues).filter((name) => !STATE_FIELDS.includes(name));
 }

@@ -1,24 +1,49 @@
-import { listRecentFoods } from './recentFoods';
+import { findLastAmount, listRecentFoods, toggleFood } from './recentFoods';
 import { createEntry } from '../../../dev/recordFactories';
 
-function createJournals(foodsByColonyId) {
-  return new Map(
-    Object.entries(foodsByColonyId).map(([colonyId, foods]) => [
-      colonyId,
-      foods.map((food) => createEntry(colonyId, { type: 'feeding', food, amount: 'One' })),
-    ]),
-  );
+function createJournal(...foods) {
+  return foods.map((food) => createEntry('Q1', { type: 'feeding', food, amount: 'One' }));
 }
 
-test("another colony's food comes last, and without its amount", () => {
-  const journals = createJournals({ other: ['Seeds'], own: ['Honey'] });
+test("the colony's own foods precede those of other colonies", () => {
+  const ownJournal = createJournal('Honey');
 
-  expect(listRecentFoods(journals, 'own')).toEqual([
-    { food: 'Honey', amount: 'One' },
-    { food: 'Seeds', amount: '' },
+  expect(listRecentFoods([createJournal('Seeds'), ownJournal], ownJournal)).toEqual([
+    'Honey',
+    'Seeds',
   ]);
 });
 
-test('foods that differ only in letter case are listed once', () => {
-  expect(listRecentFoods(createJournals({ own: ['Honey', 'honey'] }), 'own')).toHaveLength(1);
+test.each([
+  [['Honey', 'honey'], ['Honey']],
+  [
+    ['Sugar water, Cricket', 'Cricket,Seeds,'],
+    ['Sugar water', 'Cricket', 'Seeds'],
+  ],
+  [['Seeds (chia, poppy), 0,5 ml honey'], ['Seeds (chia, poppy)', '0,5 ml honey']],
+])('the feedings %j give the single foods %j', (foods, expectedFoods) => {
+  expect(listRecentFoods([], createJournal(...foods))).toEqual(expectedFoods);
 });
+
+test('at most 8 foods are listed', () => {
+  expect(listRecentFoods([], createJournal(...'abcdefghij'))).toHaveLength(8);
+});
+
+test.each([
+  ['', 'Cricket'],
+  ['Sugar water, ', 'Sugar water, Cricket'],
+  ['cricket, Seeds', 'Seeds'],
+  ['Cricket legs', 'Cricket legs, Cricket'],
+])('toggling Cricket in "%s" gives "%s"', (foodList, expectedFoodList) => {
+  expect(toggleFood(foodList, 'Cricket')).toBe(expectedFoodList);
+});
+
+test.each([
+  ['cricket, Honey', 'One'],
+  ['Honey', null],
+])(
+  'after a feeding of "Honey, Cricket", the last amount of "%s" is %j',
+  (foodList, expectedAmount) => {
+    expect(findLastAmount(createJournal('Honey, Cricket'), foodList)).toBe(expectedAmount);
+  },
+);

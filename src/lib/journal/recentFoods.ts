@@ -1,32 +1,56 @@
 import { listEntries, sortJournal, type Journal } from './entries';
 
 const MAX_FOOD_COUNT = 8;
-/** How far back in the colony's own journal, and in each other journal, a food counts as recent. */
-const OWN_ENTRY_COUNT = 60;
-const OTHER_ENTRY_COUNT = 5;
+/** The number of newest records that are read from the colony's own journal, and from each other. */
+const OWN_RECORD_COUNT = 60;
+const OTHER_RECORD_COUNT = 10;
 
-export interface RecentFood {
-  food: string;
-  /** The amount that this colony last got of the food; empty if it never had it. */
-  amount: string;
+// A comma, except a decimal one ("0,5 ml") or one in parentheses ("Seeds (chia, poppy)").
+const FOOD_SEPARATOR_PATTERN = /[,，、](?!\d)(?![^(]*\))/;
+
+function splitFoods(foodList: string): string[] {
+  return foodList
+    .split(FOOD_SEPARATOR_PATTERN)
+    .map((food) => food.trim())
+    .filter((food) => food !== '');
 }
 
-/** Distinct foods, ignoring letter case: the colony's own first, then those of other colonies. */
-export function listRecentFoods(
-  journals: ReadonlyMap<string, Journal>,
-  colonyId: string,
-): RecentFood[] {
-  const ownRecords = journals.get(colonyId)?.slice(0, OWN_ENTRY_COUNT) ?? [];
-  const otherRecords = sortJournal(
-    [...journals.values()].flatMap((journal) => journal.slice(0, OTHER_ENTRY_COUNT)),
-  );
+function isSameFood(food: string, otherFood: string): boolean {
+  return food.toLowerCase() === otherFood.toLowerCase();
+}
 
-  const foodsByKey = new Map<string, RecentFood>();
-  for (const entry of listEntries([...ownRecords, ...otherRecords], 'feeding')) {
-    const { food } = entry;
-    if (foodsByKey.has(food.toLowerCase())) continue;
-    const amount = entry.colonyId === colonyId ? entry.amount : null;
-    foodsByKey.set(food.toLowerCase(), { food, amount: amount ?? '' });
+/** Equal for two lists of the same foods, in any order and letter case. */
+function getFoodListKey(foodList: string): string {
+  return splitFoods(foodList.toLowerCase()).sort().join();
+}
+
+export function includesFood(foodList: string, food: string): boolean {
+  return splitFoods(foodList).some((listedFood) => isSameFood(listedFood, food));
+}
+
+/** Removes `food` from the comma-separated `foodList`, or appends it if it is absent. */
+export function toggleFood(foodList: string, food: string): string {
+  const otherFoods = splitFoods(foodList).filter((listedFood) => !isSameFood(listedFood, food));
+  return (includesFood(foodList, food) ? otherFoods : [...otherFoods, food]).join(', ');
+}
+
+/** The amount of the newest recent feeding that had exactly the foods of `foodList`. */
+export function findLastAmount(journal: Journal, foodList: string): string | null {
+  const key = getFoodListKey(foodList);
+  const feedings = listEntries(journal.slice(0, OWN_RECORD_COUNT), 'feeding');
+  return feedings.find(({ food }) => getFoodListKey(food) === key)?.amount ?? null;
+}
+
+/** Distinct single foods, newest first. Those of `ownJournal` precede those of other colonies. */
+export function listRecentFoods(journals: Journal[], ownJournal: Journal = []): string[] {
+  const records = [
+    ...ownJournal.slice(0, OWN_RECORD_COUNT),
+    ...sortJournal(journals.flatMap((journal) => journal.slice(0, OTHER_RECORD_COUNT))),
+  ];
+  const recentFoods: string[] = [];
+  for (const food of listEntries(records, 'feeding').flatMap((entry) => splitFoods(entry.food))) {
+    if (!recentFoods.some((recentFood) => isSameFood(recentFood, food))) recentFoods.push(food);
+    if (recentFoods.length === MAX_FOOD_COUNT) break;
   }
-  return [...foodsByKey.values()].slice(0, MAX_FOOD_COUNT);
+  return recentFoods;
 }

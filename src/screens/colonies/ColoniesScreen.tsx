@@ -1,38 +1,50 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ColonyCard } from '~/components/colonies/ColonyCard';
 import { LoadFailureNotice } from '~/components/colonies/LoadFailureNotice';
 import { NestPanel } from '~/components/colonies/NestPanel';
+import { RestoreCard } from '~/components/colonies/RestoreCard';
 import { StageFilterBar } from '~/components/colonies/StageFilterBar';
+import { ChipButton } from '~/components/ui/ChipButton';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { TabScreen } from '~/components/ui/Screen';
 import { isKeyUnreadable } from '~/db/storage';
+import { useIsRestoring } from '~/hooks/useIsRestoring';
 import { useColonyStore, useStorageStatus } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { countColoniesByStage, listColonies } from '~/lib/journal/colonies';
+import { isActiveColony, MIN_ROUND_COLONY_COUNT } from '~/lib/journal/round';
 import { useStackNavigation } from '~/navigation/routes';
 import type { Colony, Stage } from '~/types/records';
+
+/** The selected stage. It resets when a colony is added, which it could hide, or none is left. */
+function useStageFilter(colonyCount: number): [Stage | null, (stage: Stage | null) => void] {
+  const [stage, setStage] = useState<Stage | null>(null);
+  const [previousCount, setPreviousCount] = useState(colonyCount);
+  if (colonyCount !== previousCount) {
+    setPreviousCount(colonyCount);
+    if (colonyCount > previousCount || colonyCount === 0) setStage(null);
+  }
+  return [stage, setStage];
+}
 
 export function ColoniesScreen(): ReactNode {
   const navigation = useStackNavigation();
   const records = useColonyStore((state) => state.records);
   const isListUnreadable = useStorageStatus((state) => isKeyUnreadable(state, 'colonies'));
-  const [stage, setStage] = useState<Stage | null>(null);
+  const isRestoring = useIsRestoring();
   const listRef = useRef<FlatList<Colony>>(null);
   useScrollToTop(listRef);
 
   const colonies = listColonies(records);
+  const [stage, setStage] = useStageFilter(colonies.length);
   const shownColonies = colonies.filter((colony) => stage === null || colony.stage === stage);
   const clearFilter = (): void => setStage(null);
-
-  function addColony(): void {
-    // The filter could hide the new colony.
-    clearFilter();
-    navigation.navigate('ColonyForm', {});
-  }
+  const canLogRound = colonies.filter(isActiveColony).length >= MIN_ROUND_COLONY_COUNT;
+  const addColony = (): void => navigation.navigate('ColonyForm', {});
 
   const emptyState =
     stage === null ? (
@@ -57,13 +69,23 @@ export function ColoniesScreen(): ReactNode {
     <TabScreen
       title={t('tabs.Colonies')}
       accessory={
-        <RoundButton
-          icon="add"
-          tone="primary"
-          label={t('colonies.add')}
-          isDisabled={isListUnreadable}
-          onPress={addColony}
-        />
+        <View className="flex-row items-center gap-1">
+          {canLogRound && (
+            <ChipButton
+              label={t('round.title')}
+              icon="checkmark-done"
+              tone="accent"
+              onPress={() => navigation.navigate('Round', {})}
+            />
+          )}
+          <RoundButton
+            icon="add"
+            tone="primary"
+            label={t('colonies.add')}
+            isDisabled={isListUnreadable}
+            onPress={addColony}
+          />
+        </View>
       }
     >
       <FlatList
@@ -74,6 +96,7 @@ export function ColoniesScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <LoadFailureNotice />
+            <RestoreCard />
             <NestPanel
               colonyCounts={countColoniesByStage(colonies)}
               selectedStage={stage}
@@ -87,7 +110,7 @@ export function ColoniesScreen(): ReactNode {
             />
           </>
         }
-        ListEmptyComponent={isListUnreadable ? null : emptyState}
+        ListEmptyComponent={isListUnreadable || isRestoring ? null : emptyState}
       />
     </TabScreen>
   );

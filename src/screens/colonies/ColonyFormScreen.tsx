@@ -1,6 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { CommonActions } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Controller, FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { StageSelector } from '~/components/colonies/StageSelector';
 import { FoundingDateField } from '~/components/forms/DateFields';
@@ -10,27 +10,22 @@ import { PhotoField } from '~/components/forms/PhotoField';
 import { SpeciesField } from '~/components/forms/SpeciesField';
 import { TextField } from '~/components/forms/TextField';
 import { StackScreen } from '~/components/ui/Screen';
-import { useFormExit } from '~/hooks/useFormExit';
-import { usePickedPhotoCleanup } from '~/hooks/usePickedPhotoCleanup';
+import { useRecordForm } from '~/hooks/useRecordForm';
 import { useServices } from '~/hooks/useServices';
 import { useColonyStore, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import {
   colonyFormSchema,
   createColonyFormValues,
+  getDefaultStage,
+  listEditedColonyFields,
   toColonyFormValues,
-  type ColonyFormValues,
   type ColonyInput,
 } from '~/lib/forms/colonyForm';
-import { pickEditedFields } from '~/lib/forms/editedFields';
-import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
+import { pickFields } from '~/lib/forms/editedFields';
+import type { StackScreenProps } from '~/navigation/routes';
+import { reportSaveError } from '~/services/feedback';
 import { selectColony } from '~/stores/colonyStore';
-import type { Colony } from '~/types/records';
-
-function getInitialValues(params: StackRoutes['ColonyForm'], colony?: Colony): ColonyFormValues {
-  if (params.draftValues) return params.draftValues;
-  return colony ? toColonyFormValues(colony) : createColonyFormValues(params.speciesId ?? null);
-}
 
 export function ColonyFormScreen({ route, navigation }: StackScreenProps<'ColonyForm'>): ReactNode {
   const { params } = route;
@@ -39,51 +34,53 @@ export function ColonyFormScreen({ route, navigation }: StackScreenProps<'Colony
   const { addColony, updateColony } = useRepository();
   const colony = useColonyStore((state) => selectColony(state, params.colonyId));
   const [colonyId] = useState(() => params.colonyId ?? createId());
-  const [defaultValues] = useState(() => getInitialValues(params, colony));
-
-  const form = useForm<ColonyFormValues, unknown, ColonyInput>({
-    defaultValues,
-    resolver: standardSchemaResolver(colonyFormSchema),
-    mode: 'onChange',
+  const { form, values, photoPicker, isWriting, submitForm, closeForm } = useRecordForm({
+    schema: colonyFormSchema,
+    draft: params,
+    getInitialValues: () =>
+      colony ? toColonyFormValues(colony) : createColonyFormValues(params.speciesId ?? null),
+    listEditedFields: listEditedColonyFields,
   });
-  const { control } = form;
-  const { isDirty, isSubmitting } = useFormState({ control });
-  const commitForm = useFormExit(isDirty || params.draftValues !== undefined);
-  usePickedPhotoCleanup(useWatch({ control, name: 'photo' }));
 
-  function showColony(): void {
-    if (!isNew) return navigation.goBack();
-    analytics.track('colony_created');
-    navigation.replace('ColonyDetail', { colonyId });
+  /** Closes the screens under the form, since the colony links to its species sheet again. */
+  function openNewColony(): void {
+    const state = navigation.getState();
+    const routes = [
+      { ...state.routes[0], params: { screen: 'Colonies' } },
+      { name: 'ColonyDetail', params: { colonyId } },
+    ];
+    navigation.dispatch(CommonActions.reset({ ...state, index: 1, routes }));
   }
 
-  function submitColony(input: ColonyInput): Promise<void> {
-    const changes = params.draftValues
-      ? input
-      : pickEditedFields(input, form.getValues(), defaultValues);
-    return commitForm(
-      () => (isNew ? addColony(colonyId, input) : updateColony(colonyId, changes)),
-      showColony,
-    );
+  function createColony(input: ColonyInput): Promise<void> {
+    return addColony(colonyId, input).then(() => {
+      analytics.track('colony_created');
+      closeForm(openNewColony);
+    }, reportSaveError);
+  }
+
+  function editColony(input: ColonyInput, editedFields: string[]): Promise<void> {
+    const changes = pickFields(input, editedFields);
+    return updateColony(colonyId, changes).then(() => closeForm(), reportSaveError);
   }
 
   return (
     <StackScreen title={t(isNew ? 'forms.newColony' : 'colonies.edit')}>
       <FormProvider {...form}>
-        <FormLayout isSaving={isSubmitting} onSave={form.handleSubmit(submitColony)}>
+        <FormLayout
+          isSaving={isWriting}
+          onSave={() => submitForm(isNew ? createColony : editColony)}
+        >
           <TextField name="name" placeholder={t('forms.placeholder.name')} autoFocus={isNew} />
           <SpeciesField />
           <FoundingDateField />
           <FieldFrame label={t('colonies.stageLabel')}>
-            <Controller
-              control={control}
-              name="stage"
-              render={({ field }) => (
-                <StageSelector value={field.value} onChange={field.onChange} />
-              )}
+            <StageSelector
+              value={values.stage ?? getDefaultStage(values.speciesId)}
+              onChange={(stage) => form.setValue('stage', stage)}
             />
           </FieldFrame>
-          <PhotoField isOptional />
+          <PhotoField photoPicker={photoPicker} isOptional />
         </FormLayout>
       </FormProvider>
     </StackScreen>
