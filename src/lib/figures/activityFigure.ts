@@ -4,9 +4,8 @@ import { ACTIVITY_COLORS, DAY_SKY_STOPS } from '~/theme/figureColors';
 
 import { DORSAL_WORKER, renderAnts, repeatAnt } from './antSilhouettes';
 import { createFigure, roundCoordinate, type Figure, type FigureStyle } from './figure';
-import { renderHorizontalGradient } from './horizontalGradient';
 import { buildEllipsePath, type Transform } from './pathData';
-import { renderFill } from './svgElements';
+import { renderFill, renderGradient } from './svgElements';
 
 const SKY_HEIGHT = 48;
 const TRAIL_HEIGHT = 18;
@@ -69,7 +68,7 @@ export function buildActivityFigure(
     ),
   );
   const layers = [
-    `<defs>${renderHorizontalGradient(`${idPrefix}-sky`, width, skyStops)}`,
+    `<defs>${renderGradient('linear', { id: `${idPrefix}-sky` }, skyStops)}`,
     `<clipPath id="${idPrefix}-frame"><rect width="${width}" height="${HEIGHT}" rx="10"/></clipPath></defs>`,
     `<g clip-path="url(#${idPrefix}-frame)">`,
     `<rect width="${width}" height="${SKY_HEIGHT}" fill="url(#${idPrefix}-sky)"/>`,

@@ -56,7 +56,7 @@ export function buildEllipsePath(
 }
 
 /** Returns a value in [0, 1) from the Halton sequence, which is even, irregular and repeatable. */
-function getHaltonValue(index: number, base: number): number {
+export function getHaltonValue(index: number, base: number): number {
   return index === 0 ? 0 : ((index % base) + getHaltonValue(Math.floor(index / base), base)) / base;
 }
 

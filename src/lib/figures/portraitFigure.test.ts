@@ -4,7 +4,7 @@ import { SPECIES_LIST } from '~/generated/speciesList';
 import { getSpecies } from '~/lib/catalog/catalog';
 import { portraitSchema } from '~/types/portrait';
 
-import { GENERIC_PORTRAIT, buildPortraitFigure } from './portraitFigure';
+import { buildPortraitFigure, GENERIC_PORTRAIT } from './portraitFigure';
 import { getElementIds, measureMargin } from '../../../test/support/rasterizeFigure';
 
 const SHEET_OPTIONS = { width: 358, height: 190, idPrefix: 'sheet' };
@@ -23,20 +23,20 @@ function findSpeciesIds(predicate: (svg: string) => boolean): string[] {
 }
 
 describe('portraitSchema', () => {
-  it('accepts every portrait', () => {
+  test('accepts every portrait', () => {
     const invalidEntries = ENTRIES.filter(
       ({ portrait }) => !portraitSchema.safeParse(portrait).success,
     );
     expect(invalidEntries.map(({ id }) => id)).toEqual([]);
   });
 
-  it('rejects an unknown parameter', () => {
+  test('rejects an unknown parameter', () => {
     expect(portraitSchema.safeParse({ ...GENERIC_PORTRAIT, legCount: 8 }).success).toBe(false);
   });
 });
 
 describe('buildPortraitFigure', () => {
-  it.each([
+  test.each([
     [358, 190],
     [300, 220],
     [200, 200],
@@ -50,11 +50,11 @@ describe('buildPortraitFigure', () => {
     expect(results.filter(({ margin }) => margin < 4 || margin > 14)).toEqual([]);
   });
 
-  it('draws each species differently', () => {
+  test('draws each species differently', () => {
     expect(new Set(SHEET_FIGURES.map(({ svg }) => svg)).size).toBe(ENTRIES.length);
   });
 
-  it('starts every id with idPrefix', () => {
+  test('starts every id with idPrefix', () => {
     const { svg } = buildPortraitFigure(
       getSpecies('camponotus-ligniperda').portrait,
       SHEET_OPTIONS,
@@ -63,28 +63,28 @@ describe('buildPortraitFigure', () => {
     expect(new Set(prefixes)).toEqual(new Set(['sheet']));
   });
 
-  it('uses only elements that react-native-svg and the PDF engines support', () => {
+  test('uses only elements that react-native-svg and the PDF engines support', () => {
     const tagNames = new Set(SHEET_FIGURES.flatMap(({ svg }) => getTagNames(svg)));
     expect(tagNames).toEqual(
       new Set(['svg', 'g', 'defs', 'path', 'radialGradient', 'stop', 'clipPath']),
     );
   });
 
-  it('applies no opacity to a gradient', () => {
+  test('applies no opacity to a gradient', () => {
     expect(
       findSpeciesIds((svg) => /stop-opacity| opacity=|<(?=[^>]*fill="url)[^>]*opacity/.test(svg)),
     ).toEqual([]);
   });
 
-  it('emits only finite numbers', () => {
+  test('emits only finite numbers', () => {
     expect(findSpeciesIds((svg) => /NaN|Infinity|undefined/.test(svg))).toEqual([]);
   });
 
-  it('emits at most 70 elements', () => {
+  test('emits at most 70 elements', () => {
     expect(findSpeciesIds((svg) => getTagNames(svg).length > 70)).toEqual([]);
   });
 
-  it('emits at most 16 KB', () => {
+  test('emits at most 16 KB', () => {
     expect(findSpeciesIds((svg) => svg.length > 16 * 1024)).toEqual([]);
   });
 });

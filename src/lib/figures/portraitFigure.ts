@@ -1,10 +1,9 @@
 import type { Portrait } from '~/types/portrait';
 
 import { drawAnt, measureAnt, positionAnt } from './ant/drawAnt';
-import type { Point } from './ant/geometry';
-import { COMPACT_POSE, WALKING_POSE, adaptPose } from './ant/pose';
-import { createFigure } from './figure';
-import type { Figure } from './figure';
+import type { PathPoint } from './ant/geometry';
+import { adaptPose, COMPACT_POSE, WALKING_POSE } from './ant/pose';
+import { createFigure, type Figure } from './figure';
 
 export interface PortraitOptions {
   width: number;
@@ -47,11 +46,11 @@ export function buildPortraitFigure(portrait: Portrait, options: PortraitOptions
     const scale = Math.min((width - margins) / bounds.width, (height - margins) / bounds.height);
     return { rotation, bounds, scale };
   });
-  const { rotation, bounds, scale } = candidates.reduce((best, candidate) =>
-    candidate.scale > best.scale ? candidate : best,
+  const { rotation, bounds, scale } = candidates.reduce((largestCandidate, candidate) =>
+    candidate.scale > largestCandidate.scale ? candidate : largestCandidate,
   );
 
-  const origin: Point = [
+  const origin: PathPoint = [
     width / 2 - (bounds.left + bounds.width / 2) * scale,
     height / 2 - (bounds.top + bounds.height / 2) * scale,
   ];

@@ -2,12 +2,10 @@
 
 import { SPECIES_LIST } from '~/generated/speciesList';
 import { getSpecies } from '~/lib/catalog/catalog';
-import type { Caste, Species } from '~/types/species';
-import { CASTES } from '~/types/species';
+import { CASTES, type Caste, type Species } from '~/types/species';
 
 import { createFigure } from './figure';
-import { buildSizeFigure } from './sizeFigure';
-import type { SizeFigure, SizeFigureOptions } from './sizeFigure';
+import { buildSizeFigure, type SizeFigure, type SizeFigureOptions } from './sizeFigure';
 import {
   getElementIds,
   measureMargin,
@@ -76,7 +74,7 @@ describe.each([
     return cases.filter(({ figure }) => predicate(figure)).map(({ id }) => id);
   }
 
-  it('draws each body at sizesMm / 10 of the bar length within 2%', async () => {
+  test('draws each body at sizesMm / 10 of the bar length within 2%', async () => {
     const results = await Promise.all(
       cases.map(async ({ id, sizesMm, figure }) => {
         const barLength = await measureBarLength(figure);
@@ -92,18 +90,18 @@ describe.each([
     expect(results.flat().filter(({ relativeError }) => !(relativeError <= 0.02))).toEqual([]);
   });
 
-  it('keeps every limb off the frame', async () => {
+  test('keeps every limb off the frame', async () => {
     const results = await Promise.all(
       cases.map(async ({ id, figure }) => ({ id, margin: await measureMargin(figure) })),
     );
     expect(results.filter(({ margin }) => margin < 1)).toEqual([]);
   });
 
-  it(`is at most ${maxHeight} high`, () => {
+  test(`is at most ${maxHeight} high`, () => {
     expect(findSpeciesIds(({ height }) => height > maxHeight)).toEqual([]);
   });
 
-  it('keeps casteCenters at least 96 apart', () => {
+  test('keeps casteCenters at least 96 apart', () => {
     expect(
       findSpeciesIds(
         ({ casteCenters: { queen, worker, male } }) => worker - queen < 96 || male - worker < 96,
@@ -111,13 +109,13 @@ describe.each([
     ).toEqual([]);
   });
 
-  it('keeps casteCenters at least 48 from the edges', () => {
+  test('keeps casteCenters at least 48 from the edges', () => {
     expect(
       findSpeciesIds(({ casteCenters: { queen, male }, width }) => queen < 48 || width - male < 48),
     ).toEqual([]);
   });
 
-  it('leaves 50 units to the right of the bar', () => {
+  test('leaves 50 units to the right of the bar', () => {
     expect(
       findSpeciesIds(({ scaleBar, width }) => width - scaleBar.x - scaleBar.length < 50),
     ).toEqual([]);
@@ -125,19 +123,19 @@ describe.each([
 });
 
 describe('buildSizeFigure', () => {
-  it('makes the bar 10 × unitsPerMm long', () => {
+  test('makes the bar 10 × unitsPerMm long', () => {
     const { scaleBar } = buildSizeFigure(getSpecies('lasius-niger'), PDF_OPTIONS);
     expect(scaleBar.length).toBeCloseTo(37.8, 1);
   });
 
-  it('gives the three castes distinct ids', () => {
+  test('gives the three castes distinct ids', () => {
     const ids = getElementIds(
       buildSizeFigure(getSpecies('camponotus-ligniperda'), SCREEN_OPTIONS).svg,
     );
     expect(new Set(ids).size).toBe(ids.length);
   });
 
-  it('replaces the queen when queenNumber is queenless', () => {
+  test('replaces the queen when queenNumber is queenless', () => {
     const species = getSpecies('diacamma-rugosum');
     const queenlessFigure = buildSizeFigure({ ...species, queenNumber: 'queenless' }, PDF_OPTIONS);
     const monogyneFigure = buildSizeFigure({ ...species, queenNumber: 'single' }, PDF_OPTIONS);

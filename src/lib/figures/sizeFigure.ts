@@ -1,7 +1,12 @@
 import type { Caste, Species } from '~/types/species';
 
-import { deriveGamergate, deriveMale, deriveQueen, deriveWorker } from './ant/anatomy';
-import type { Anatomy } from './ant/anatomy';
+import {
+  deriveGamergate,
+  deriveMale,
+  deriveQueen,
+  deriveWorker,
+  type Anatomy,
+} from './ant/anatomy';
 import { drawAnt, measureAnt, positionAnt } from './ant/drawAnt';
 import { SPECIMEN_POSE } from './ant/pose';
 import { createFigure, prefixFigureIds, roundCoordinate, type Figure } from './figure';

@@ -2,7 +2,7 @@ import { t } from '~/i18n';
 import { buildActivityFigure } from '~/lib/figures/activityFigure';
 import { buildCalendarFigure } from '~/lib/figures/calendarFigure';
 import { buildSizeFigure } from '~/lib/figures/sizeFigure';
-import { joinQuantities } from '~/lib/text/joinQuantities';
+import { preventQuantityLineBreaks } from '~/lib/text/preventQuantityLineBreaks';
 import { groupCyclicValues } from '~/lib/time/cyclicRanges';
 import { shiftMonth } from '~/lib/time/seasons';
 import { CASTES, type Species } from '~/types/species';
@@ -54,7 +54,7 @@ function describeDiapause(species: Species, months: number[], options: SheetOpti
   const otherRange = formatTemperatureRange(diapauseTempC, getOtherUnit(options.temperatureUnit));
   return t(`sheet.calendar.${diapauseRequirement}`, {
     months: formatMonths(months),
-    temperature: joinQuantities(isExport ? `${range} (${otherRange})` : range),
+    temperature: preventQuantityLineBreaks(isExport ? `${range} (${otherRange})` : range),
   });
 }
 

@@ -6,7 +6,7 @@ test('"semi-claustral" is one term, not "claustral"', () => {
   ]);
 });
 
-test('"major" as an adjective is no term', () => {
+test('"major" as an adjective is not matched', () => {
   expect(findSheetTerms(['It is a major pest.'])).toEqual([]);
 });
 

@@ -16,7 +16,7 @@ describe.each([
   ['worker', deriveWorker],
   ['male', deriveMale],
 ])('the %s', (_caste, deriveAnatomy) => {
-  it('has the waist segment count of the subfamily', () => {
+  test('has the waist segment count of the subfamily', () => {
     const mismatches = SPECIES_LIST.filter((species) => {
       const { waist } = createBody(deriveAnatomy(species.portrait), SPECIMEN_POSE);
       return waist.nodes.length !== (TWO_SEGMENT_SUBFAMILIES.includes(species.subfamily) ? 2 : 1);
@@ -24,7 +24,7 @@ describe.each([
     expect(mismatches.map(({ id }) => id)).toEqual([]);
   });
 
-  it('has six legs on the mesosoma', () => {
+  test('has six legs on the mesosoma', () => {
     const anatomy = deriveAnatomy(portrait);
     const { mesosoma } = createBody(anatomy, SPECIMEN_POSE);
     const attachments = createLegs(anatomy, mesosoma, SPECIMEN_POSE).map(({ coxa }) => {
@@ -36,25 +36,25 @@ describe.each([
 });
 
 describe('deriveWorker', () => {
-  it('gives the minor of a dimorphic species a small, round head', () => {
+  test('gives the minor of a dimorphic species a small, round head', () => {
     const { head } = deriveWorker(getSpecies('pheidole-pallidula').portrait);
     expect(head).toMatchObject({ shape: 'round', size: 1 });
   });
 
-  it('does not return a replete', () => {
+  test('does not return a replete', () => {
     expect(deriveWorker(getSpecies('myrmecocystus-mexicanus').portrait).subcaste).toBeUndefined();
   });
 });
 
 describe('deriveQueen', () => {
-  it("widens the worker's mesosoma", () => {
+  test("widens the worker's mesosoma", () => {
     const { mesosoma } = createBody(deriveQueen(portrait), SPECIMEN_POSE);
     expect(mesosoma.halfWidth).toBeGreaterThan(workerBody.mesosoma.halfWidth * 1.3);
   });
 });
 
 describe('deriveGamergate', () => {
-  it("keeps the worker's mesosoma", () => {
+  test("keeps the worker's mesosoma", () => {
     expect(createBody(deriveGamergate(portrait), SPECIMEN_POSE).mesosoma).toEqual(
       workerBody.mesosoma,
     );
@@ -62,7 +62,7 @@ describe('deriveGamergate', () => {
 });
 
 describe('deriveMale', () => {
-  it("narrows the worker's head", () => {
+  test("narrows the worker's head", () => {
     const { head } = createBody(deriveMale(portrait), SPECIMEN_POSE);
     expect(head.halfWidth).toBeLessThan(workerBody.head.halfWidth * 0.8);
   });

@@ -1,13 +1,18 @@
+import { renderFill, renderPath } from '../svgElements';
 import type { Anatomy } from './anatomy';
-import { SIDES, createRange } from './geometry';
-import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } from './limbSegment';
-import type { LimbSegment, SegmentSize } from './limbSegment';
-import { drawFill, drawPath } from './markup';
+import { createRange, SIDES } from './geometry';
+import {
+  createChain,
+  traceClub,
+  traceCone,
+  traceLimbHighlight,
+  traceSpindle,
+  type LimbSegment,
+  type SegmentSize,
+} from './limbSegment';
 import { getFlatPaint, lightenColor } from './paint';
-import { foreshortenLimb } from './pose';
-import type { Pose } from './pose';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { foreshortenLimb, type Pose } from './pose';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
 
 export interface Antenna {
   scape: LimbSegment;
@@ -66,9 +71,9 @@ export function drawAntennae({ limbs }: Anatomy, antennae: Antenna[]): string {
     ...funiculus.slice(-1).map(traceSpindle),
   ]);
   return [
-    drawPath(tips, getFlatPaint(limbs.antennaTipColor ?? lightenColor(limbs.color, 0.3))),
-    drawPath(shafts, getFlatPaint(lightenColor(limbs.color, 0.2))),
-    drawPath(scapes.map(traceClub), getFlatPaint(limbs.color)),
-    drawFill(scapes.map(traceLimbHighlight), lightenColor(limbs.color, 1.1), 0.6),
+    renderPath(tips, getFlatPaint(limbs.antennaTipColor ?? lightenColor(limbs.color, 0.3))),
+    renderPath(shafts, getFlatPaint(lightenColor(limbs.color, 0.2))),
+    renderPath(scapes.map(traceClub), getFlatPaint(limbs.color)),
+    renderFill(scapes.map(traceLimbHighlight), lightenColor(limbs.color, 1.1), 0.6),
   ].join('');
 }

@@ -1,20 +1,15 @@
+import { renderStroke, type Attributes } from '../svgElements';
 import type { Anatomy } from './anatomy';
-import { createGaster } from './gaster';
-import type { Gaster } from './gaster';
+import { createGaster, type Gaster } from './gaster';
 import { createHead, drawHeadFeatures } from './head';
-import { createMandibles, drawMandibles } from './mandibles';
-import type { Mandible } from './mandibles';
-import { drawStroke, tracePolyline } from './markup';
-import type { Attributes } from './markup';
-import { createMesosoma, drawSutures } from './mesosoma';
-import type { Mesosoma } from './mesosoma';
+import { createMandibles, drawMandibles, type Mandible } from './mandibles';
+import { createMesosoma, drawSutures, type Mesosoma } from './mesosoma';
 import { createGradient, darkenColor } from './paint';
 import type { Pose } from './pose';
-import { drawSclerite, mapProfilePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { drawSclerite, mapProfilePoint, type Sclerite } from './sclerite';
 import { drawMarking, drawTergites } from './tergites';
-import { createWaist } from './waist';
-import type { Waist } from './waist';
+import { tracePolyline } from './tracing';
+import { createWaist, type Waist } from './waist';
 
 /** The parts that count toward the body length. */
 export interface Body {
@@ -44,7 +39,7 @@ export function createBody(anatomy: Anatomy, pose: Pose): Body {
 /** Draws the neck and the stalk of the waist as one line under the sclerites. */
 function drawJoints({ mesosoma, build }: Anatomy, { head, waist }: Body): string {
   const axis = tracePolyline([mapProfilePoint(head, [0, 0.7]), [0, 0], waist.end]);
-  return drawStroke([axis], darkenColor(mesosoma.color, 0.35), 32 * build, 1);
+  return renderStroke([axis], darkenColor(mesosoma.color, 0.35), 32 * build, 1);
 }
 
 export function drawBody(anatomy: Anatomy, body: Body, idPrefix: string): string {

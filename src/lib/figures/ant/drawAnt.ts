@@ -3,8 +3,7 @@ import type { Anatomy } from './anatomy';
 import { createAntennae, drawAntennae } from './antennae';
 import { createBody, drawBody } from './body';
 import { drawEyes } from './eyes';
-import { getBounds, rotatePoint } from './geometry';
-import type { Bounds, Point } from './geometry';
+import { getBounds, rotatePoint, type Bounds, type PathPoint } from './geometry';
 import { createLegs, drawLegs } from './legs';
 import type { Pose } from './pose';
 import { drawPubescence, drawSetae } from './setae';
@@ -12,7 +11,7 @@ import { drawShadow, projectBodyShadow } from './shadow';
 import { drawSpines } from './spines';
 import { sampleSpline } from './spline';
 import { drawGloss, drawSculpture } from './surface';
-import { createWings, drawWingScars, drawWings } from './wings';
+import { createWings, drawWings, drawWingScars } from './wings';
 
 /** One ant in ant coordinates. */
 export interface AntDrawing {
@@ -20,7 +19,7 @@ export interface AntDrawing {
   /** From the mandible tips to the gaster tip. */
   bodyBounds: Bounds;
   /** The outermost points of all parts. */
-  extremities: Point[];
+  extremities: PathPoint[];
 }
 
 /** Covers the claws, setae and limb thickness that reach beyond `extremities`. */
@@ -80,7 +79,7 @@ export function measureAnt({ extremities }: AntDrawing, rotation: number): Bound
 /** Transforms a drawing's `markup` to figure coordinates, with the ant's neck at `origin`. */
 export function positionAnt(
   markup: string,
-  origin: Point,
+  origin: PathPoint,
   scale: number,
   rotation: number,
 ): string {

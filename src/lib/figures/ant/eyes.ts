@@ -1,11 +1,10 @@
+import { renderFill, renderPath } from '../svgElements';
 import type { Anatomy } from './anatomy';
-import { SIDES, movePoint, scalePoint } from './geometry';
-import type { Point } from './geometry';
+import { movePoint, scalePoint, SIDES, type PathPoint } from './geometry';
 import { HEAD_SHAPES } from './headShapes';
-import { drawFill, drawPath, traceEllipse } from './markup';
-import { HIGHLIGHT_COLOR, darkenColor, getFlatPaint, isDarkColor } from './paint';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { darkenColor, getFlatPaint, HIGHLIGHT_COLOR, isDarkColor } from './paint';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
+import { traceEllipse } from './tracing';
 
 const EYE_COLOR = '#211916';
 /** Shows on a blackish head. */
@@ -14,10 +13,10 @@ const EYE_SHEEN_COLOR = '#9A8C78';
 const OCELLUS_COLOR = '#E3C99A';
 
 /** Harpegnathos has its eyes next to the mandibles. */
-const FRONTAL_EYE: Point = [0.76, 0.28];
+const FRONTAL_EYE: PathPoint = [0.76, 0.28];
 
 // prettier-ignore
-const OCELLI: Point[] = [[0, 0.66], [-0.17, 0.77], [0.17, 0.77]];
+const OCELLI: PathPoint[] = [[0, 0.66], [-0.17, 0.77], [0.17, 0.77]];
 
 /** Draws the compound eyes, and the three ocelli of a queen or a male. */
 export function drawEyes(anatomy: Anatomy, head: Sclerite): string {
@@ -42,14 +41,14 @@ export function drawEyes(anatomy: Anatomy, head: Sclerite): string {
 
   const ocelli = anatomy.caste === 'worker' ? [] : OCELLI;
   return [
-    drawPath(traceLayer(1, 0), {
+    renderPath(traceLayer(1, 0), {
       fill: isDarkColor(color) ? PALE_EYE_COLOR : EYE_COLOR,
       stroke: darkenColor(color, 0.6),
     }),
-    drawFill(traceLayer(0.78, 0.1), EYE_SHEEN_COLOR, 0.25),
-    drawFill(traceLayer(0.5, 0.22), EYE_SHEEN_COLOR, 0.35),
-    drawFill(traceLayer(0.22, 0.32), HIGHLIGHT_COLOR, 0.45),
-    drawPath(
+    renderFill(traceLayer(0.78, 0.1), EYE_SHEEN_COLOR, 0.25),
+    renderFill(traceLayer(0.5, 0.22), EYE_SHEEN_COLOR, 0.35),
+    renderFill(traceLayer(0.22, 0.32), HIGHLIGHT_COLOR, 0.45),
+    renderPath(
       ocelli.map((point) => traceEllipse(mapSurfacePoint(head, point), 7, 7, 0)),
       getFlatPaint(OCELLUS_COLOR),
     ),

@@ -1,8 +1,6 @@
 import type { Anatomy } from './anatomy';
-import { translatePoint } from './geometry';
-import type { Point } from './geometry';
-import { createSclerite } from './sclerite';
-import type { Sclerite, ScleriteShape } from './sclerite';
+import { translatePoint, type PathPoint } from './geometry';
+import { createSclerite, type Sclerite, type ScleriteShape } from './sclerite';
 
 interface GasterShape extends ScleriteShape {
   /** Rear margin of each tergite at the sides, as a fraction of `length`. */
@@ -52,7 +50,7 @@ const QUEEN_SCALES: Record<Anatomy['gaster']['shape'], number> = {
   pointed: 1.22,
 };
 
-export function createGaster(anatomy: Anatomy, waistEnd: Point, rotation: number): Gaster {
+export function createGaster(anatomy: Anatomy, waistEnd: PathPoint, rotation: number): Gaster {
   const isReplete = anatomy.subcaste === 'replete';
   const shape = isReplete ? REPLETE_SHAPE : GASTER_SHAPES[anatomy.gaster.shape];
   const scale =

@@ -2,7 +2,7 @@
  * Ant coordinates: the head points to negative y, the right side is positive x, the neck is the
  * origin and a worker is about 1000 units long. A third entry marks a sharp corner of a curve.
  */
-export type Point = readonly [x: number, y: number, corner?: 'corner'];
+export type PathPoint = readonly [x: number, y: number, corner?: 'corner'];
 
 export interface Bounds {
   left: number;
@@ -15,51 +15,51 @@ export function interpolateNumber(start: number, end: number, fraction: number):
   return start + (end - start) * fraction;
 }
 
-export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+export function interpolatePoint(start: PathPoint, end: PathPoint, fraction: number): PathPoint {
   return [
     interpolateNumber(start[0], end[0], fraction),
     interpolateNumber(start[1], end[1], fraction),
   ];
 }
 
-export function getDistance(start: Point, end: Point): number {
+export function getDistance(start: PathPoint, end: PathPoint): number {
   return Math.hypot(end[0] - start[0], end[1] - start[1]);
 }
 
 /** Returns the direction in degrees, clockwise from the ant's front. */
-export function getHeading(start: Point, end: Point): number {
+export function getHeading(start: PathPoint, end: PathPoint): number {
   return (Math.atan2(end[0] - start[0], start[1] - end[1]) * 180) / Math.PI;
 }
 
 // These run thousands of times per ant, so they index points: destructuring creates an iterator.
 
-export function movePoint(point: Point, heading: number, distance: number): Point {
+export function movePoint(point: PathPoint, heading: number, distance: number): PathPoint {
   const radians = (heading * Math.PI) / 180;
   return [point[0] + Math.sin(radians) * distance, point[1] - Math.cos(radians) * distance];
 }
 
-export function translatePoint(point: Point, offset: Point): Point {
+export function translatePoint(point: PathPoint, offset: PathPoint): PathPoint {
   return [point[0] + offset[0], point[1] + offset[1], point[2]];
 }
 
-export function scalePoint(point: Point, scaleX: number, scaleY: number): Point {
+export function scalePoint(point: PathPoint, scaleX: number, scaleY: number): PathPoint {
   return [point[0] * scaleX, point[1] * scaleY, point[2]];
 }
 
 /** Rotates clockwise about the origin, like SVG's rotate(). */
-export function rotatePoint(point: Point, degrees: number): Point {
+export function rotatePoint(point: PathPoint, degrees: number): PathPoint {
   if (degrees === 0) return point;
   const sine = Math.sin((degrees * Math.PI) / 180);
   const cosine = Math.cos((degrees * Math.PI) / 180);
   return [point[0] * cosine - point[1] * sine, point[0] * sine + point[1] * cosine, point[2]];
 }
 
-export function rotatePointAround(point: Point, center: Point, degrees: number): Point {
+export function rotatePointAround(point: PathPoint, center: PathPoint, degrees: number): PathPoint {
   const offset = translatePoint(point, scalePoint(center, -1, -1));
   return translatePoint(rotatePoint(offset, degrees), center);
 }
 
-export function getBounds(points: Point[]): Bounds {
+export function getBounds(points: PathPoint[]): Bounds {
   const xValues = points.map((point) => point[0]);
   const yValues = points.map((point) => point[1]);
   const left = Math.min(...xValues);

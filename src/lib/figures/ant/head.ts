@@ -1,12 +1,11 @@
-import type { Anatomy } from './anatomy';
-import { SIDES, rotatePoint, scalePoint } from './geometry';
-import type { Point } from './geometry';
-import { HEAD_SHAPES } from './headShapes';
-import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
-import { darkenColor, getFlatPaint } from './paint';
 import { mixColors } from '../colorMath';
-import { createSclerite, mapProfilePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { renderPath, renderStroke } from '../svgElements';
+import type { Anatomy } from './anatomy';
+import { rotatePoint, scalePoint, SIDES, type PathPoint } from './geometry';
+import { HEAD_SHAPES } from './headShapes';
+import { darkenColor, getFlatPaint } from './paint';
+import { createSclerite, mapProfilePoint, type Sclerite } from './sclerite';
+import { traceCurve, traceShape } from './tracing';
 
 const FRONTAL_LOBE_COLOR = '#B9772F';
 
@@ -17,7 +16,7 @@ const FEATURES = {
   ocularFurrow: [[0.1, 0.46], [0.46, 0.5], [0.8, 0.62]],
   frontalLobe: [[0.3, 0.05, 'corner'], [0.58, 0], [0.9, 0.22], [0.98, 0.58, 'corner'], [0.66, 0.3]],
   truncation: [[0, 0], [0.94, 0.05, 'corner'], [0.66, 0.2], [0, 0.25], [-0.66, 0.2], [-0.94, 0.05, 'corner']],
-} satisfies Record<string, Point[]>;
+} satisfies Record<string, PathPoint[]>;
 
 export function createHead({ head, build }: Anatomy, rotation: number): Sclerite {
   const shape = HEAD_SHAPES[head.shape];
@@ -27,11 +26,11 @@ export function createHead({ head, build }: Anatomy, rotation: number): Sclerite
   return createSclerite({ profile: shape.profile, length, halfWidth }, origin, rotation);
 }
 
-function mirrorFeature(points: Point[]): Point[][] {
+function mirrorFeature(points: PathPoint[]): PathPoint[][] {
   return SIDES.map((side) => points.map((point) => scalePoint(point, side, 1)));
 }
 
-function mapFeatures(head: Sclerite, features: Point[][]): Point[][] {
+function mapFeatures(head: Sclerite, features: PathPoint[][]): PathPoint[][] {
   return features.map((points) => points.map((point) => mapProfilePoint(head, point)));
 }
 
@@ -40,19 +39,25 @@ export function drawHeadFeatures(anatomy: Anatomy, head: Sclerite): string {
   const { shape, color } = anatomy.head;
   if (shape === 'shield') {
     const lobes = mapFeatures(head, mirrorFeature(FEATURES.frontalLobe));
-    return drawPath(lobes.map(traceShape), getFlatPaint(mixColors(color, FRONTAL_LOBE_COLOR, 0.6)));
+    return renderPath(
+      lobes.map(traceShape),
+      getFlatPaint(mixColors(color, FRONTAL_LOBE_COLOR, 0.6)),
+    );
   }
   if (shape === 'truncate') {
     const plates = mapFeatures(head, [FEATURES.truncation]);
-    return drawPath(plates.map(traceShape), getFlatPaint(darkenColor(color, 0.12)));
+    return renderPath(plates.map(traceShape), getFlatPaint(darkenColor(color, 0.12)));
   }
   const hasLobes = ['bilobed', 'heart', 'pear'].includes(shape);
-  const furrow: Point[] = [[0, 0.28], hasLobes ? head.profile[head.profile.length - 1] : [0, 0.5]];
+  const furrow: PathPoint[] = [
+    [0, 0.28],
+    hasLobes ? head.profile[head.profile.length - 1] : [0, 0.5],
+  ];
   const sutures = mapFeatures(head, [
     FEATURES.clypeus,
     furrow,
     ...mirrorFeature(FEATURES.frontalCarina),
     ...(shape === 'pear' ? mirrorFeature(FEATURES.ocularFurrow) : []),
   ]);
-  return drawStroke(sutures.map(traceCurve), darkenColor(color, 0.6), 3, 0.6);
+  return renderStroke(sutures.map(traceCurve), darkenColor(color, 0.6), 3, 0.6);
 }

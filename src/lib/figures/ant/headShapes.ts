@@ -1,11 +1,11 @@
 import type { Portrait } from '~/types/portrait';
 
-import type { Point } from './geometry';
+import type { PathPoint } from './geometry';
 import type { ScleriteShape } from './sclerite';
 
 export interface HeadShape extends ScleriteShape {
   /** Center of the right eye, as a surface point. */
-  eye: Point;
+  eye: PathPoint;
   /** Outer end of the right mandible's base, as a fraction of `halfWidth`. */
   jawWidth: number;
 }

@@ -1,14 +1,19 @@
-import type { Anatomy } from './anatomy';
-import { SIDES, createRange, getHeading, interpolatePoint, movePoint } from './geometry';
-import { createChain, traceClub, traceCone, traceLimbHighlight, traceSpindle } from './limbSegment';
-import type { LimbSegment } from './limbSegment';
-import { drawFill, drawPath, drawStroke, tracePolyline } from './markup';
-import { darkenColor, getFlatPaint, lightenColor } from './paint';
 import { mixColors } from '../colorMath';
-import { foreshortenLimb } from './pose';
-import type { Pose } from './pose';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { renderFill, renderPath, renderStroke } from '../svgElements';
+import type { Anatomy } from './anatomy';
+import { createRange, getHeading, interpolatePoint, movePoint, SIDES } from './geometry';
+import {
+  createChain,
+  traceClub,
+  traceCone,
+  traceLimbHighlight,
+  traceSpindle,
+  type LimbSegment,
+} from './limbSegment';
+import { darkenColor, getFlatPaint, lightenColor } from './paint';
+import { foreshortenLimb, type Pose } from './pose';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
+import { tracePolyline } from './tracing';
 
 export interface Leg {
   coxa: LimbSegment;
@@ -96,12 +101,12 @@ export function drawLegs({ limbs, surface }: Anatomy, legs: Leg[]): string {
     traceBristles(tibia, 1 + Math.round(surface.hair * 6)),
   );
   return [
-    drawStroke([...legs.map(traceClaws), ...bristles], darkenColor(limbs.color, 0.4), 2.4, 0.8),
-    drawPath(tarsomeres.map(traceCone), getFlatPaint(mixColors(limbs.color, TARSUS_TINT, 0.3))),
-    drawPath(tibiae.map(traceClub), getFlatPaint(limbs.color)),
-    drawPath(coxae.map(traceCone), getFlatPaint(darkenColor(limbs.color, 0.3))),
-    drawPath(femora.map(traceSpindle), getFlatPaint(darkenColor(limbs.color, 0.12))),
-    drawFill(
+    renderStroke([...legs.map(traceClaws), ...bristles], darkenColor(limbs.color, 0.4), 2.4, 0.8),
+    renderPath(tarsomeres.map(traceCone), getFlatPaint(mixColors(limbs.color, TARSUS_TINT, 0.3))),
+    renderPath(tibiae.map(traceClub), getFlatPaint(limbs.color)),
+    renderPath(coxae.map(traceCone), getFlatPaint(darkenColor(limbs.color, 0.3))),
+    renderPath(femora.map(traceSpindle), getFlatPaint(darkenColor(limbs.color, 0.12))),
+    renderFill(
       [...femora, ...tibiae].map(traceLimbHighlight),
       lightenColor(limbs.color, 1.1),
       0.4 + 0.35 * surface.gloss,

@@ -1,11 +1,16 @@
-import { getHeading, interpolatePoint, movePoint, translatePoint } from './geometry';
-import type { Point } from './geometry';
-import { tracePolygon, traceShape } from './markup';
+import {
+  getHeading,
+  interpolatePoint,
+  movePoint,
+  translatePoint,
+  type PathPoint,
+} from './geometry';
+import { tracePolygon, traceShape } from './tracing';
 
 /** One segment of a leg or an antenna. */
 export interface LimbSegment {
-  start: Point;
-  end: Point;
+  start: PathPoint;
+  end: PathPoint;
   radius: number;
 }
 
@@ -24,9 +29,9 @@ const TAPERS = {
   cone: [[0, 0.7], [1, 1]],
 } satisfies Record<string, Taper>;
 
-function createOutline({ start, end, radius }: LimbSegment, taper: Taper): Point[] {
+function createOutline({ start, end, radius }: LimbSegment, taper: Taper): PathPoint[] {
   const heading = getHeading(start, end);
-  function createEdge(angle: number): Point[] {
+  function createEdge(angle: number): PathPoint[] {
     return taper.map(([position, width]) =>
       movePoint(interpolatePoint(start, end, position), heading + angle, radius * width),
     );
@@ -65,7 +70,7 @@ export function traceLimbHighlight({ start, end, radius }: LimbSegment): string 
 
 /** Joins segments end to end, and turns by `curvature` degrees at each joint. */
 export function createChain(
-  origin: Point,
+  origin: PathPoint,
   heading: number,
   curvature: number,
   sizes: SegmentSize[],

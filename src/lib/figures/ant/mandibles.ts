@@ -1,26 +1,36 @@
+import { renderPath, renderStroke } from '../svgElements';
 import type { Anatomy } from './anatomy';
-import { SIDES, createRange, interpolatePoint, rotatePointAround } from './geometry';
-import type { Point } from './geometry';
+import {
+  createRange,
+  interpolatePoint,
+  rotatePointAround,
+  SIDES,
+  type PathPoint,
+} from './geometry';
 import { HEAD_SHAPES } from './headShapes';
-import { drawPath, drawStroke, traceCurve, traceShape } from './markup';
 import { getFlatPaint, lightenColor } from './paint';
-import { mapProfilePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { mapProfilePoint, type Sclerite } from './sclerite';
+import { traceCurve, traceShape } from './tracing';
 
 /** The right mandible: x = 1 is the outer end of its base, and y = 1 is its tip. */
 interface MandibleShape {
   /** Fraction of the head's length. */
   length: number;
-  outline: Point[];
-  ridge: Point[];
+  outline: PathPoint[];
+  ridge: PathPoint[];
 }
 
 export interface Mandible {
-  outline: Point[];
-  ridge: Point[];
+  outline: PathPoint[];
+  ridge: PathPoint[];
 }
 
-function createTeeth(start: Point, end: Point, toothCount: number, depth: number): Point[] {
+function createTeeth(
+  start: PathPoint,
+  end: PathPoint,
+  toothCount: number,
+  depth: number,
+): PathPoint[] {
   return createRange(0, 1, toothCount * 2 - 1).map((fraction, index) => {
     const [x, y] = interpolatePoint(start, end, fraction);
     return [x + (index % 2) * depth, y, 'corner'];
@@ -82,7 +92,7 @@ export function createMandibles(anatomy: Anatomy, head: Sclerite, opening: numbe
   const { jawWidth } = HEAD_SHAPES[anatomy.head.shape];
   return SIDES.map((side) => {
     const hinge = mapProfilePoint(head, [side * jawWidth * 0.6, 0.01]);
-    function mapPoint([x, y, corner]: Point): Point {
+    function mapPoint([x, y, corner]: PathPoint): PathPoint {
       const point = mapProfilePoint(head, [side * x * jawWidth, -y * shape.length, corner]);
       return rotatePointAround(point, hinge, side * opening);
     }
@@ -95,6 +105,7 @@ export function drawMandibles(anatomy: Anatomy, mandibles: Mandible[]): string {
   const outlines = mandibles.map(({ outline }) => traceShape(outline));
   const ridges = mandibles.map(({ ridge }) => traceCurve(ridge));
   return (
-    drawPath(outlines, getFlatPaint(color)) + drawStroke(ridges, lightenColor(color, 0.9), 8, 0.5)
+    renderPath(outlines, getFlatPaint(color)) +
+    renderStroke(ridges, lightenColor(color, 0.9), 8, 0.5)
   );
 }

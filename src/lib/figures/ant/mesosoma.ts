@@ -1,12 +1,18 @@
+import { renderStroke } from '../svgElements';
 import type { Anatomy } from './anatomy';
-import type { Point } from './geometry';
-import { drawStroke, traceQuadratic } from './markup';
+import type { PathPoint } from './geometry';
 import { darkenColor } from './paint';
-import { ELLIPSE_PROFILE, createSclerite, mapSurfacePoint } from './sclerite';
-import type { Sclerite, ScleriteShape } from './sclerite';
+import {
+  createSclerite,
+  ELLIPSE_PROFILE,
+  mapSurfacePoint,
+  type Sclerite,
+  type ScleriteShape,
+} from './sclerite';
+import { traceQuadratic } from './tracing';
 
 /** Position and size in fractions of the mesosoma's `length` and `halfWidth`. */
-type PlateShape = [profile: Point[], start: number, end: number, halfWidth: number];
+type PlateShape = [profile: PathPoint[], start: number, end: number, halfWidth: number];
 
 interface MesosomaShape extends ScleriteShape {
   /** Dorsal plates in painting order. */
@@ -21,13 +27,13 @@ export interface Mesosoma extends Sclerite {
 }
 
 // prettier-ignore
-const PRONOTUM: Point[] = [[0, 0], [0.56, 0.12], [1, 0.56], [0.72, 0.92], [0, 1]];
+const PRONOTUM: PathPoint[] = [[0, 0], [0.56, 0.12], [1, 0.56], [0.72, 0.92], [0, 1]];
 // prettier-ignore
-const NOTUM: Point[] = [[0, 0], [0.92, 0.26], [0.72, 0.86], [0, 1]];
+const NOTUM: PathPoint[] = [[0, 0], [0.92, 0.26], [0.72, 0.86], [0, 1]];
 // prettier-ignore
-const TAPERED_NOTUM: Point[] = [[0, 0], [0.94, 0.16], [0.82, 0.55], [0.62, 0.9], [0, 1]];
+const TAPERED_NOTUM: PathPoint[] = [[0, 0], [0.94, 0.16], [0.82, 0.55], [0.62, 0.9], [0, 1]];
 // prettier-ignore
-const SCUTUM: Point[] = [[0, 0], [0.72, 0.16], [1, 0.62], [0.74, 0.95], [0, 1]];
+const SCUTUM: PathPoint[] = [[0, 0], [0.72, 0.16], [1, 0.62], [0.74, 0.95], [0, 1]];
 
 // prettier-ignore
 const WORKER_SHAPES: Record<Anatomy['mesosoma']['shape'], MesosomaShape> = {
@@ -113,5 +119,5 @@ export function drawSutures(anatomy: Anatomy, mesosoma: Mesosoma): string {
       mapSurfacePoint(mesosoma, [1, y]),
     ),
   );
-  return drawStroke(sutures, darkenColor(anatomy.mesosoma.color, 0.6), 4, 0.75);
+  return renderStroke(sutures, darkenColor(anatomy.mesosoma.color, 0.6), 4, 0.75);
 }

@@ -1,7 +1,7 @@
 import { getChannel, mapChannels, mixColors } from '../colorMath';
-import type { Attributes } from './markup';
+import { renderGradient, type Attributes, type GradientStop } from '../svgElements';
 
-export const INK_COLOR = '#140A06';
+export const DARK_DETAIL_COLOR = '#140A06';
 export const HIGHLIGHT_COLOR = '#FFFBF2';
 
 const REFLECTED_LIGHT_COLOR = '#C9A878';
@@ -36,17 +36,14 @@ export interface Gradient {
 
 /** Shades a convex part that is lit from the ant's front left. The stops are opaque for PDFs. */
 export function createGradient(id: string, color: string, gloss: number): Gradient {
-  const stops: [offset: number, color: string][] = [
+  const stops: GradientStop[] = [
     [0, lightenColor(color, 0.55 + 0.25 * gloss)],
     [0.5, color],
     [0.84, darkenColor(color, 0.34 + 0.14 * gloss)],
     [1, mixColors(darkenColor(color, 0.4), REFLECTED_LIGHT_COLOR, 0.16)],
   ];
-  const content = stops.map(
-    ([offset, value]) => `<stop offset="${offset}" stop-color="${value}"/>`,
-  );
   return {
-    definition: `<radialGradient id="${id}" cx="0.39" cy="0.4" r="0.66">${content.join('')}</radialGradient>`,
+    definition: renderGradient('radial', { id, cx: 0.39, cy: 0.4, r: 0.66 }, stops),
     paint: { fill: `url(#${id})`, stroke: darkenColor(color, 0.6) },
   };
 }

@@ -1,18 +1,18 @@
+import { renderPath, type Attributes } from '../svgElements';
 import {
   createRange,
   interpolateNumber,
   rotatePoint,
   scalePoint,
   translatePoint,
+  type PathPoint,
 } from './geometry';
-import type { Point } from './geometry';
-import { drawPath, traceShape } from './markup';
-import type { Attributes } from './markup';
 import { sampleSpline } from './spline';
+import { traceShape } from './tracing';
 
 export interface ScleriteShape {
   /** Right half of the outline from front to rear, in fractions of `halfWidth` and `length`. */
-  profile: Point[];
+  profile: PathPoint[];
   halfWidth: number;
   length: number;
 }
@@ -20,9 +20,9 @@ export interface ScleriteShape {
 /** A bilaterally symmetric plate of the body, positioned in ant coordinates. */
 export interface Sclerite extends ScleriteShape {
   /** The front end of the midline. */
-  origin: Point;
+  origin: PathPoint;
   rotation: number;
-  outline: Point[];
+  outline: PathPoint[];
   /** Fractions of `halfWidth` at even steps from front to rear. */
   widthTable: number[];
 }
@@ -30,14 +30,14 @@ export interface Sclerite extends ScleriteShape {
 const WIDTH_TABLE_STEPS = 32;
 
 // prettier-ignore
-export const ELLIPSE_PROFILE: Point[] = [[0, 0], [0.87, 0.25], [0.87, 0.75], [0, 1]];
+export const ELLIPSE_PROFILE: PathPoint[] = [[0, 0], [0.87, 0.25], [0.87, 0.75], [0, 1]];
 
-function mirrorProfile(profile: Point[]): Point[] {
+function mirrorProfile(profile: PathPoint[]): PathPoint[] {
   const leftHalf = profile.slice(1, -1).map((point) => scalePoint(point, -1, 1));
   return [...profile, ...leftHalf.reverse()];
 }
 
-function measureHalfWidth(polygon: Point[], y: number): number {
+function measureHalfWidth(polygon: PathPoint[], y: number): number {
   return polygon.reduce((halfWidth, start, index) => {
     const end = polygon[(index + 1) % polygon.length];
     const fraction = (y - start[1]) / (end[1] - start[1]);
@@ -51,14 +51,14 @@ function measureHalfWidth(polygon: Point[], y: number): number {
 /** Converts a point in the units of the profile to ant coordinates. */
 export function mapProfilePoint(
   sclerite: Pick<Sclerite, 'halfWidth' | 'length' | 'origin' | 'rotation'>,
-  point: Point,
-): Point {
-  const scaled = scalePoint(point, sclerite.halfWidth, sclerite.length);
-  return translatePoint(rotatePoint(scaled, sclerite.rotation), sclerite.origin);
+  point: PathPoint,
+): PathPoint {
+  const scaledPoint = scalePoint(point, sclerite.halfWidth, sclerite.length);
+  return translatePoint(rotatePoint(scaledPoint, sclerite.rotation), sclerite.origin);
 }
 
 /** Like mapProfilePoint, but x = ±1 is the margin at that y, so that marks follow the contour. */
-export function mapSurfacePoint(sclerite: Sclerite, point: Point): Point {
+export function mapSurfacePoint(sclerite: Sclerite, point: PathPoint): PathPoint {
   const position = Math.min(Math.max(point[1], 0), 1) * WIDTH_TABLE_STEPS;
   const index = Math.min(Math.floor(position), WIDTH_TABLE_STEPS - 1);
   const { widthTable } = sclerite;
@@ -66,7 +66,7 @@ export function mapSurfacePoint(sclerite: Sclerite, point: Point): Point {
   return mapProfilePoint(sclerite, scalePoint(point, width, 1));
 }
 
-export function createSclerite(shape: ScleriteShape, origin: Point, rotation = 0): Sclerite {
+export function createSclerite(shape: ScleriteShape, origin: PathPoint, rotation = 0): Sclerite {
   const { profile, halfWidth, length } = shape;
   const frame = { halfWidth, length, origin, rotation };
   const unitOutline = mirrorProfile(profile);
@@ -80,5 +80,5 @@ export function createSclerite(shape: ScleriteShape, origin: Point, rotation = 0
 }
 
 export function drawSclerite(sclerite: Sclerite, paint: Attributes): string {
-  return drawPath([traceShape(sclerite.outline)], paint);
+  return renderPath([traceShape(sclerite.outline)], paint);
 }

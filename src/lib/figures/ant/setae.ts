@@ -1,17 +1,23 @@
+import { renderStroke } from '../svgElements';
 import type { Anatomy } from './anatomy';
 import type { Body } from './body';
-import { SIDES, createRange, getHeading, movePoint, translatePoint } from './geometry';
-import type { Point } from './geometry';
-import { drawStroke, tracePolyline, traceQuadratic } from './markup';
+import {
+  createRange,
+  getHeading,
+  movePoint,
+  SIDES,
+  translatePoint,
+  type PathPoint,
+} from './geometry';
 import { lightenColor } from './paint';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
 import { scatterSurfacePoints } from './surface';
+import { tracePolyline, traceQuadratic } from './tracing';
 
 /** A midtone that shows on a black ant and on the pale background. */
 const SETA_COLOR = '#A98B58';
 
-function traceSeta(base: Point, heading: number, length: number, curvature: number): string {
+function traceSeta(base: PathPoint, heading: number, length: number, curvature: number): string {
   const handle = movePoint(base, heading, length / 2);
   return traceQuadratic(base, handle, movePoint(handle, heading + curvature, length / 2));
 }
@@ -49,7 +55,7 @@ export function drawSetae(
     ...traceFringe(mesosoma, 12 * hair, length * 0.8, [50, 110]),
     ...traceFringe(gaster, 4 + 26 * hair, length, [85, 155]),
   ];
-  return drawStroke([...rows, ...fringes], SETA_COLOR, 2, 0.85);
+  return renderStroke([...rows, ...fringes], SETA_COLOR, 2, 0.85);
 }
 
 function tracePubescence(sclerite: Sclerite, count: number, length: number): string[] {
@@ -67,12 +73,12 @@ function tracePubescence(sclerite: Sclerite, count: number, length: number): str
 export function drawPubescence({ surface, gaster }: Anatomy, body: Body): string {
   if (!surface.pubescence) {
     const sparseHairs = tracePubescence(body.gaster, 80 * (1 - surface.gloss), 13);
-    return drawStroke(sparseHairs, lightenColor(gaster.color, 1.4), 1.8, 0.3);
+    return renderStroke(sparseHairs, lightenColor(gaster.color, 1.4), 1.8, 0.3);
   }
   const hairs = [
     ...tracePubescence(body.head, 24, 12),
     ...tracePubescence(body.mesosoma, 30, 14),
     ...tracePubescence(body.gaster, 120, 24),
   ];
-  return drawStroke(hairs, surface.pubescence, 2.2, 0.5);
+  return renderStroke(hairs, surface.pubescence, 2.2, 0.5);
 }

@@ -1,15 +1,15 @@
+import { renderFill, renderStroke } from '../svgElements';
 import type { Body } from './body';
-import { translatePoint } from './geometry';
-import type { Point } from './geometry';
+import { translatePoint, type PathPoint } from './geometry';
 import type { Leg } from './legs';
-import { drawFill, drawStroke, tracePolyline, traceShape } from './markup';
+import { tracePolyline, traceShape } from './tracing';
 
 const SHADOW_COLOR = '#5A3C14';
 const BODY_HEIGHT = 26;
 const KNEE_HEIGHT = 42;
 const ANKLE_HEIGHT = 12;
 
-function projectPoint(point: Point, height: number): Point {
+function projectPoint(point: PathPoint, height: number): PathPoint {
   return translatePoint(point, [height, height * 0.55]);
 }
 
@@ -23,7 +23,7 @@ function traceLegShadow({ femur, tibia, tarsus }: Leg): string {
   ]);
 }
 
-export function projectBodyShadow({ head, mesosoma, waist, gaster }: Body): Point[][] {
+export function projectBodyShadow({ head, mesosoma, waist, gaster }: Body): PathPoint[][] {
   return [head, mesosoma, ...waist.nodes, gaster].map(({ outline }) =>
     outline.map((point) => projectPoint(point, BODY_HEIGHT)),
   );
@@ -31,7 +31,7 @@ export function projectBodyShadow({ head, mesosoma, waist, gaster }: Body): Poin
 
 export function drawShadow(body: Body, legs: Leg[]): string {
   return (
-    drawStroke(legs.map(traceLegShadow), SHADOW_COLOR, legs[0].femur.radius, 0.1) +
-    drawFill(projectBodyShadow(body).map(traceShape), SHADOW_COLOR, 0.13)
+    renderStroke(legs.map(traceLegShadow), SHADOW_COLOR, legs[0].femur.radius, 0.1) +
+    renderFill(projectBodyShadow(body).map(traceShape), SHADOW_COLOR, 0.13)
   );
 }

@@ -1,18 +1,17 @@
+import { renderPath, renderStroke } from '../svgElements';
 import type { Anatomy } from './anatomy';
 import type { Body } from './body';
-import { SIDES, movePoint, scalePoint } from './geometry';
-import type { Point } from './geometry';
-import { drawPath, drawStroke, traceCurve, tracePolyline } from './markup';
+import { movePoint, scalePoint, SIDES, type PathPoint } from './geometry';
 import { getFlatPaint, lightenColor } from './paint';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
+import { traceCurve, tracePolyline } from './tracing';
 
 /** The right spine of a pair; `base` is a surface point. */
-type SpineShape = [base: Point, heading: number, length: number];
+type SpineShape = [base: PathPoint, heading: number, length: number];
 
 interface Spine {
-  outline: Point[];
-  ridge: Point[];
+  outline: PathPoint[];
+  ridge: PathPoint[];
 }
 
 // prettier-ignore
@@ -49,7 +48,7 @@ function createSpines(sclerite: Sclerite, shapes: SpineShape[]): Spine[] {
       const base = mapSurfacePoint(sclerite, scalePoint(position, side, 1));
       const middle = movePoint(base, heading, length * 0.4);
       const [tipX, tipY] = movePoint(base, heading, length);
-      const outline: Point[] = [
+      const outline: PathPoint[] = [
         movePoint(base, heading - 90, radius),
         movePoint(middle, heading - 90, radius * 0.52),
         [tipX, tipY, 'corner'],
@@ -72,7 +71,7 @@ export function drawSpines(anatomy: Anatomy, { head, mesosoma, waist }: Body): s
   const outlines = spines.map(({ outline }) => traceCurve(outline));
   const ridges = spines.map(({ ridge }) => tracePolyline(ridge));
   return (
-    drawPath(outlines, { ...getFlatPaint(color), fill: lightenColor(color, 0.18) }) +
-    drawStroke(ridges, lightenColor(color, 1.2), 4, 0.6)
+    renderPath(outlines, { ...getFlatPaint(color), fill: lightenColor(color, 0.18) }) +
+    renderStroke(ridges, lightenColor(color, 1.2), 4, 0.6)
   );
 }

@@ -1,13 +1,17 @@
-import { getDistance } from './geometry';
-import type { Point } from './geometry';
+import { getDistance, type PathPoint } from './geometry';
 
-export type BezierSegment = [start: Point, startHandle: Point, endHandle: Point, end: Point];
+export type BezierSegment = [
+  start: PathPoint,
+  startHandle: PathPoint,
+  endHandle: PathPoint,
+  end: PathPoint,
+];
 
 const HANDLE_RATIO = 0.36;
 const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75];
 
 /** Returns the handle of `point` that faces `next`. */
-function getHandle(previous: Point, point: Point, next: Point): Point {
+function getHandle(previous: PathPoint, point: PathPoint, next: PathPoint): PathPoint {
   const chordLength = getDistance(previous, next);
   if (point[2] === 'corner' || chordLength === 0) {
     return point;
@@ -17,14 +21,14 @@ function getHandle(previous: Point, point: Point, next: Point): Point {
 }
 
 /** Fits a smooth curve through `points`. */
-export function fitSpline(points: Point[], isClosed: boolean): BezierSegment[] {
+export function fitSpline(points: PathPoint[], isClosed: boolean): BezierSegment[] {
   const first = points[0];
   const last = points[points.length - 1];
-  const padded = isClosed ? [last, ...points, first, points[1]] : [first, ...points, last];
-  return padded.slice(3).map((next, index) => {
-    const start = padded[index + 1];
-    const end = padded[index + 2];
-    return [start, getHandle(padded[index], start, end), getHandle(next, end, start), end];
+  const paddedPoints = isClosed ? [last, ...points, first, points[1]] : [first, ...points, last];
+  return paddedPoints.slice(3).map((next, index) => {
+    const start = paddedPoints[index + 1];
+    const end = paddedPoints[index + 2];
+    return [start, getHandle(paddedPoints[index], start, end), getHandle(next, end, start), end];
   });
 }
 
@@ -33,18 +37,21 @@ function evaluateBezier(
   startHandle: number,
   endHandle: number,
   end: number,
-  t: number,
+  fraction: number,
 ): number {
-  const u = 1 - t;
-  return u * u * (u * start + 3 * t * startHandle) + t * t * (3 * u * endHandle + t * end);
+  const remainder = 1 - fraction;
+  return (
+    remainder * remainder * (remainder * start + 3 * fraction * startHandle) +
+    fraction * fraction * (3 * remainder * endHandle + fraction * end)
+  );
 }
 
 /** Approximates the closed curve through `points` with a polygon. */
-export function sampleSpline(points: Point[]): Point[] {
+export function sampleSpline(points: PathPoint[]): PathPoint[] {
   return fitSpline(points, true).flatMap(([start, startHandle, endHandle, end]) =>
-    SAMPLE_FRACTIONS.map((t): Point => [
-      evaluateBezier(start[0], startHandle[0], endHandle[0], end[0], t),
-      evaluateBezier(start[1], startHandle[1], endHandle[1], end[1], t),
+    SAMPLE_FRACTIONS.map((fraction): PathPoint => [
+      evaluateBezier(start[0], startHandle[0], endHandle[0], end[0], fraction),
+      evaluateBezier(start[1], startHandle[1], endHandle[1], end[1], fraction),
     ]),
   );
 }

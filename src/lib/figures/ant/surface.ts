@@ -1,18 +1,13 @@
+import { getHaltonValue } from '../pathData';
+import { renderFill, renderStroke } from '../svgElements';
 import type { Anatomy } from './anatomy';
 import type { Body } from './body';
-import { createRange, interpolateNumber, translatePoint } from './geometry';
-import type { Point } from './geometry';
-import { drawFill, drawStroke, traceCurve, traceLens, tracePolyline } from './markup';
-import { HIGHLIGHT_COLOR, INK_COLOR, isDarkColor } from './paint';
-import { mapSurfacePoint } from './sclerite';
-import type { Sclerite } from './sclerite';
+import { createRange, interpolateNumber, translatePoint, type PathPoint } from './geometry';
+import { DARK_DETAIL_COLOR, HIGHLIGHT_COLOR, isDarkColor } from './paint';
+import { mapSurfacePoint, type Sclerite } from './sclerite';
+import { traceCurve, traceLens, tracePolyline } from './tracing';
 
-/** Returns element `index` of the Halton sequence, which fills 0 to 1 without a visible grid. */
-function getHaltonValue(index: number, base: number): number {
-  return index === 0 ? 0 : ((index % base) + getHaltonValue(Math.floor(index / base), base)) / base;
-}
-
-export function scatterSurfacePoints(count: number): Point[] {
+export function scatterSurfacePoints(count: number): PathPoint[] {
   return Array.from({ length: Math.round(count) }, (_, index) => [
     interpolateNumber(-0.9, 0.9, getHaltonValue(index + 1, 2)),
     interpolateNumber(0.08, 0.88, getHaltonValue(index + 1, 3)),
@@ -22,7 +17,7 @@ export function scatterSurfacePoints(count: number): Point[] {
 /** Traces a lens that follows the contour at `x`; all values are surface coordinates. */
 function traceReflection(
   sclerite: Sclerite,
-  [x, y]: Point,
+  [x, y]: PathPoint,
   halfWidth: number,
   halfLength: number,
 ): string {
@@ -49,13 +44,13 @@ export function drawGloss({ surface }: Anatomy, { head, mesosoma, waist, gaster 
   }
   const rimLights = [head, gaster].map((part) => traceReflection(part, [0.84, 0.52], 0.06, 0.3));
   return [
-    drawFill(
+    renderFill(
       [...traceLayer(0.25, 0.29), ...rimLights],
       HIGHLIGHT_COLOR,
       0.03 + 0.06 * surface.gloss,
     ),
-    drawFill(traceLayer(0.14, 0.23), HIGHLIGHT_COLOR, 0.03 + 0.14 * surface.gloss),
-    drawFill(traceLayer(0.055, 0.16), HIGHLIGHT_COLOR, 0.72 * surface.gloss ** 1.5),
+    renderFill(traceLayer(0.14, 0.23), HIGHLIGHT_COLOR, 0.03 + 0.14 * surface.gloss),
+    renderFill(traceLayer(0.055, 0.16), HIGHLIGHT_COLOR, 0.72 * surface.gloss ** 1.5),
   ].join('');
 }
 
@@ -75,24 +70,31 @@ function tracePunctures(sclerite: Sclerite, count: number): string[] {
 
 function drawTexture({ surface }: Anatomy, sclerite: Sclerite, color: string): string {
   // On a blackish cuticle only the lit edges of the relief are visible.
-  const [ink, opacity] = isDarkColor(color) ? [HIGHLIGHT_COLOR, 0.17] : [INK_COLOR, 0.34];
+  const [detailColor, opacity] = isDarkColor(color)
+    ? [HIGHLIGHT_COLOR, 0.17]
+    : [DARK_DETAIL_COLOR, 0.34];
   switch (surface.sculpture) {
     case 'smooth':
-      return drawStroke(
+      return renderStroke(
         tracePunctures(sclerite, surface.pubescence ? 0 : sclerite.halfWidth * 0.4),
-        ink,
+        detailColor,
         2.6,
         opacity * 0.8,
       );
     case 'striate':
-      return drawStroke(
+      return renderStroke(
         traceStriae(sclerite, Math.round(sclerite.halfWidth / 8)),
-        ink,
+        detailColor,
         2.4,
         opacity,
       );
     case 'punctate':
-      return drawStroke(tracePunctures(sclerite, sclerite.halfWidth * 0.7), ink, 5, opacity);
+      return renderStroke(
+        tracePunctures(sclerite, sclerite.halfWidth * 0.7),
+        detailColor,
+        5,
+        opacity,
+      );
   }
 }
 

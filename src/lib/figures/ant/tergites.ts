@@ -1,12 +1,11 @@
+import { mixColors } from '../colorMath';
+import { renderFill, renderPath, type Attributes } from '../svgElements';
 import type { Anatomy } from './anatomy';
 import type { Gaster } from './gaster';
-import { SIDES } from './geometry';
-import type { Point } from './geometry';
-import { drawFill, drawPath, traceEllipse, traceShape } from './markup';
-import type { Attributes } from './markup';
+import { SIDES, type PathPoint } from './geometry';
 import { darkenColor, getFlatPaint } from './paint';
-import { mixColors } from '../colorMath';
 import { drawSclerite, mapProfilePoint, mapSurfacePoint } from './sclerite';
+import { traceEllipse, traceShape } from './tracing';
 
 type Pattern = NonNullable<Anatomy['marking']>['pattern'];
 
@@ -30,7 +29,7 @@ function traceMargin(gaster: Gaster, position: number, thickness: number): strin
 
 function traceBand(gaster: Gaster, start: number, end: number): string {
   // prettier-ignore
-  const points: Point[] = [
+  const points: PathPoint[] = [
     [-1.1, start, 'corner'], [0, start + MARGIN_CURVATURE], [1.1, start, 'corner'],
     [1.1, end, 'corner'], [0, end + MARGIN_CURVATURE], [-1.1, end, 'corner'],
   ];
@@ -77,7 +76,7 @@ export function drawMarking(
 function traceRepletePlate(gaster: Gaster, position: number): string {
   const width = 0.56 - 0.56 * Math.abs(position - 0.42);
   // prettier-ignore
-  const points: Point[] = [
+  const points: PathPoint[] = [
     [-width, -0.02, 'corner'], [0, -0.03], [width, -0.02, 'corner'],
     [width * 0.76, 0.07], [0, 0.1], [-width * 0.76, 0.07],
   ];
@@ -91,12 +90,12 @@ export function drawTergites(anatomy: Anatomy, gaster: Gaster): string {
   const margins = gaster.tergiteMargins;
   if (anatomy.subcaste === 'replete') {
     const plates = margins.map((position) => traceRepletePlate(gaster, position));
-    return drawPath(plates, getFlatPaint(mixColors(color, REPLETE_PLATE_TINT, 0.5)));
+    return renderPath(plates, getFlatPaint(mixColors(color, REPLETE_PLATE_TINT, 0.5)));
   }
   const edges = margins.map((position) => traceMargin(gaster, position, -0.026));
   const shadows = margins.map((position) => traceMargin(gaster, position, 0.02));
   return (
-    drawFill(edges, mixColors(color, MARGIN_COLOR, 0.7), 0.38) +
-    drawFill(shadows, darkenColor(color, 0.65), 0.55)
+    renderFill(edges, mixColors(color, MARGIN_COLOR, 0.7), 0.38) +
+    renderFill(shadows, darkenColor(color, 0.65), 0.55)
   );
 }

@@ -1,7 +1,6 @@
 import type { Anatomy } from './anatomy';
-import type { Point } from './geometry';
-import { ELLIPSE_PROFILE, createSclerite } from './sclerite';
-import type { Sclerite, ScleriteShape } from './sclerite';
+import type { PathPoint } from './geometry';
+import { createSclerite, ELLIPSE_PROFILE, type Sclerite, type ScleriteShape } from './sclerite';
 
 interface PetioleShape extends ScleriteShape {
   /** Length of the stalk between the mesosoma and the node. */
@@ -11,13 +10,13 @@ interface PetioleShape extends ScleriteShape {
 export interface Waist {
   /** The petiole, then the postpetiole if there is one. */
   nodes: Sclerite[];
-  end: Point;
+  end: PathPoint;
 }
 
 // prettier-ignore
-const BLOCK_PROFILE: Point[] = [[0, 0], [0.72, 0.12], [1, 0.6], [0.82, 0.95], [0, 1]];
+const BLOCK_PROFILE: PathPoint[] = [[0, 0], [0.72, 0.12], [1, 0.6], [0.82, 0.95], [0, 1]];
 // prettier-ignore
-const PEAR_PROFILE: Point[] = [[0, 0], [0.56, 0.16], [1, 0.64], [0.62, 0.94], [0, 1]];
+const PEAR_PROFILE: PathPoint[] = [[0, 0], [0.56, 0.16], [1, 0.64], [0.62, 0.94], [0, 1]];
 
 const PETIOLE_SHAPES: Record<Anatomy['petiole'], PetioleShape> = {
   scale: { profile: ELLIPSE_PROFILE, length: 32, halfWidth: 44, peduncleLength: 3 },

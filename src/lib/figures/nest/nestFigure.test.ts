@@ -24,36 +24,36 @@ function hasOverlap(first: Frame, second: Frame): boolean {
 }
 
 describe('surface and soil figures', () => {
-  it('differ for all 16 combinations of sky phase and season', () => {
+  test('differ for all 16 combinations of sky phase and season', () => {
     expect(new Set(panelMarkups).size).toBe(16);
   });
 
-  it('contain at most 130 elements together', () => {
+  test('contain at most 130 elements together', () => {
     const elementCounts = panelMarkups.map((markup) => markup.split(/<[a-z]/).length - 1);
     expect(Math.max(...elementCounts)).toBeLessThanOrEqual(130);
   });
 
-  it('have unique ids', () => {
+  test('have unique ids', () => {
     for (const markup of panelMarkups) {
       const ids = markup.match(/ id="[^"]+"/g) ?? [];
       expect(new Set(ids).size).toBe(ids.length);
     }
   });
 
-  it('contain no NaN or undefined value', () => {
+  test('contain no NaN or undefined value', () => {
     expect(panelMarkups.join('').match(/NaN|undefined/)).toBeNull();
   });
 });
 
 describe('CHAMBER_FRAMES', () => {
-  it('has no overlapping frames', () => {
+  test('has no overlapping frames', () => {
     const overlappingFrames = CHAMBER_FRAMES.filter((frame) =>
       CHAMBER_FRAMES.some((other) => other !== frame && hasOverlap(frame, other)),
     );
     expect(overlappingFrames).toEqual([]);
   });
 
-  it('has frames of at least 44 pt when the panel is 288 pt wide', () => {
+  test('has frames of at least 44 pt when the panel is 288 pt wide', () => {
     const scale = 288 / buildSoilFigure('day', 'summer').width;
     const sideLengths = CHAMBER_FRAMES.flatMap(({ width, height }) => [width, height]);
     expect(Math.min(...sideLengths) * scale).toBeGreaterThanOrEqual(44);
@@ -61,7 +61,7 @@ describe('CHAMBER_FRAMES', () => {
 });
 
 describe('buildSelectedChamberFigure', () => {
-  it.each([0, 1, 2, 3, 4])('returns the frame size for chamberIndex %i', (chamberIndex) => {
+  test.each([0, 1, 2, 3, 4])('returns the frame size for chamberIndex %i', (chamberIndex) => {
     const { width, height } = CHAMBER_FRAMES[chamberIndex];
     expect(buildSelectedChamberFigure(chamberIndex, 'teal', 'white')).toMatchObject({
       width,

@@ -2,12 +2,7 @@ import { SKY_COLORS } from '~/theme/nestColors';
 import type { SkyPhase } from '~/types/time';
 
 import { repeatPath, scatterTransforms, transformPath, UNIT_CIRCLE } from '../pathData';
-import {
-  renderFill,
-  renderRadialGradient,
-  renderStroke,
-  renderVerticalGradient,
-} from '../svgElements';
+import { renderFill, renderGradient, renderStroke, renderVerticalGradient } from '../svgElements';
 
 const CRESCENT =
   'M-.1,-1C-.65,-.92 -1,-.5 -1,0C-1,.55 -.55,1 0,1C.42,1 .78,.74 .93,.37C.1,.8 -.72,-.2 -.1,-1Z';
@@ -79,7 +74,7 @@ export function renderSkyGradients(skyPhase: SkyPhase): string {
       [0.62, middle],
       [0.76, horizon],
     ]) +
-    renderRadialGradient('nest-glow', [
+    renderGradient('radial', { id: 'nest-glow' }, [
       [0, glow, skyPhase === 'night' ? 0.3 : 0.85],
       [1, glow, 0],
     ])

@@ -1,9 +1,5 @@
-import { roundCoordinate } from '../figure';
-import { interpolatePoint, movePoint } from './geometry';
-import type { Point } from './geometry';
+import { interpolatePoint, movePoint, type PathPoint } from './geometry';
 import { fitSpline } from './spline';
-
-export type Attributes = Record<string, string | number>;
 
 /** In path data, a minus sign also separates two numbers. */
 function formatOffset(offset: number): string {
@@ -11,7 +7,7 @@ function formatOffset(offset: number): string {
 }
 
 /** Integer offsets keep the markup short; one unit is a thousandth of the body length. */
-function formatOffsets(origin: Point, points: Point[]): string {
+function formatOffsets(origin: PathPoint, points: PathPoint[]): string {
   const originX = Math.round(origin[0]);
   const originY = Math.round(origin[1]);
   let offsets = '';
@@ -22,11 +18,11 @@ function formatOffsets(origin: Point, points: Point[]): string {
   return offsets.trimStart();
 }
 
-function traceMove(point: Point): string {
+function traceMove(point: PathPoint): string {
   return `M${formatOffsets([0, 0], [point])}`;
 }
 
-function traceSpline(points: Point[], isClosed: boolean): string {
+function traceSpline(points: PathPoint[], isClosed: boolean): string {
   const commands = fitSpline(points, isClosed).map(([start, startHandle, endHandle, end]) =>
     start[2] && end[2]
       ? `l${formatOffsets(start, [end])}`
@@ -36,7 +32,7 @@ function traceSpline(points: Point[], isClosed: boolean): string {
 }
 
 /** Subpaths of opposite winding would cut holes into each other where they overlap. */
-function orientClockwise(points: Point[]): Point[] {
+function orientClockwise(points: PathPoint[]): PathPoint[] {
   const signedArea = points.reduce((sum, point, index) => {
     const next = points[(index + 1) % points.length];
     return sum + point[0] * next[1] - next[0] * point[1];
@@ -45,30 +41,35 @@ function orientClockwise(points: Point[]): Point[] {
 }
 
 /** Returns path data for an open, smooth curve. */
-export function traceCurve(points: Point[]): string {
+export function traceCurve(points: PathPoint[]): string {
   return traceSpline(points, false);
 }
 
 /** Returns path data for a closed, smooth shape. */
-export function traceShape(points: Point[]): string {
+export function traceShape(points: PathPoint[]): string {
   return `${traceSpline(orientClockwise(points), true)}z`;
 }
 
-export function tracePolyline(points: Point[]): string {
+export function tracePolyline(points: PathPoint[]): string {
   const commands = points.slice(1).map((end, index) => `l${formatOffsets(points[index], [end])}`);
   return traceMove(points[0]) + commands.join('');
 }
 
-export function tracePolygon(points: Point[]): string {
+export function tracePolygon(points: PathPoint[]): string {
   return `${tracePolyline(orientClockwise(points))}z`;
 }
 
-export function traceQuadratic(start: Point, handle: Point, end: Point): string {
+export function traceQuadratic(start: PathPoint, handle: PathPoint, end: PathPoint): string {
   return `${traceMove(start)}q${formatOffsets(start, [handle, end])}`;
 }
 
 /** Traces two parabolas between `start` and `end`, one through each side point. */
-export function traceLens(start: Point, firstSide: Point, end: Point, secondSide: Point): string {
+export function traceLens(
+  start: PathPoint,
+  firstSide: PathPoint,
+  end: PathPoint,
+  secondSide: PathPoint,
+): string {
   const center = interpolatePoint(start, end, 0.5);
   const firstArc = traceQuadratic(start, interpolatePoint(center, firstSide, 2), end);
   return `${firstArc}q${formatOffsets(end, [interpolatePoint(center, secondSide, 2), start])}z`;
@@ -76,46 +77,17 @@ export function traceLens(start: Point, firstSide: Point, end: Point, secondSide
 
 /** Approximates an ellipse with two cubic curves. */
 export function traceEllipse(
-  center: Point,
+  center: PathPoint,
   radiusX: number,
   radiusY: number,
   rotation: number,
 ): string {
   const front = movePoint(center, rotation, radiusY);
   const rear = movePoint(center, rotation, -radiusY);
-  function traceHalf(start: Point, end: Point, heading: number): string {
+  function traceHalf(start: PathPoint, end: PathPoint, heading: number): string {
     const handles = [start, end].map((point) => movePoint(point, heading, (radiusX * 4) / 3));
     return `c${formatOffsets(start, [...handles, end])}`;
   }
   const halves = [traceHalf(front, rear, rotation + 90), traceHalf(rear, front, rotation - 90)];
   return `${traceMove(front)}${halves.join('')}z`;
-}
-
-/** Merges `subpaths` into one element, because each element is a native view on a phone. */
-export function drawPath(subpaths: string[], attributes: Attributes): string {
-  if (subpaths.length === 0) {
-    return '';
-  }
-  const attributeList = Object.entries(attributes).map(
-    ([name, value]) => `${name}="${typeof value === 'number' ? roundCoordinate(value) : value}"`,
-  );
-  return `<path d="${subpaths.join('')}" ${attributeList.join(' ')}/>`;
-}
-
-export function drawFill(subpaths: string[], color: string, opacity: number): string {
-  return drawPath(subpaths, { fill: color, 'fill-opacity': opacity });
-}
-
-export function drawStroke(
-  subpaths: string[],
-  color: string,
-  width: number,
-  opacity: number,
-): string {
-  return drawPath(subpaths, {
-    fill: 'none',
-    stroke: color,
-    'stroke-width': width,
-    'stroke-opacity': opacity,
-  });
 }
