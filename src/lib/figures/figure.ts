@@ -13,8 +13,9 @@ export interface FigureStyle {
   idPrefix: string;
 }
 
+/** Every stroke in `content` inherits round caps and joins. */
 export function createFigure(width: number, height: number, content: string): Figure {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${content}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" stroke-linecap="round" stroke-linejoin="round">${content}</svg>`;
   return { svg, width, height };
 }
 

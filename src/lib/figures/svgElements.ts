@@ -34,8 +34,6 @@ export function renderStroke(
     stroke,
     'stroke-width': strokeWidth,
     'stroke-opacity': opacity,
-    'stroke-linecap': 'round',
-    'stroke-linejoin': 'round',
   });
 }
 
@@ -45,12 +43,7 @@ export function renderOutlinedFill(
   stroke: string,
   strokeWidth: number,
 ): string {
-  return renderPath(subpaths, {
-    fill,
-    stroke,
-    'stroke-width': strokeWidth,
-    'stroke-linejoin': 'round',
-  });
+  return renderPath(subpaths, { fill, stroke, 'stroke-width': strokeWidth });
 }
 
 function renderStop([offset, color, opacity]: GradientStop): string {

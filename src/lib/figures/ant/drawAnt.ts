@@ -85,5 +85,5 @@ export function positionAnt(
 ): string {
   const translation = `${roundCoordinate(origin[0])} ${roundCoordinate(origin[1])}`;
   const transform = `translate(${translation}) scale(${scale.toPrecision(4)}) rotate(${rotation})`;
-  return `<g transform="${transform}" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round">${markup}</g>`;
+  return `<g transform="${transform}" stroke-width="2.6">${markup}</g>`;
 }
