@@ -10,10 +10,12 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
+  applyPan,
+  applyZoom,
+  createAnchoredTransform,
+  createZoomBounds,
+  IDENTITY_TRANSFORM,
   MAX_ZOOM_SCALE,
-  panTransform,
-  revealPoint,
-  zoomTransform,
   type Point,
   type ZoomTransform,
 } from '~/lib/zoom/zoomTransform';
@@ -39,10 +41,18 @@ function getZoomLevel(scale: number): ZoomLevel {
   return scale >= MAX_ZOOM_SCALE ? 'max' : 'between';
 }
 
-/** Gestures run on the UI thread. `selectedPoint` (0–1) is panned into view when it changes. */
-export function useZoom(width: number, height: number, selectedPoint: Point | null): Zoom {
-  const size = { width, height };
-  const transform = useSharedValue<ZoomTransform>({ scale: 1, x: 0, y: 0 });
+/**
+ * Gestures run on the UI thread. `selectedPoint` (0–1) is panned into view when it changes.
+ * `contentAspectRatio` is for letterboxed content, whose margins are then never zoomed into view.
+ */
+export function useZoom(
+  width: number,
+  height: number,
+  selectedPoint: Point | null,
+  contentAspectRatio?: number,
+): Zoom {
+  const bounds = createZoomBounds({ width, height }, contentAspectRatio);
+  const transform = useSharedValue<ZoomTransform>(IDENTITY_TRANSFORM);
   const [level, setLevel] = useState<ZoomLevel>('min');
 
   useAnimatedReaction(
@@ -55,7 +65,7 @@ export function useZoom(width: number, height: number, selectedPoint: Point | nu
   useEffect(() => {
     if (!selectedPoint) return;
     const point = { x: selectedPoint.x * width, y: selectedPoint.y * height };
-    transform.set(withTiming(revealPoint(transform.get().scale, point)));
+    transform.set(withTiming(createAnchoredTransform(transform.get().scale, point)));
   }, [selectedPoint, width, height, transform]);
 
   const pinch = Gesture.Pinch()
@@ -67,7 +77,7 @@ export function useZoom(width: number, height: number, selectedPoint: Point | nu
     })
     .onChange(({ scaleChange, focalX, focalY }) => {
       'worklet';
-      transform.set(zoomTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, size));
+      transform.set(applyZoom(transform.get(), scaleChange, { x: focalX, y: focalY }, bounds));
     });
 
   // While the content is not zoomed, a drag scrolls the screen instead.
@@ -78,7 +88,7 @@ export function useZoom(width: number, height: number, selectedPoint: Point | nu
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       'worklet';
-      transform.set(panTransform(transform.get(), { x: changeX, y: changeY }, size));
+      transform.set(applyPan(transform.get(), { x: changeX, y: changeY }, bounds));
     });
 
   const doubleTap = Gesture.Tap()
@@ -87,14 +97,17 @@ export function useZoom(width: number, height: number, selectedPoint: Point | nu
     .maxDistance(24)
     .onEnd(({ x, y }) => {
       'worklet';
-      const factor = transform.get().scale > 1 ? 0 : DOUBLE_TAP_ZOOM_FACTOR;
-      transform.set(withTiming(zoomTransform(transform.get(), factor, { x, y }, size)));
+      const targetTransform =
+        transform.get().scale > 1
+          ? IDENTITY_TRANSFORM
+          : applyZoom(IDENTITY_TRANSFORM, DOUBLE_TAP_ZOOM_FACTOR, { x, y }, bounds);
+      transform.set(withTiming(targetTransform));
     });
 
   function zoomByFactor(factor: number): void {
     const { x, y } = selectedPoint ?? { x: 0.5, y: 0.5 };
     const focus = { x: x * width, y: y * height };
-    transform.set(withTiming(zoomTransform(transform.get(), factor, focus, size)));
+    transform.set(withTiming(applyZoom(transform.get(), factor, focus, bounds)));
   }
 
   return {

@@ -8,14 +8,29 @@ export type ZoomTransform = {
   y: number;
 };
 
+export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
+
 export interface Point {
   x: number;
   y: number;
 }
 
-interface ViewportSize {
+interface Size {
   width: number;
   height: number;
+}
+
+/** At scale 1, the content is centered in the viewport. */
+export interface ZoomBounds {
+  viewport: Size;
+  content: Size;
+}
+
+/** The content is the largest rectangle of `aspectRatio` in `viewport`, or else fills it. */
+export function createZoomBounds(viewport: Size, aspectRatio?: number): ZoomBounds {
+  if (aspectRatio === undefined) return { viewport, content: viewport };
+  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  return { viewport, content: { width, height: width / aspectRatio } };
 }
 
 function clampValue(value: number, min: number, max: number): number {
@@ -23,35 +38,49 @@ function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-/** Moves the content by `offset`, but no edge of it into the viewport of `size`. */
-export function panTransform(
-  transform: ZoomTransform,
+/** On one axis, the scaled content covers the viewport, or is centered if it is too short to. */
+function clampTranslation(
+  translation: number,
+  scale: number,
+  viewportLength: number,
+  contentLength: number,
+): number {
+  'worklet';
+  const centeredTranslation = (viewportLength - viewportLength * scale) / 2;
+  const overflow = Math.max(0, (contentLength * scale - viewportLength) / 2);
+  return clampValue(translation, centeredTranslation - overflow, centeredTranslation + overflow);
+}
+
+/** Moves the content by `offset`, within `bounds`. */
+export function applyPan(
+  { scale, x, y }: ZoomTransform,
   offset: Point,
-  size: ViewportSize,
+  { viewport, content }: ZoomBounds,
 ): ZoomTransform {
   'worklet';
   return {
-    scale: transform.scale,
-    x: clampValue(transform.x + offset.x, size.width * (1 - transform.scale), 0),
-    y: clampValue(transform.y + offset.y, size.height * (1 - transform.scale), 0),
+    scale,
+    x: clampTranslation(x + offset.x, scale, viewport.width, content.width),
+    y: clampTranslation(y + offset.y, scale, viewport.height, content.height),
   };
 }
 
 /** Multiplies the scale by `factor`, and keeps the content point under `focus` where it is. */
-export function zoomTransform(
+export function applyZoom(
   transform: ZoomTransform,
   factor: number,
   focus: Point,
-  size: ViewportSize,
+  bounds: ZoomBounds,
 ): ZoomTransform {
   'worklet';
+  const { x, y } = transform;
   const scale = clampValue(transform.scale * factor, 1, MAX_ZOOM_SCALE);
-  const growth = scale / transform.scale - 1;
-  const offset = { x: (transform.x - focus.x) * growth, y: (transform.y - focus.y) * growth };
-  return panTransform({ scale, x: transform.x, y: transform.y }, offset, size);
+  const scaleDelta = scale / transform.scale - 1;
+  const offset = { x: (x - focus.x) * scaleDelta, y: (y - focus.y) * scaleDelta };
+  return applyPan({ scale, x, y }, offset, bounds);
 }
 
-/** The transform at `scale` that shows `point` where the unzoomed content has it. */
-export function revealPoint(scale: number, point: Point): ZoomTransform {
-  return { scale, x: point.x * (1 - scale), y: point.y * (1 - scale) };
+/** The transform at `scale` that keeps `anchor` at its unzoomed position. */
+export function createAnchoredTransform(scale: number, anchor: Point): ZoomTransform {
+  return { scale, x: anchor.x * (1 - scale), y: anchor.y * (1 - scale) };
 }
