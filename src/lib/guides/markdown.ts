@@ -16,6 +16,14 @@ export function listLinkUrls(markdown: string): string[] {
   return [...markdown.matchAll(LINK_TARGET_REGEX)].map((match) => match[1]);
 }
 
+/** The text before the section with `heading`, and the text from that heading on. */
+export function splitAtHeading(markdown: string, heading: string): [string, string] {
+  const lines = markdown.split('\n');
+  const lineIndex = lines.indexOf(`## ${heading}`);
+  if (lineIndex < 0) throw new Error(`heading "${heading}" is not in markdown`);
+  return [lines.slice(0, lineIndex).join('\n'), lines.slice(lineIndex).join('\n')];
+}
+
 export function countWords(markdown: string): number {
   const tokens = markdown.replace(LINK_TARGET_REGEX, '').split(/\s+/);
   return tokens.filter((token) => /[a-z]/i.test(token)).length;
