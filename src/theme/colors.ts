@@ -18,6 +18,12 @@ const LIGHT_PALETTE = {
   warningSoft: '#FEF3C7',
   danger: '#B91C1C',
   dangerSoft: '#FEE2E2',
+  blue: '#2458B3',
+  blueSoft: '#E1ECFD',
+  violet: '#6D3FC0',
+  violetSoft: '#EEE8FD',
+  pink: '#B0266B',
+  pinkSoft: '#FCE7F1',
   diapause: '#3B6FC4',
 };
 
@@ -42,6 +48,12 @@ const DARK_PALETTE: Palette = {
   warningSoft: '#3B2A0A',
   danger: '#FCA5A5',
   dangerSoft: '#401417',
+  blue: '#8FB5F5',
+  blueSoft: '#14284B',
+  violet: '#C0A9F7',
+  violetSoft: '#2A1F4D',
+  pink: '#F5A3C9',
+  pinkSoft: '#40172D',
   diapause: '#7FA8F0',
 };
 

@@ -9,6 +9,9 @@ export const TONES = {
   success: { foreground: 'success', background: 'successSoft' },
   warning: { foreground: 'warning', background: 'warningSoft' },
   danger: { foreground: 'danger', background: 'dangerSoft' },
+  blue: { foreground: 'blue', background: 'blueSoft' },
+  violet: { foreground: 'violet', background: 'violetSoft' },
+  pink: { foreground: 'pink', background: 'pinkSoft' },
 } as const satisfies Record<string, { foreground: ColorToken; background: ColorToken }>;
 
 export type Tone = keyof typeof TONES;

@@ -1,29 +1,35 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_TARGET } from '~/theme/layout';
-
 import { createColony, createEntry } from '../../dev/recordFactories';
 import { flushUpdates, launchApp } from '../support/appDriver';
 
-const colony = createColony({ name: 'Q1' });
+/** In points, from Apple's Human Interface Guidelines. */
+const MIN_TARGET_SIZE = 44;
+
+const colony = createColony({ name: 'Q1', stage: 'Founding' });
 const entries = [
   createEntry(colony.id, { type: 'count', workers: 5 }),
   createEntry(colony.id, { type: 'feeding', food: 'Honey' }),
 ];
 
+const PHOTO_GRID_PATH = [/^Q1,/, 'Photo', 'Add entry', 'Take photo', 'Save'];
+
 /** The labels to press, from launch, to reach each screen. */
 const SCREEN_PATHS = {
-  Colonies: ['Growing, 1 colony'],
+  Colonies: ['Founding, 1 colony'],
   'Colony form': ['Add colony', 'Take photo'],
   'Species picker': ['Add colony', 'Species, Unknown'],
   'Colony detail': [/^Q1,/],
+  'Stage sheet': [/^Q1,/, 'Stage, Founding'],
+  'Photo grid': PHOTO_GRID_PATH,
+  'Journal photo': [...PHOTO_GRID_PATH, 'View photo, Today'],
   'Feeding form': ['Feed Q1'],
   'Count form': [/^Q1,/, /^Count, /],
   'Photo form': ['Feed Q1', 'Photo'],
   'Move form': ['Feed Q1', 'Move'],
   'Note form': ['Feed Q1', 'Note'],
-  Photo: ['Add colony', 'Take photo', 'View photo'],
+  'Form photo': ['Add colony', 'Take photo', 'View photo'],
   Catalog: ['Catalog'],
   'Species sheet': ['Catalog', /^Atta cephalotes,/],
   Definition: ['Catalog', /^Atta cephalotes,/, 'Claustral'],
@@ -63,9 +69,7 @@ function findProblems({ type, props }) {
   return [
     !label && `${type} has no label`,
     !props.role && type !== 'TextInput' && `"${label}" has no role`,
-    type === 'View' &&
-      Math.min(minWidth, minHeight) < MIN_TOUCH_TARGET &&
-      `"${label}" is too small`,
+    type === 'View' && Math.min(minWidth, minHeight) < MIN_TARGET_SIZE && `"${label}" is too small`,
   ].filter(Boolean);
 }
 
@@ -81,7 +85,7 @@ test.each(Object.entries(SCREEN_PATHS))(
   },
 );
 
-test.each(['Species picker', 'Definition'])(
+test.each(['Species picker', 'Stage sheet', 'Definition'])(
   "%s closes with Android's back button",
   async (name) => {
     await followPath(SCREEN_PATHS[name]);

@@ -4,27 +4,44 @@ import { View } from 'react-native';
 import { AppText } from '~/components/ui/AppText';
 import { Badge } from '~/components/ui/Badge';
 import { CARD_CLASSES } from '~/components/ui/Card';
-import { RoundButton } from '~/components/ui/RoundButton';
+import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
-import { useColonyStatus, useIsJournalUnreadable } from '~/hooks/useColonyStatus';
+import { useToday } from '~/hooks/useClock';
+import { useColonyStatus } from '~/hooks/useColonyStatus';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
+import { useScreenWidth } from '~/hooks/useScreenWidth';
+import { useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
-import { findSpecies } from '~/lib/catalog/catalog';
+import { findSpeciesName } from '~/lib/journal/colonies';
+import { findDiapauseHint } from '~/lib/journal/colonyHints';
 import { useStackNavigation } from '~/navigation/routes';
 import type { Colony } from '~/types/records';
 
 import { ColonyPicture } from './ColonyPicture';
-import { StatusLines } from './StatusLines';
+import { FeedButton } from './FeedButton';
+import { StatusLine } from './StatusLine';
+
+/** The screen width at which the worker count and the last feeding share a line. */
+const MIN_INLINE_SUMMARY_WIDTH = 360;
+const SEPARATOR = ' · ';
 
 export const ColonyCard = memo(function ColonyCard({ colony }: { colony: Colony }): ReactNode {
   const navigation = useStackNavigation();
-  const status = useColonyStatus(colony);
-  const isJournalUnreadable = useIsJournalUnreadable(colony.id);
   const isLargeText = useIsLargeText();
-  const species = findSpecies(colony.speciesId);
-  const speciesName = species?.scientificName ?? t('colonies.unknownSpecies');
+  const isSummaryStacked = useScreenWidth() < MIN_INLINE_SUMMARY_WIDTH || isLargeText;
+  const status = useColonyStatus(colony);
+  const hemisphere = useSettingsStore((settings) => settings.hemisphere);
+  const diapauseHint = findDiapauseHint(colony, hemisphere, useToday());
+
+  const speciesName = findSpeciesName(colony);
+  const speciesText = speciesName ?? t('colonies.unknownSpecies');
   const stageName = t(`colonies.stage.${colony.stage}`);
-  const labelParts = [colony.name, speciesName, stageName, status.summary, status.diapauseNote];
+  const summary = status
+    ? [status.workerText, status.feedingText].filter(Boolean).join(SEPARATOR)
+    : t('colonies.journalUnreadable');
+  const wateringText = status?.wateringText;
+  const diapauseText = diapauseHint && t(`colonies.${diapauseHint}`);
+  const labelParts = [colony.name, speciesText, stageName, summary, wateringText, diapauseText];
 
   return (
     <View className={`flex-row pr-2 ${CARD_CLASSES}`}>
@@ -41,20 +58,19 @@ export const ColonyCard = memo(function ColonyCard({ colony }: { colony: Colony 
             </AppText>
             <Badge label={stageName} tone="neutral" />
           </View>
-          <AppText variant={species ? 'speciesSmall' : 'secondary'} color="textSecondary">
-            {speciesName}
+          <AppText variant={speciesName ? 'speciesSmall' : 'secondary'} color="textSecondary">
+            {speciesText}
           </AppText>
-          <StatusLines {...status} />
+          {summary !== '' && (
+            <SecondaryText>
+              {isSummaryStacked ? summary.replace(SEPARATOR, '\n') : summary}
+            </SecondaryText>
+          )}
+          {wateringText && <StatusLine topic="watering" text={wateringText} />}
+          {diapauseText && <StatusLine topic="diapause" text={diapauseText} />}
         </View>
       </TouchTarget>
-      {colony.stage !== 'Archived' && !isJournalUnreadable && (
-        <RoundButton
-          icon="restaurant-outline"
-          tone="accent"
-          label={t('colonies.feed', { name: colony.name })}
-          onPress={() => navigation.navigate('EntryForm', { colonyId: colony.id, type: 'feeding' })}
-        />
-      )}
+      {status && colony.stage !== 'Archived' && <FeedButton colony={colony} />}
     </View>
   );
 });

@@ -4,70 +4,56 @@ import { View } from 'react-native';
 import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
 import { PhotoButton } from '~/components/journal/PhotoButton';
 import { AppText } from '~/components/ui/AppText';
-import { Icon } from '~/components/ui/Icon';
 import { SecondaryText } from '~/components/ui/SecondaryText';
-import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useToday } from '~/hooks/useClock';
 import { useColonyStatus } from '~/hooks/useColonyStatus';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
 import { t } from '~/i18n';
-import { findSpecies } from '~/lib/catalog/catalog';
 import { formatColonyAge } from '~/lib/time/dates';
-import { useStackNavigation } from '~/navigation/routes';
 import type { Colony } from '~/types/records';
-import type { Species } from '~/types/species';
 
-import { StatusLines } from './StatusLines';
+import { SpeciesSummary } from './SpeciesSummary';
+import { StageChip } from './StageChip';
+import { StatusLine } from './StatusLine';
 
 const PICTURE_SIZE = 96;
-
-function SpeciesLink({ species }: { species: Species }): ReactNode {
-  const navigation = useStackNavigation();
-  return (
-    <TouchTarget
-      role="link"
-      label={t('sheet.documentTitle', { name: species.scientificName })}
-      onPress={() => navigation.navigate('SpeciesSheet', { speciesId: species.id })}
-      className="z-10 -my-2.5 flex-row items-center gap-0.5 py-2.5"
-    >
-      <AppText variant="species" color="accent" className="shrink">
-        {species.scientificName}
-      </AppText>
-      <Icon name="chevron-forward" color="accent" size={14} />
-    </TouchTarget>
-  );
-}
 
 export function ColonyHeader({ colony }: { colony: Colony }): ReactNode {
   const today = useToday();
   const status = useColonyStatus(colony);
   const isLargeText = useIsLargeText();
-  const photoUri = useStoredPhotoUri(colony.coverPhotoPath);
-  const species = findSpecies(colony.speciesId);
+  const coverUri = useStoredPhotoUri(colony.coverPhotoPath);
 
   return (
-    <View className={`gap-3.5 ${isLargeText ? '' : 'flex-row'}`}>
-      {photoUri === null ? (
-        <SpeciesThumbnail speciesId={colony.speciesId} size={PICTURE_SIZE} />
-      ) : (
-        <PhotoButton
-          uri={photoUri}
-          caption={colony.name}
-          style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-        />
-      )}
-      <View className={`gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
-        <AppText role="heading" variant="value">
-          {colony.name}
-        </AppText>
-        {species ? (
-          <SpeciesLink species={species} />
+    <View className="gap-2">
+      <View className={`gap-3.5 ${isLargeText ? '' : 'flex-row'}`}>
+        {coverUri === null ? (
+          <SpeciesThumbnail speciesId={colony.speciesId} size={PICTURE_SIZE} />
         ) : (
-          <AppText color="textSecondary">{t('colonies.unknownSpecies')}</AppText>
+          <PhotoButton
+            uri={coverUri}
+            label={t('journal.viewCover')}
+            viewerParams={{ colonyId: colony.id }}
+            style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
+          />
         )}
-        <SecondaryText>{formatColonyAge(colony.foundedOn, today)}</SecondaryText>
-        <StatusLines {...status} />
+        <View className={`justify-center gap-0.5 ${isLargeText ? '' : 'flex-1'}`}>
+          <AppText role="heading" variant="value">
+            {colony.name}
+          </AppText>
+          <SpeciesSummary colony={colony} />
+          <SecondaryText>{formatColonyAge(colony.foundedOn, today)}</SecondaryText>
+        </View>
+      </View>
+      <View className={`gap-x-3.5 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}>
+        <View style={{ minWidth: PICTURE_SIZE }}>
+          <StageChip colony={colony} />
+        </View>
+        <View className="max-w-full shrink gap-0.5">
+          {status?.feedingText && <StatusLine topic="feeding" text={status.feedingText} />}
+          {status?.wateringText && <StatusLine topic="watering" text={status.wateringText} />}
+        </View>
       </View>
     </View>
   );

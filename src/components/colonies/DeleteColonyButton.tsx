@@ -1,42 +1,33 @@
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '~/components/ui/RoundButton';
-import { useIsJournalUnreadable } from '~/hooks/useColonyStatus';
+import { useIsJournalUnreadable, useJournal } from '~/hooks/useColonyStatus';
+import { useIsRestoring } from '~/hooks/useIsRestoring';
 import { useServices } from '~/hooks/useServices';
 import { useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
-import { listEntries, type Journal } from '~/lib/journal/entries';
-import { listPhotoPaths } from '~/lib/journal/photoPaths';
-import { reportSaveError, showToast } from '~/services/feedback';
-import { selectJournal } from '~/stores/journalStore';
+import { formatDeletionMessage } from '~/lib/journal/deletionMessage';
+import { reportDeleteError, showToast } from '~/services/feedback';
 import type { Colony } from '~/types/records';
 
-function describeLoss(colony: Colony, journal: Journal): string {
-  const entries = listEntries(journal);
-  const photoCount = listPhotoPaths([colony, ...entries]).length;
-  if (entries.length + photoCount === 0) return t('colonies.deleteEmptyDetail');
-  return t('colonies.deleteDetail', {
-    entries: t('colonies.entryCount', { count: entries.length }),
-    photos: t('colonies.photoCount', { count: photoCount }),
-  });
-}
-
 export function DeleteColonyButton({ colony }: { colony: Colony }): ReactNode {
-  const { dialogService } = useServices();
-  const { journalStore, deleteColony } = useRepository();
+  const { dialogService, cloudStore } = useServices();
+  const { deleteColony } = useRepository();
+  const journal = useJournal(colony.id);
   const isJournalUnreadable = useIsJournalUnreadable(colony.id);
+  const isRestoring = useIsRestoring();
 
   async function confirmDeletion(): Promise<void> {
-    if (isJournalUnreadable) {
-      return showToast('error', t('colonies.deleteUnreadable'));
-    }
+    // In both cases the confirmation could not count the entries that would be deleted.
+    if (isRestoring) return showToast('error', t('colonies.deletion.restoring'));
+    if (isJournalUnreadable) return showToast('error', t('colonies.deletion.unreadable'));
     const isConfirmed = await dialogService.requestConfirmation({
-      title: t('colonies.deleteTitle', { name: colony.name }),
-      message: describeLoss(colony, selectJournal(journalStore.getState(), colony.id)),
+      title: t('colonies.deletion.title', { name: colony.name }),
+      message: formatDeletionMessage(colony, journal, cloudStore !== null),
       confirmLabel: t('common.delete'),
       cancelLabel: t('common.cancel'),
     });
-    if (isConfirmed) await deleteColony(colony.id).catch(reportSaveError);
+    if (isConfirmed) await deleteColony(colony.id).catch(reportDeleteError);
   }
 
   return (

@@ -32,7 +32,7 @@ function PhotoPreview({ photo, onRemove }: { photo: PhotoSelection; onRemove(): 
   const storedUri = useStoredPhotoUri(photo.kind === 'stored' ? photo.path : null);
   return (
     <View>
-      <PhotoButton uri={photo.kind === 'picked' ? photo.uri : storedUri} caption="" />
+      <PhotoButton uri={photo.kind === 'picked' ? photo.uri : storedUri} />
       <View className="absolute right-1 top-1">
         <RoundButton icon="close" label={t('forms.removePhoto')} onPress={onRemove} />
       </View>

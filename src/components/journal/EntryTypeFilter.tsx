@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '~/components/ui/AppText';
 import { ChipButton } from '~/components/ui/ChipButton';
 import { ChipScroller } from '~/components/ui/ChipScroller';
 import { t } from '~/i18n';
@@ -24,10 +23,7 @@ export function EntryTypeFilter({ value, onChange }: EntryTypeFilterProps): Reac
     />
   ));
   return (
-    <View className="-mx-4 gap-0.5">
-      <AppText role="heading" variant="title" className="px-4">
-        {t('journal.title')}
-      </AppText>
+    <View role="radiogroup" aria-label={t('journal.filter')} className="bg-background">
       <ChipScroller rows={[chips]} />
     </View>
   );

@@ -1,61 +1,75 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Caption } from '~/components/ui/Caption';
 import { Card } from '~/components/ui/Card';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { useIs24HourClock, useToday } from '~/hooks/useClock';
 import { t } from '~/i18n';
-import { describeLastChange, summarizeGrowth, type WorkerCount } from '~/lib/journal/workerCounts';
-import { formatFullDate, formatClockTime } from '~/lib/time/dates';
+import { omitFutureEntries, type Journal } from '~/lib/journal/entries';
+import {
+  describeLastChange,
+  listWorkerCounts,
+  summarizeGrowth,
+  type WorkerCount,
+} from '~/lib/journal/workerCounts';
+import { formatDateTime } from '~/lib/time/dates';
 
 import { GrowthChart } from './GrowthChart';
 
+/** How long a selection stays after the touch ends. */
+const SELECTION_TIMEOUT_MS = 3000;
+
 interface GrowthCardProps {
-  counts: WorkerCount[];
+  journal: Journal;
   onAddCount(): void;
 }
 
-/** The heading shows the last count, or the count that the user has touched in the chart. */
-export function GrowthCard({ counts, onAddCount }: GrowthCardProps): ReactNode {
+/** The heading shows the last count, or the count that is selected in the chart. */
+export function GrowthCard({ journal, onAddCount }: GrowthCardProps): ReactNode {
   const today = useToday();
   const uses24HourClock = useIs24HourClock();
-  const [touchedCount, setTouchedCount] = useState<WorkerCount | null>(null);
-  // A change to the journal replaces `counts`, which ends the selection.
-  const selectedIndex = touchedCount ? counts.indexOf(touchedCount) : -1;
-  const shownCount = counts.at(selectedIndex);
+  const [selection, setSelection] = useState<{ time: number; isHeld: boolean } | null>(null);
+  const counts = listWorkerCounts(omitFutureEntries(journal, today));
+  const selectedCount = counts.find(({ time }) => time === selection?.time);
+  const shownCount = selectedCount ?? counts.at(-1);
 
-  function describeShownCount({ time }: WorkerCount): string {
-    if (selectedIndex === -1) return describeLastChange(counts, today);
-    return `${formatFullDate(new Date(time))}, ${formatClockTime(new Date(time), uses24HourClock)}`;
+  useEffect(() => {
+    if (selection === null || selection.isHeld) return undefined;
+    const timer = setTimeout(() => setSelection(null), SELECTION_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [selection]);
+
+  function selectCount({ time }: WorkerCount, isHeld: boolean): void {
+    setSelection({ time, isHeld });
   }
 
   return (
     <Card>
-      <View className="flex-row items-start">
-        <View className="flex-1 gap-1">
-          <Caption>{t('chart.title')}</Caption>
-          {shownCount ? (
-            <View accessible testID="shown-count">
-              <AppText variant="value">
-                {t('journal.workers', { count: shownCount.workers })}
-              </AppText>
-              <SecondaryText>{describeShownCount(shownCount)}</SecondaryText>
-            </View>
-          ) : (
-            <AppText color="textSecondary">{t('chart.empty')}</AppText>
-          )}
-        </View>
+      <View className="-mr-1 flex-row items-center gap-2">
+        {shownCount ? (
+          <View accessible testID="shown-count" className="flex-1">
+            <AppText variant="value">{t('journal.workers', { count: shownCount.workers })}</AppText>
+            <SecondaryText>
+              {selectedCount
+                ? formatDateTime(new Date(selectedCount.time), uses24HourClock)
+                : describeLastChange(counts, today)}
+            </SecondaryText>
+          </View>
+        ) : (
+          <AppText color="textSecondary" className="flex-1">
+            {t('chart.empty')}
+          </AppText>
+        )}
         <RoundButton icon="add" tone="accent" label={t('chart.addCount')} onPress={onAddCount} />
       </View>
       {shownCount && (
         <GrowthChart
           counts={counts}
           summary={summarizeGrowth(counts, today)}
-          selectedIndex={selectedIndex}
-          onSelectIndex={(index) => setTouchedCount(counts[index])}
+          highlightedIndex={counts.indexOf(shownCount)}
+          onSelectCount={selectCount}
         />
       )}
     </Card>

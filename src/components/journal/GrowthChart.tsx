@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AxisLabel, MAX_AXIS_FONT_SCALE } from '~/components/ui/AxisLabel';
 import { SecondaryText } from '~/components/ui/SecondaryText';
@@ -11,20 +12,22 @@ import { CARD_INSET, SCREEN_GUTTER } from '~/theme/layout';
 import { GrowthPlot } from './GrowthPlot';
 
 const PLOT_HEIGHT = 140;
+/** In points. A touch that first moves this far sideways selects; vertically, it scrolls. */
+const DRAG_THRESHOLD = 8;
 
 interface GrowthChartProps {
   counts: WorkerCount[];
   summary: string;
-  /** -1 without a selection. */
-  selectedIndex: number;
-  onSelectIndex(index: number): void;
+  highlightedIndex: number;
+  /** `isHeld` is true while the touch continues. */
+  onSelectCount(count: WorkerCount, isHeld: boolean): void;
 }
 
 export function GrowthChart({
   counts,
   summary,
-  selectedIndex,
-  onSelectIndex,
+  highlightedIndex,
+  onSelectCount,
 }: GrowthChartProps): ReactNode {
   const width = useScreenWidth() - 2 * (SCREEN_GUTTER + CARD_INSET);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
@@ -33,32 +36,44 @@ export function GrowthChart({
     [counts, width, fontScale],
   );
 
-  function selectNearestPoint(event: GestureResponderEvent): void {
-    onSelectIndex(findNearestIndex(layout.points, event.nativeEvent.locationX));
+  function selectNearestCount(x: number, isHeld: boolean): void {
+    onSelectCount(counts[findNearestIndex(layout.points, x)], isHeld);
   }
+
+  const drag = Gesture.Pan()
+    .withTestId('chart-drag')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => selectNearestCount(x, true))
+    .onEnd(({ x }) => selectNearestCount(x, false));
+  const tap = Gesture.Tap()
+    .withTestId('chart-tap')
+    .runOnJS(true)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart(({ x }) => selectNearestCount(x, false));
 
   return (
     <View accessible role="img" aria-label={summary} className="gap-2">
-      <View
-        testID="growth-chart"
-        // With box-only, locationX is relative to this view and not to a child under the finger.
-        style={{ height: layout.totalHeight, pointerEvents: 'box-only' }}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={selectNearestPoint}
-        onResponderMove={selectNearestPoint}
-      >
-        <GrowthPlot layout={layout} width={width} selectedIndex={selectedIndex} />
-        {layout.workerTicks.map(({ label, frame }) => (
-          <AxisLabel key={label} className="absolute text-right" style={frame}>
-            {label}
-          </AxisLabel>
-        ))}
-        {layout.timeTicks.map(({ label, frame, position }) => (
-          <AxisLabel key={position} className="absolute text-center" style={frame}>
-            {label}
-          </AxisLabel>
-        ))}
-      </View>
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
+        <View
+          testID="growth-chart"
+          collapsable={false}
+          style={{ height: layout.totalHeight, pointerEvents: 'box-only' }}
+        >
+          <GrowthPlot layout={layout} width={width} highlightedIndex={highlightedIndex} />
+          {layout.workerTicks.map(({ label, frame }) => (
+            <AxisLabel key={label} className="absolute text-right" style={frame}>
+              {label}
+            </AxisLabel>
+          ))}
+          {layout.timeTicks.map(({ label, frame, position }) => (
+            <AxisLabel key={position} className="absolute text-center" style={frame}>
+              {label}
+            </AxisLabel>
+          ))}
+        </View>
+      </GestureDetector>
       <SecondaryText>{summary}</SecondaryText>
     </View>
   );

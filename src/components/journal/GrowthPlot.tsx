@@ -10,17 +10,16 @@ const MAX_DOT_COUNT = 30;
 interface GrowthPlotProps {
   layout: ChartLayout;
   width: number;
-  /** -1 highlights the last point. */
-  selectedIndex: number;
+  highlightedIndex: number;
 }
 
-export function GrowthPlot({ layout, width, selectedIndex }: GrowthPlotProps): ReactNode {
+export function GrowthPlot({ layout, width, highlightedIndex }: GrowthPlotProps): ReactNode {
   const { accent, border, surface } = usePalette();
   const { points, workerTicks, timeTicks, plotLeft } = layout;
   const baseline = workerTicks[0].position;
   const gridLines = workerTicks.map(({ position }) => `M${plotLeft} ${position}H${width}`);
   const tickMarks = timeTicks.map(({ position }) => `M${position} ${baseline}v5`);
-  const highlightedPoint = points.at(selectedIndex);
+  const highlightedPoint = points[highlightedIndex];
 
   return (
     <Svg width={width} height={layout.totalHeight}>
@@ -47,8 +46,8 @@ export function GrowthPlot({ layout, width, selectedIndex }: GrowthPlotProps): R
           />
         ))}
       <Circle
-        cx={highlightedPoint?.x}
-        cy={highlightedPoint?.y}
+        cx={highlightedPoint.x}
+        cy={highlightedPoint.y}
         r={6}
         fill={accent}
         stroke={surface}

@@ -9,7 +9,7 @@ import { t } from '~/i18n';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
-const MAX_HEIGHT_FRACTION = 0.46;
+const DEFAULT_MAX_HEIGHT_FRACTION = 0.46;
 // A screen reader ignores a focus request for a view that the platform has not yet laid out.
 const FOCUS_DELAY_MS = 300;
 
@@ -21,6 +21,8 @@ interface BottomPanelProps {
   actions?: ReactNode;
   /** Keeps the header in place while the content changes. */
   minHeight?: number;
+  /** Of the window's height. Taller content scrolls. */
+  maxHeightFraction?: number;
   onClose(): void;
   children: ReactNode;
 }
@@ -31,12 +33,13 @@ export function BottomPanel({
   badge,
   actions,
   minHeight = 0,
+  maxHeightFraction = DEFAULT_MAX_HEIGHT_FRACTION,
   onClose,
   children,
 }: BottomPanelProps): ReactNode {
   const { dialogService } = useServices();
   const { bottom } = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const maxHeight = useWindowDimensions().height * maxHeightFraction;
   const isLargeText = useIsLargeText();
   const titleRef = useRef<View>(null);
 

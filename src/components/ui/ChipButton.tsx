@@ -15,6 +15,7 @@ interface ChipButtonProps extends Pick<
   /** The visible text, where it differs from `label`. */
   text?: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** The tone while the chip is not selected. */
   tone?: Tone;
 }
@@ -22,6 +23,7 @@ interface ChipButtonProps extends Pick<
 export function ChipButton({
   text,
   icon,
+  trailingIcon,
   tone = 'plain',
   ...targetProps
 }: ChipButtonProps): ReactNode {
@@ -37,6 +39,7 @@ export function ChipButton({
         <AppText variant="secondaryLabel" color={foreground} className="shrink" numberOfLines={2}>
           {text ?? targetProps.label}
         </AppText>
+        {trailingIcon && <Icon name={trailingIcon} color={foreground} size={14} />}
       </View>
     </TouchTarget>
   );

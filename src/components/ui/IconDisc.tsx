@@ -6,15 +6,21 @@ import { TONES, type Tone } from '~/theme/tones';
 
 import { Icon, type IconName } from './Icon';
 
-export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactNode {
+interface IconDiscProps {
+  icon: IconName;
+  tone: Tone;
+  isSmall?: boolean;
+}
+
+export function IconDisc({ icon, tone, isSmall = false }: IconDiscProps): ReactNode {
   const { foreground, background } = TONES[tone];
   const palette = usePalette();
   return (
     <View
-      className="size-9 items-center justify-center rounded-full"
+      className={`items-center justify-center rounded-full ${isSmall ? 'size-8' : 'size-9'}`}
       style={{ backgroundColor: palette[background] }}
     >
-      <Icon name={icon} color={foreground} />
+      <Icon name={icon} color={foreground} size={isSmall ? 17 : 20} />
     </View>
   );
 }

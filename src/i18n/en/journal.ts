@@ -1,5 +1,5 @@
 export const journal = {
-  title: 'Journal',
+  filter: 'Entry type',
   add: 'Add entry',
   all: 'All',
   type: {
@@ -9,6 +9,7 @@ export const journal = {
     photo: 'Photo',
     move: 'Move',
     note: 'Note',
+    founding: 'Colony founded',
   },
   empty: {
     all: 'No entries yet',
@@ -32,6 +33,16 @@ export const journal = {
   moveTo: 'To {{toNest}}',
   moveFromTo: '{{fromNest}} → {{toNest}}',
   viewPhoto: 'View photo',
+  viewCover: 'View cover photo',
+  viewer: {
+    cover: 'Cover photo',
+    position: '{{position, number}} of {{total, number}}',
+    edit: 'Edit entry',
+    share: 'Share',
+    shareFailed: 'Could not share the photo',
+    useAsCover: 'Use as cover',
+    coverChanged: 'Cover photo changed',
+  },
   photoMissing: 'This photo is not on this phone',
   workers_one: '{{count, number}} worker',
   workers_other: '{{count, number}} workers',
@@ -44,7 +55,6 @@ export const journal = {
 };
 
 export const chart = {
-  title: 'Growth',
   empty: 'Add a worker count to see growth',
   addCount: 'Add worker count',
   firstCount: 'First count',

@@ -1,3 +1,4 @@
+import { findSpecies } from '~/lib/catalog/catalog';
 import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
 import type { Colony, ColonyRecord, Stage } from '~/types/records';
 
@@ -19,6 +20,11 @@ export function listColonies(records: readonly ColonyRecord[]): Colony[] {
     .map((colony) => ({ colony, sortKey: getSortKey(colony) }))
     .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
     .map(({ colony }) => colony);
+}
+
+/** The catalog's name or the typed one. Null for an unknown species. */
+export function findSpeciesName({ speciesId, speciesName }: Colony): string | null {
+  return findSpecies(speciesId)?.scientificName ?? speciesName;
 }
 
 export function countColoniesByStage(colonies: readonly Colony[]): Record<Stage, number> {

@@ -1,20 +1,30 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameDay } from 'date-fns/isSameDay';
-
 import { t } from '~/i18n';
 import { findSpecies } from '~/lib/catalog/catalog';
-import { shiftMonth } from '~/lib/time/seasons';
+import { countDaysSince } from '~/lib/time/dates';
 import type { Colony, EntryOfType } from '~/types/records';
-import type { Hemisphere } from '~/types/time';
 
-import { findLatestEntry, listEntries, omitFutureEntries, type Journal } from './entries';
+import { findLatestEntry, omitFutureEntries, type Journal } from './entries';
+import { isWorkerCount } from './workerCounts';
+
+/** Each text is null where the colony has nothing to show. */
+export interface ColonyStatus {
+  workerText: string | null;
+  feedingText: string | null;
+  wateringText: string | null;
+}
+
+function isAwaitingFirstWorkers(colony: Colony, journal: Journal): boolean {
+  return (
+    colony.stage === 'Founding' &&
+    !journal.some((record) => isWorkerCount(record) && record.workers > 0)
+  );
+}
 
 /** True for a founding queen who lives on her reserves, until a count has her first workers. */
 export function needsNoFood(colony: Colony, journal: Journal, today: Date): boolean {
   return (
-    colony.stage === 'Founding' &&
     findSpecies(colony.speciesId)?.isFedWhileFounding === false &&
-    listEntries(omitFutureEntries(journal, today), 'count').every(({ workers }) => !workers)
+    isAwaitingFirstWorkers(colony, omitFutureEntries(journal, today))
   );
 }
 
@@ -24,33 +34,38 @@ export function findLastFeeding(journal: Journal, today: Date): EntryOfType<'fee
 
 export function isFedToday(journal: Journal, today: Date): boolean {
   const feeding = findLastFeeding(journal, today);
-  return feeding !== undefined && isSameDay(feeding.at, today);
+  return feeding !== undefined && countDaysSince(new Date(feeding.at), today) === 0;
 }
 
-function describeWorkers(journal: Journal, today: Date): string | null {
-  const workerCount = findLatestEntry(omitFutureEntries(journal, today), 'count')?.workers ?? null;
-  return workerCount === null ? null : t('journal.workers', { count: workerCount });
+function describeLastCare(
+  type: 'feeding' | 'watering',
+  journal: Journal,
+  today: Date,
+): string | null {
+  const entry = findLatestEntry(journal, type);
+  if (!entry) return null;
+  const dayCount = countDaysSince(new Date(entry.at), today);
+  return dayCount === 0
+    ? t(`colonies.${type}.today`)
+    : t(`colonies.${type}.daysAgo`, { count: dayCount });
 }
 
-function describeFeeding(colony: Colony, journal: Journal, today: Date): string | null {
-  if (colony.stage === 'Archived') return null;
-  const feeding = findLastFeeding(journal, today);
-  if (!feeding) {
-    return t(needsNoFood(colony, journal, today) ? 'colonies.noFoodNeeded' : 'colonies.notFed');
-  }
-  const dayCount = differenceInCalendarDays(today, feeding.at);
-  return dayCount === 0 ? t('colonies.fedToday') : t('colonies.fedDaysAgo', { count: dayCount });
+function describeUnfedColony(colony: Colony, journal: Journal, today: Date): string {
+  if (needsNoFood(colony, journal, today)) return t('colonies.noFoodNeeded');
+  const isNeedUnknown = !findSpecies(colony.speciesId) && isAwaitingFirstWorkers(colony, journal);
+  return t(isNeedUnknown ? 'colonies.checkFoodNeed' : 'colonies.notFed');
 }
 
-/** The last worker count and the days since feeding, as in "86 workers · Fed today". */
-export function describeColonyStatus(colony: Colony, journal: Journal, today: Date): string {
-  return [describeWorkers(journal, today), describeFeeding(colony, journal, today)]
-    .filter((text) => text !== null)
-    .join(' · ');
-}
-
-export function isDiapauseSeason(colony: Colony, hemisphere: Hemisphere, today: Date): boolean {
-  const diapauseMonths = findSpecies(colony.speciesId)?.diapauseMonths ?? [];
-  const northernMonth = shiftMonth(today.getMonth() + 1, hemisphere);
-  return colony.stage !== 'Archived' && diapauseMonths.includes(northernMonth);
+export function describeColonyStatus(colony: Colony, journal: Journal, today: Date): ColonyStatus {
+  const currentJournal = omitFutureEntries(journal, today);
+  const lastCount = currentJournal.find(isWorkerCount);
+  const workerText = lastCount ? t('journal.workers', { count: lastCount.workers }) : null;
+  if (colony.stage === 'Archived') return { workerText, feedingText: null, wateringText: null };
+  return {
+    workerText,
+    feedingText:
+      describeLastCare('feeding', currentJournal, today) ??
+      describeUnfedColony(colony, currentJournal, today),
+    wateringText: describeLastCare('watering', currentJournal, today),
+  };
 }

@@ -52,6 +52,7 @@ test('time labels never overlap, for any span up to ten years', () => {
     fc.property(fc.nat(9000), fc.oneof(fc.nat(2000), fc.nat(88_000)), (startHour, hourCount) => {
       const start = START_TIME + startHour * HOUR_MS;
       const { timeTicks } = buildLayout([start, 1], [start + hourCount * HOUR_MS, 1_000_000]);
+      expect(timeTicks.length).toBeGreaterThan(hourCount > 24 ? 1 : 0);
       timeTicks.slice(1).forEach(({ frame }, index) => {
         expect(frame.left).toBeGreaterThanOrEqual(
           timeTicks[index].frame.left + timeTicks[index].frame.width,

@@ -6,6 +6,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { roundCoordinate } from '~/lib/figures/figure';
 import { formatInteger } from '~/lib/text/formatInteger';
+import type { Point } from '~/lib/zoom/zoomTransform';
 import { TYPE_STYLES } from '~/theme/typography';
 
 import type { WorkerCount } from './workerCounts';
@@ -20,11 +21,6 @@ const MAX_DAY_LABEL_SPAN = 120;
 const CHARACTER_WIDTH = 7.5;
 const TIME_LABEL_SPACING = 72;
 
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
-
 export interface ChartTick {
   /** Along the tick's axis. */
   position: number;
@@ -34,7 +30,7 @@ export interface ChartTick {
 
 export interface ChartLayout {
   /** One for each count. */
-  points: ChartPoint[];
+  points: Point[];
   linePath: string;
   areaPath: string;
   timeTicks: ChartTick[];
@@ -58,8 +54,8 @@ function selectTickDates(scale: ScaleTime<number, number>, minSpacing: number): 
   const dates: Date[] = [];
   for (const date of scale.ticks(TIME_TICK_COUNT)) {
     const previousDate = dates.at(-1);
-    const isClear = !previousDate || scale(date) - scale(previousDate) >= minSpacing;
-    if (isClear && date.getTime() === startOfDay(date).getTime()) dates.push(date);
+    const hasMinSpacing = !previousDate || scale(date) - scale(previousDate) >= minSpacing;
+    if (hasMinSpacing && date.getTime() === startOfDay(date).getTime()) dates.push(date);
   }
   return dates.length < 2 ? [start, end] : dates;
 }
@@ -123,7 +119,7 @@ export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize
   };
 }
 
-export function findNearestIndex(points: readonly ChartPoint[], x: number): number {
+export function findNearestIndex(points: readonly Point[], x: number): number {
   const distances = points.map((point) => Math.abs(point.x - x));
   return distances.lastIndexOf(distances.reduce((a, b) => Math.min(a, b)));
 }

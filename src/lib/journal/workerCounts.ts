@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { t } from '~/i18n';
 import { formatInteger } from '~/lib/text/formatInteger';
 import { formatShortDate } from '~/lib/time/dates';
+import type { EntryOfType, EntryRecord } from '~/types/records';
 
 import type { Journal } from './entries';
 
@@ -12,15 +13,19 @@ export interface WorkerCount {
   workers: number;
 }
 
+/** False for a count of brood alone. */
+export function isWorkerCount(
+  record: EntryRecord,
+): record is EntryOfType<'count'> & { workers: number } {
+  return !record.deleted && record.type === 'count' && record.workers !== null;
+}
+
 /** Oldest count first. */
 export function listWorkerCounts(journal: Journal): WorkerCount[] {
-  const counts: WorkerCount[] = [];
-  for (const record of journal) {
-    if (!record.deleted && record.type === 'count' && record.workers !== null) {
-      counts.push({ time: Date.parse(record.at), workers: record.workers });
-    }
-  }
-  return counts.reverse();
+  return journal
+    .filter(isWorkerCount)
+    .map(({ at, workers }) => ({ time: Date.parse(at), workers }))
+    .reverse();
 }
 
 /** The change between the last two counts, as in "+46 since Jun 2". */

@@ -21,7 +21,7 @@ test('a founding date chosen in Honolulu is the same date in Auckland', () => {
   expect(shownDates).toEqual(['Mar 1, 2026', 'Mar 1, 2026']);
 });
 
-test('every calendar date survives parsing and formatting in every time zone', () => {
+test('a calendar date round-trips through parsing and formatting in every time zone', () => {
   const timeZones = fc.constantFrom(
     'Pacific/Kiritimati',
     'America/Santiago',

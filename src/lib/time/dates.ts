@@ -15,6 +15,15 @@ export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
 }
 
+/** The number of local midnights from `date` to `today`. */
+export function countDaysSince(date: Date, today: Date): number {
+  return differenceInCalendarDays(today, date);
+}
+
+export function formatMonth(date: Date): string {
+  return format(date, 'MMMM yyyy');
+}
+
 export function formatFullDate(date: Date): string {
   return format(date, 'MMM d, yyyy');
 }
@@ -33,6 +42,10 @@ export function formatRelativeDate(date: Date, today: Date): string {
 
 export function formatClockTime(date: Date, uses24HourClock: boolean): string {
   return format(date, uses24HourClock ? 'H:mm' : 'h:mm a');
+}
+
+export function formatDateTime(date: Date, uses24HourClock: boolean): string {
+  return `${formatFullDate(date)}, ${formatClockTime(date, uses24HourClock)}`;
 }
 
 export function formatColonyAge(foundedOn: string, today: Date): string {
