@@ -9,6 +9,7 @@ type SampleEntry = [daysAgo: number, fields: Partial<JournalEntry>];
 interface SampleColony {
   name: string;
   speciesId: string | null;
+  speciesName?: string;
   stage: Stage;
   ageDays: number;
   entries: SampleEntry[];
@@ -28,12 +29,16 @@ function createCounts(
 
 function createFeedings(
   lastDaysAgo: number,
-  meals: [food: string, amount: string][],
+  feedings: [food: string, amount: string][],
 ): SampleEntry[] {
   return Array.from({ length: 9 }, (_, index) => {
-    const [food, amount] = meals[index % meals.length];
+    const [food, amount] = feedings[index % feedings.length];
     return [lastDaysAgo + 5 * index, { type: 'feeding', food, amount }];
   });
+}
+
+function createWaterings(lastDaysAgo: number): SampleEntry[] {
+  return Array.from({ length: 5 }, (_, index) => [lastDaysAgo + 10 * index, { type: 'watering' }]);
 }
 
 const SAMPLE_COLONIES: SampleColony[] = [
@@ -56,7 +61,9 @@ const SAMPLE_COLONIES: SampleColony[] = [
           text: 'The first major left her cocoon today. She is twice the size of her sisters.',
         },
       ],
-      [12, { type: 'move', fromNest: 'Test tube', toNest: 'Plaster nest' }],
+      [10, { type: 'move', fromNest: 'Test tube', toNest: 'Plaster nest' }],
+      [288, { type: 'count', eggs: 12, larvae: 2 }],
+      ...createWaterings(0),
     ],
   },
   {
@@ -70,6 +77,7 @@ const SAMPLE_COLONIES: SampleColony[] = [
         ['Honey', 'One drop'],
         ['Mealworm', 'Two'],
       ]),
+      ...createWaterings(2),
     ],
   },
   {
@@ -83,6 +91,7 @@ const SAMPLE_COLONIES: SampleColony[] = [
         ['Dandelion seeds', 'One pinch'],
         ['Chia seeds', 'One pinch'],
       ]),
+      ...createWaterings(6),
     ],
   },
   {
@@ -90,7 +99,13 @@ const SAMPLE_COLONIES: SampleColony[] = [
     speciesId: 'camponotus-floridanus',
     stage: 'Founding',
     ageDays: 24,
-    entries: [[10, { type: 'note', text: 'Seven eggs, and one larva.' }]],
+    entries: [
+      [10, { type: 'count', eggs: 7, larvae: 1 }],
+      [
+        24,
+        { type: 'note', text: 'Found under the porch light after a storm, wings already shed.' },
+      ],
+    ],
   },
   { name: 'Q10', speciesId: null, stage: 'Founding', ageDays: 5, entries: [] },
   {
@@ -99,6 +114,17 @@ const SAMPLE_COLONIES: SampleColony[] = [
     stage: 'Incipient',
     ageDays: 130,
     entries: [...createCounts(4, 30, [2, 5]), ...createFeedings(1, [['Fruit flies', 'Three']])],
+  },
+  {
+    name: 'Driveway',
+    speciesId: null,
+    speciesName: 'Formica sp.',
+    stage: 'Founding',
+    ageDays: 48,
+    entries: [
+      [1, { type: 'count', workers: 2, pupae: 5 }],
+      [20, { type: 'count', larvae: 4, pupae: 3 }],
+    ],
   },
   {
     name: 'Meadow',
@@ -112,10 +138,16 @@ const SAMPLE_COLONIES: SampleColony[] = [
   },
 ];
 
-/** The stored values of seven colonies, with dates that lead up to `now`. */
+/** The stored values of the sample colonies, with dates that lead up to `now`. */
 export function buildSampleValues(now: Date): [key: string, value: string][] {
-  const colonies = SAMPLE_COLONIES.map(({ name, speciesId, stage, ageDays }) =>
-    createColony({ name, speciesId, stage, foundedOn: toCalendarDate(subDays(now, ageDays)) }),
+  const colonies = SAMPLE_COLONIES.map(({ name, speciesId, speciesName = null, stage, ageDays }) =>
+    createColony({
+      name,
+      speciesId,
+      speciesName,
+      stage,
+      foundedOn: toCalendarDate(subDays(now, ageDays)),
+    }),
   );
   const entries = SAMPLE_COLONIES.flatMap((sample, index) =>
     sample.entries.map(([daysAgo, fields]) =>

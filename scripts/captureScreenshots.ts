@@ -4,7 +4,7 @@ import { resolveProjectPath } from './paths';
 import { buildSampleValues } from '../dev/sampleColonies';
 import { getChromiumOptions } from './preview/chromium';
 import { buildPreview, openPreview, type PreviewOptions } from './preview/preview';
-import { tourScreens } from './preview/screenTour';
+import { visitAllScreens } from './preview/screenTour';
 
 /** Covers a fade and the decoding of images. */
 const SETTLE_DELAY_MS = 500;
@@ -32,7 +32,7 @@ async function captureScreenshots(): Promise<void> {
     await saveScreenshot(await openPreview(browser, options), variant, 'colonies-empty');
     const storedValues = buildSampleValues(options.now);
     const page = await openPreview(browser, { ...options, storedValues });
-    await tourScreens(page, (screenName) => saveScreenshot(page, variant, screenName));
+    await visitAllScreens(page, (screenName) => saveScreenshot(page, variant, screenName));
   });
   await Promise.all(captures);
   await browser.close();

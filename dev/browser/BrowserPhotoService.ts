@@ -18,7 +18,7 @@ function encodeDataUri(uri: string): Promise<string> {
   });
 }
 
-/** Picks a file, and keeps it as a data URI in localStorage. */
+/** Picks a file, and keeps it as a data URI in localStorage. Sharing downloads it. */
 export class BrowserPhotoService extends MemoryPhotoService {
   constructor() {
     super(new Map(Object.entries(localStorage).filter(([key]) => key.startsWith('photos/'))));
@@ -34,6 +34,10 @@ export class BrowserPhotoService extends MemoryPhotoService {
   override async importPhoto(uri: string, path: string): Promise<void> {
     localStorage.setItem(path, uri);
     await super.importPhoto(uri, path);
+  }
+
+  override async sharePhoto(uri: string): Promise<void> {
+    Object.assign(document.createElement('a'), { href: uri, download: 'photo.jpg' }).click();
   }
 
   override async removePhoto(path: string): Promise<void> {
