@@ -31,7 +31,10 @@ export function createSequentialId(): string {
 }
 
 export function createColony(overrides: Partial<Colony> = {}): Colony {
-  return { ...buildColony(createSequentialId(), COLONY_VALUES, VERSION), ...overrides };
+  return {
+    ...buildColony(createSequentialId(), COLONY_VALUES, { ...VERSION, isInferred: false }),
+    ...overrides,
+  };
 }
 
 /** A note, unless `overrides` has a `type`. */

@@ -41,7 +41,7 @@ const FORMAT_1_TO_2: MigrationStep = {
   // Format 1 set appVersion once a run had downloaded every record.
   syncState: (state) => ({
     ...state,
-    hasBackupExisted: false,
+    hasBackupExisted: state.appVersion !== null,
     firstRestore: state.appVersion === null ? 'pending' : 'finished',
   }),
 };

@@ -108,3 +108,34 @@ test('a failed action logs its name and cause', async () => {
 
   expect(device.services.logger.errors).toEqual([{ operation: 'addColony', cause }]);
 });
+
+test('an absent key is writable after a failed read is retried', async () => {
+  const getItem = jest.spyOn(device.services.keyValueStore, 'getItem');
+  getItem.mockRejectedValue(new Error('read failed'));
+  await device.restartApp();
+  getItem.mockRestore();
+  await device.repository.loadStores();
+
+  await device.addColony();
+
+  expect(device.colonies).toHaveLength(1);
+});
+
+test('an intact journal gets a recovered colony when the colony list is truncated', async () => {
+  const colonyId = await device.addColony();
+  await device.addEntry(colonyId);
+
+  await truncateValue('colonies');
+
+  expect(device.colonies).toMatchObject([{ id: colonyId, name: 'Recovered colony' }]);
+});
+
+test("deleting a colony removes its journal's quarantined text", async () => {
+  const colonyId = await device.addColony();
+  await device.addEntry(colonyId);
+  await truncateValue(`journalEntries:${colonyId}`);
+
+  await device.repository.deleteColony(colonyId);
+
+  expect(listQuarantinedTexts()).toEqual([]);
+});

@@ -9,7 +9,7 @@ import { StorageError } from './storageError';
 import { parseStoredValue, serializeStoredValue } from './storedValue';
 
 /** Android writes a value over about 2 MB, but cannot read it back. */
-const MAX_VALUE_BYTES = 1_900_000;
+export const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 export interface StorageStatus {
@@ -30,9 +30,13 @@ export function isKeyUnreadable(status: StorageStatus, key: StorageKey): boolean
   return isUnlistedJournal || status.unreadableKeys.includes(key);
 }
 
-function exceedsSizeLimit(json: string): boolean {
-  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return false;
-  return new TextEncoder().encode(json).length > MAX_VALUE_BYTES;
+function exceedsSizeLimit(json: string, maxBytes: number): boolean {
+  if (json.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= maxBytes) return false;
+  return new TextEncoder().encode(json).length > maxBytes;
+}
+
+function getQuarantinePrefix(key: StorageKey): string {
+  return `quarantine:${key}:`;
 }
 
 /** Typed, versioned values in a key-value store. */
@@ -42,6 +46,8 @@ export class TypedStorage {
     isKeyListUnreadable: false,
     hasQuarantinedValue: false,
   }));
+  /** Every key that has been listed or quarantined since launch. */
+  private readonly knownKeys = new Set<string>();
 
   constructor(
     private readonly keyValueStore: KeyValueStore,
@@ -53,13 +59,14 @@ export class TypedStorage {
     try {
       const json = await this.keyValueStore.getItem(key);
       // After one failed read, iOS reports the key as absent although its file still exists.
-      if (json === null) return null;
-      const value = await this.parseOrQuarantine(key, json);
+      if (json === null && this.knownKeys.has(key)) return null;
+      const value = json === null ? null : await this.parseOrQuarantine(key, json);
       this.setKeyReadable(key, true);
       return value;
     } catch (cause) {
       this.logger.logError('readValue', new Error(`cannot read key "${key}"`, { cause }));
-      this.setKeyReadable(key, false);
+      // A draft is temporary, and the next form must be able to replace it.
+      if (key !== 'formDraft') this.setKeyReadable(key, false);
       return null;
     }
   }
@@ -68,6 +75,7 @@ export class TypedStorage {
   async listJournalIds(): Promise<string[]> {
     try {
       const keys = await this.keyValueStore.getAllKeys();
+      for (const key of keys) this.knownKeys.add(key);
       this.status.setState({ isKeyListUnreadable: false });
       return keys.filter(isJournalKey).map((key) => key.slice(JOURNAL_KEY_PREFIX.length));
     } catch (error) {
@@ -77,11 +85,15 @@ export class TypedStorage {
     }
   }
 
-  async writeValue<Key extends StorageKey>(key: Key, data: StoredValues[Key]): Promise<void> {
+  async writeValue<Key extends StorageKey>(
+    key: Key,
+    data: StoredValues[Key],
+    maxBytes = MAX_VALUE_BYTES,
+  ): Promise<void> {
     this.assertWritable(key);
     const json = serializeStoredValue(data);
-    if (exceedsSizeLimit(json)) {
-      throw new StorageError('tooLarge', `value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes`);
+    if (exceedsSizeLimit(json, maxBytes)) {
+      throw new StorageError('tooLarge', `value of key "${key}" exceeds ${maxBytes} bytes`);
     }
     try {
       await this.keyValueStore.setItem(key, json);
@@ -93,6 +105,13 @@ export class TypedStorage {
   async removeValue(key: StorageKey): Promise<void> {
     this.assertWritable(key);
     await this.keyValueStore.removeItem(key);
+  }
+
+  async removeQuarantinedValues(key: StorageKey): Promise<void> {
+    const prefix = getQuarantinePrefix(key);
+    for (const knownKey of this.knownKeys) {
+      if (knownKey.startsWith(prefix)) await this.keyValueStore.removeItem(knownKey);
+    }
   }
 
   isWritable(key: StorageKey): boolean {
@@ -114,7 +133,9 @@ export class TypedStorage {
     } catch (cause) {
       if (cause instanceof NewerFormatError) throw cause;
       this.logger.logError('parseStoredValue', new Error(`key "${key}" is corrupt`, { cause }));
-      await this.keyValueStore.setItem(`quarantine:${new Date().toISOString()}:${key}`, json);
+      const quarantineKey = getQuarantinePrefix(key) + new Date().toISOString();
+      await this.keyValueStore.setItem(quarantineKey, json);
+      this.knownKeys.add(quarantineKey);
       await this.keyValueStore.removeItem(key);
       this.status.setState({ hasQuarantinedValue: true });
       return null;

@@ -1,7 +1,9 @@
 import { getJournalKey } from '~/db/keys';
 import type { TypedStorage } from '~/db/storage';
+import { listEntries } from '~/lib/journal/entries';
 import { getPhotoDirectory } from '~/lib/journal/photoPaths';
 import { isWinningTombstone, mergeColonyRecords } from '~/lib/records/mergeColonyRecords';
+import { buildRecoveredColony } from '~/lib/records/recoveredColony';
 import { createVersion, findNewestVersion } from '~/lib/records/versions';
 import type { DataServices } from '~/services/services';
 import type { ColonyRecord } from '~/types/records';
@@ -23,7 +25,7 @@ export class ColonyDeletion {
     const records = [this.colonies.requireColony(colonyId), ...this.journals.getJournal(colonyId)];
     const version = createVersion(findNewestVersion(records));
     await this.colonies.commitRecords([{ id: colonyId, ...version, deleted: true }]);
-    await this.purgeColony(colonyId);
+    await this.resolveOrphanedJournals();
   }
 
   /** Ignores a tombstone whose journal is unreadable, since that journal may have newer entries. */
@@ -40,23 +42,38 @@ export class ColonyDeletion {
     await this.colonies.commitRecords(records);
   }
 
-  /** Removes the live entries and the photos of each colony whose tombstone wins. */
-  async purgeDeletedColonies(): Promise<void> {
-    for (const record of this.colonies.state.getState().records) {
-      const isJournalLoaded = this.storage.isWritable(getJournalKey(record.id));
-      if (isJournalLoaded && isWinningTombstone(record, this.journals.getJournal(record.id))) {
-        await this.purgeColony(record.id);
-      }
+  /**
+   * For each journal without a live colony: removes its entries and photos if the colony's tombstone
+   * wins, and otherwise recovers the colony. Never rejects, because each launch and sync repeats it.
+   */
+  async resolveOrphanedJournals(): Promise<void> {
+    if (!this.storage.isWritable('colonies')) return;
+    const records = new Map(
+      this.colonies.state.getState().records.map((record) => [record.id, record]),
+    );
+    const colonyIds = new Set([
+      ...records.keys(),
+      ...this.journals.state.getState().journals.keys(),
+    ]);
+    for (const colonyId of colonyIds) {
+      const record = records.get(colonyId);
+      if (record?.deleted === false || !this.storage.isWritable(getJournalKey(colonyId))) continue;
+      await this.resolveJournal(colonyId, record).catch((error) =>
+        this.services.logger.logError('resolveJournal', error),
+      );
     }
   }
 
-  /** Never rejects, because the next launch or sync repeats it. */
-  private async purgeColony(colonyId: string): Promise<void> {
-    try {
+  private async resolveJournal(colonyId: string, tombstone?: ColonyRecord): Promise<void> {
+    const journal = this.journals.getJournal(colonyId);
+    if (tombstone && isWinningTombstone(tombstone, journal)) {
       await this.journals.removeLiveEntries(colonyId);
+      await this.storage.removeQuarantinedValues(getJournalKey(colonyId));
       await this.services.photoService.removePhotoDirectory(getPhotoDirectory(colonyId));
-    } catch (error) {
-      this.services.logger.logError('purgeColony', error);
+      return;
     }
+    const oldestEntry = listEntries(journal).at(-1);
+    if (oldestEntry)
+      await this.colonies.commitRecords([buildRecoveredColony(oldestEntry, tombstone)]);
   }
 }

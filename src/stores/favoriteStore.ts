@@ -24,6 +24,7 @@ export class FavoriteStore {
   async mergeRecords(incomingRecords: readonly FavoriteRecord[]): Promise<void> {
     const currentRecords = this.state.getState().records;
     const records = mergeByVersion(currentRecords, incomingRecords, (record) => record.speciesId);
+    if (records === currentRecords) return;
     await this.storage.writeValue('favorites', records);
     this.state.setState({ records });
   }

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { getJournalKey } from '~/db/keys';
-import type { TypedStorage } from '~/db/storage';
+import { MAX_VALUE_BYTES, type TypedStorage } from '~/db/storage';
 import { StorageError } from '~/db/storageError';
 import type { EntryInput } from '~/lib/forms/entryForm';
 import type { Journal } from '~/lib/journal/entries';
@@ -62,11 +62,16 @@ export class JournalStore {
     return selectJournal(this.state.getState(), colonyId);
   }
 
-  async mergeRecords(colonyId: string, incomingRecords: readonly EntryRecord[]): Promise<void> {
+  /** Only a save passes `maxBytes`: a deletion shrinks the journal, and only iOS has a cloud. */
+  async mergeRecords(
+    colonyId: string,
+    incomingRecords: readonly EntryRecord[],
+    maxBytes = Infinity,
+  ): Promise<void> {
     const previousJournal = this.getJournal(colonyId);
     const { journal, replacedRecords } = mergeJournal(previousJournal, incomingRecords);
     if (journal === previousJournal) return;
-    await this.writeJournal(colonyId, journal);
+    await this.writeJournal(colonyId, journal, maxBytes);
     if (listPhotoPaths(replacedRecords).length > 0) {
       await this.photoFiles.removeDroppedPhotos(replacedRecords, journal);
     }
@@ -106,7 +111,11 @@ export class JournalStore {
     if (editedEntry.type === 'photo' && photo?.kind === 'picked') {
       const newEntry = { ...editedEntry, id: this.createId(), ...createVersion(entry) };
       await this.photoFiles.commitWithPhoto(key.colonyId, photo.uri, (photoPath) =>
-        this.mergeRecords(key.colonyId, [{ ...newEntry, photoPath }, createEntryTombstone(entry)]),
+        this.mergeRecords(
+          key.colonyId,
+          [{ ...newEntry, photoPath }, createEntryTombstone(entry)],
+          MAX_VALUE_BYTES,
+        ),
       );
       return newEntry.id;
     }
@@ -125,7 +134,7 @@ export class JournalStore {
   async removeLiveEntries(colonyId: string): Promise<void> {
     const journal = this.getJournal(colonyId);
     const tombstones = journal.filter((record) => record.deleted);
-    if (tombstones.length < journal.length) await this.writeJournal(colonyId, tombstones);
+    if (tombstones.length < journal.length) await this.writeJournal(colonyId, tombstones, Infinity);
   }
 
   /** Stores a downloaded photo, unless its record was deleted in the meantime. */
@@ -148,12 +157,12 @@ export class JournalStore {
   }
 
   private async commitEntry(entry: JournalEntry): Promise<string> {
-    await this.mergeRecords(entry.colonyId, [entry]);
+    await this.mergeRecords(entry.colonyId, [entry], MAX_VALUE_BYTES);
     return entry.id;
   }
 
-  private async writeJournal(colonyId: string, journal: Journal): Promise<void> {
-    await this.storage.writeValue(getJournalKey(colonyId), journal);
+  private async writeJournal(colonyId: string, journal: Journal, maxBytes: number): Promise<void> {
+    await this.storage.writeValue(getJournalKey(colonyId), journal, maxBytes);
     this.state.setState(({ journals }) => ({ journals: new Map(journals).set(colonyId, journal) }));
   }
 }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { TypedStorage, type StorageStatus } from '~/db/storage';
 import type { DataServices } from '~/services/services';
@@ -20,7 +20,7 @@ export interface Repository
   extends
     Pick<ColonyStore, 'addColony' | 'updateColony'>,
     Pick<JournalStore, 'addEntry' | 'updateEntry' | 'deleteEntry' | 'storePhoto'>,
-    Pick<ColonyDeletion, 'deleteColony' | 'mergeColonies' | 'purgeDeletedColonies'>,
+    Pick<ColonyDeletion, 'deleteColony' | 'mergeColonies' | 'resolveOrphanedJournals'>,
     Pick<FavoriteStore, 'toggleFavorite'> {
   colonyStore: StoreApi<ColonyState>;
   journalStore: StoreApi<JournalState>;
@@ -28,6 +28,8 @@ export interface Repository
   settingsStore: StoreApi<Settings>;
   syncStateStore: StoreApi<SyncState>;
   storageStatusStore: StoreApi<StorageStatus>;
+  /** Calls `listener` after each edit or load, but not after a merge. Returns the unsubscribe function. */
+  subscribeToEdits(listener: () => void): () => void;
   /** Calls `listener` after each downloaded photo is stored. Returns the unsubscribe function. */
   subscribeToPhotoFiles(listener: () => void): () => void;
 
@@ -53,6 +55,7 @@ export function createRepository(services: DataServices): Repository {
   const settings = new ObjectStore(storage, 'settings', getDefaultSettings(services.locale));
   const syncState = new ObjectStore(storage, 'syncState', INITIAL_SYNC_STATE);
   const writeQueue = pLimit(1);
+  const editCount = createStore(() => 0);
 
   /** Actions run serially, so each reads the state that the previous one wrote. */
   function runAction<T>(operation: string, action: () => Promise<T>): Promise<T> {
@@ -62,12 +65,25 @@ export function createRepository(services: DataServices): Repository {
     });
   }
 
+  async function runEdit<T>(operation: string, action: () => Promise<T>): Promise<T> {
+    const result = await runAction(operation, action);
+    editCount.setState((count) => count + 1);
+    return result;
+  }
+
   async function loadStores(): Promise<void> {
+    // This lists the keys first, which tells an absent key from one whose read failed.
+    await journals.loadRecords();
     await Promise.all([
-      ...[colonies, journals, favorites].map((store) => store.loadRecords()),
-      ...[settings, syncState].map((store) => store.loadValue()),
+      colonies.loadRecords(),
+      favorites.loadRecords(),
+      settings.loadValue(),
+      syncState.loadValue(),
     ]);
-    await deletion.purgeDeletedColonies();
+    await deletion.resolveOrphanedJournals();
+    // The next sync then restores the quarantined records as it would on a new device.
+    if (storage.status.getState().hasQuarantinedValue)
+      syncState.state.setState({ firstRestore: 'pending' });
   }
 
   return {
@@ -77,16 +93,17 @@ export function createRepository(services: DataServices): Repository {
     settingsStore: settings.state,
     syncStateStore: syncState.state,
     storageStatusStore: storage.status,
+    subscribeToEdits: editCount.subscribe,
     subscribeToPhotoFiles: photoFiles.downloadCount.subscribe,
 
-    loadStores: () => runAction('loadStores', loadStores),
-    addColony: (...args) => runAction('addColony', () => colonies.addColony(...args)),
-    updateColony: (...args) => runAction('updateColony', () => colonies.updateColony(...args)),
-    deleteColony: (id) => runAction('deleteColony', () => deletion.deleteColony(id)),
-    addEntry: (...args) => runAction('addEntry', () => journals.addEntry(...args)),
-    updateEntry: (...args) => runAction('updateEntry', () => journals.updateEntry(...args)),
-    deleteEntry: (key) => runAction('deleteEntry', () => journals.deleteEntry(key)),
-    toggleFavorite: (id) => runAction('toggleFavorite', () => favorites.toggleFavorite(id)),
+    loadStores: () => runEdit('loadStores', loadStores),
+    addColony: (...args) => runEdit('addColony', () => colonies.addColony(...args)),
+    updateColony: (...args) => runEdit('updateColony', () => colonies.updateColony(...args)),
+    deleteColony: (id) => runEdit('deleteColony', () => deletion.deleteColony(id)),
+    addEntry: (...args) => runEdit('addEntry', () => journals.addEntry(...args)),
+    updateEntry: (...args) => runEdit('updateEntry', () => journals.updateEntry(...args)),
+    deleteEntry: (key) => runEdit('deleteEntry', () => journals.deleteEntry(key)),
+    toggleFavorite: (id) => runEdit('toggleFavorite', () => favorites.toggleFavorite(id)),
     updateSettings: (changes) => runAction('updateSettings', () => settings.updateValue(changes)),
     readFormDraft: () => runAction('readFormDraft', () => storage.readValue('formDraft')),
     saveFormDraft: (draft) =>
@@ -96,7 +113,8 @@ export function createRepository(services: DataServices): Repository {
     mergeColonies: (records) => runAction('mergeColonies', () => deletion.mergeColonies(records)),
     mergeEntries: (...args) => runAction('mergeEntries', () => journals.mergeRecords(...args)),
     mergeFavorites: (records) => runAction('mergeFavorites', () => favorites.mergeRecords(records)),
-    purgeDeletedColonies: () => runAction('purgeColonies', () => deletion.purgeDeletedColonies()),
+    resolveOrphanedJournals: () =>
+      runAction('resolveOrphanedJournals', () => deletion.resolveOrphanedJournals()),
     storePhoto: (...args) => runAction('storePhoto', () => journals.storePhoto(...args)),
     updateSyncState: (changes) =>
       runAction('updateSyncState', () => syncState.updateValue(changes)),

@@ -163,6 +163,23 @@ test('deleting 50 MB of photos lets a backup with a quota error complete', async
   expect([await device.runSync(), listCloudIds(account, 'photo.').length]).toEqual([null, 11]);
 });
 
+test.each([
+  ['a removed favorite', ({ repository }) => repository.toggleFavorite('lasius-niger')],
+  ['a deleted colony', ({ repository, colonies }) => repository.deleteColony(colonies[0].id)],
+])('a quota error for %s starts no second run', async (_, applyEdit) => {
+  const device = await launchWithEntries(20);
+  await device.repository.toggleFavorite('lasius-niger');
+  openApp(device);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  account.quotaBytes = 0;
+  const fetchChanges = jest.spyOn(device.cloudKit, 'fetchChanges');
+
+  await applyEdit(device);
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(fetchChanges).toHaveBeenCalledTimes(1);
+});
+
 describe('the checkpoint of a listing', () => {
   function recordCheckpointTimes(device) {
     const times = [];

@@ -1,6 +1,5 @@
 import type { Repository } from '~/stores/repository';
 
-import { subscribeToRecords } from './localSnapshot';
 import type { SyncEngine } from './syncEngine';
 import type { SyncProblem } from './syncStatus';
 
@@ -8,8 +7,8 @@ const EDIT_DEBOUNCE_MS = 2000;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** The other problems need a change in the system's settings, and so a return to the foreground. */
-const TRANSIENT_REASONS: SyncProblem['reason'][] = ['offline', 'timeout', 'throttled', 'unknown'];
+/** The engine retries a throttle. Any other problem needs the user, whose return starts a sync. */
+const TRANSIENT_REASONS: SyncProblem['reason'][] = ['offline', 'timeout', 'unknown'];
 
 type StopAutoSync = () => void;
 
@@ -19,7 +18,7 @@ export function startForegroundSync(engine: SyncEngine, repository: Repository):
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
-  const unsubscribeFromRecords = subscribeToRecords(repository, () => {
+  const unsubscribeFromEdits = repository.subscribeToEdits(() => {
     clearTimeout(editTimer);
     editTimer = setTimeout(() => syncPendingChanges(engine), EDIT_DEBOUNCE_MS);
   });
@@ -38,7 +37,7 @@ export function startForegroundSync(engine: SyncEngine, repository: Repository):
 
   void engine.requestSync();
   return () => {
-    unsubscribeFromRecords();
+    unsubscribeFromEdits();
     unsubscribeFromStatus();
     clearTimeout(editTimer);
     clearTimeout(retryTimer);
@@ -48,7 +47,7 @@ export function startForegroundSync(engine: SyncEngine, repository: Repository):
 /** Syncs pending changes without a debounce, because the system is about to suspend the app. */
 export function startBackgroundSync(engine: SyncEngine, repository: Repository): StopAutoSync {
   syncPendingChanges(engine);
-  return subscribeToRecords(repository, () => syncPendingChanges(engine));
+  return repository.subscribeToEdits(() => syncPendingChanges(engine));
 }
 
 function syncPendingChanges(engine: SyncEngine): void {

@@ -185,3 +185,75 @@ test("a tombstone removes no cloud entry after the journal's merge failed", asyn
 
   expect(listCloudIds(account, 'entry.')).toHaveLength(1);
 });
+
+test('a newer entry in the second batch keeps the colony with its name', async () => {
+  await addEntries(deviceB, 120);
+  await syncAll();
+  const deviceC = await SimulatedDevice.launch(account);
+  await deviceC.runSync();
+  await addEntries(deviceB, 120);
+  await deleteColonyOnA();
+  await deviceA.runSync();
+  const tombstoneItem = account.readItem(`colony.${colonyId}`);
+  await addEntries(deviceB, 1);
+  await deviceB.runSync();
+  account.writeItem(`colony.${colonyId}`, tombstoneItem);
+
+  await deviceC.runSync();
+
+  expect(deviceC.colonies).toMatchObject([{ name: 'Q1' }]);
+});
+
+describe("after concurrent syncs of A's tombstone and B's later entries", () => {
+  let deviceC;
+
+  beforeEach(async () => {
+    await deleteColonyOnA();
+    await addEntries(deviceB, 35);
+    await Promise.all([deviceA.runSync(), deviceB.runSync()]);
+    deviceC = await SimulatedDevice.launch(account);
+    await deviceC.runSync();
+  });
+
+  test('a new device restores the entries under a recovered colony', () => {
+    expect([deviceC.colonies[0].name, deviceC.entries.length]).toEqual(['Recovered colony', 35]);
+  });
+
+  test("B's next sync gives that colony its name back", async () => {
+    await syncInOrder(deviceB, deviceC);
+
+    expect(deviceC.colonies[0].name).toBe('Q1');
+  });
+});
+
+test('a deletion downloads none of the deleted entries', async () => {
+  await addEntries(deviceA, 5);
+  await syncAll();
+  await deleteColonyOnA();
+  const fetchRecords = jest.spyOn(deviceA.cloudKit, 'fetchRecords');
+
+  await deviceA.runSync();
+
+  expect(fetchRecords.mock.calls).toEqual([[[`colony.${colonyId}`]]]);
+});
+
+test('nothing is removed from the cloud before its tombstone is uploaded', async () => {
+  await deviceA.addPhotoEntry(colonyId, 'brood');
+  await syncAll();
+  await deleteColonyOnA();
+  jest.spyOn(deviceA.cloudKit, 'saveRecords').mockRejectedValue({ code: 'networkFailure' });
+
+  await deviceA.runSync();
+
+  expect(account.items.size).toBe(3);
+});
+
+test('two journals merge although together they exceed the size limit of a save', async () => {
+  for (const device of [deviceA, deviceB]) {
+    await device.addEntry(colonyId, { type: 'note', text: 'a'.repeat(1_000_000) });
+  }
+
+  await syncAll();
+
+  expect(deviceA.entries).toHaveLength(2);
+});

@@ -1,13 +1,11 @@
-import { serializeVersion } from '~/lib/records/versions';
 import type { ColonyRecord } from '~/types/records';
 
-import { getCloudId, getColonyCloudId, getGroupId, isPhotoCloudId } from './cloudIds';
+import { getCloudId, getGroupId } from './cloudIds';
 import { parseCloudRecord, type CloudRecord } from './cloudRecords';
-import { indexByCloudId, takeSnapshot } from './localSnapshot';
+import { findDifferingRecords, type ListedRecord } from './differingRecords';
+import { takeSnapshot } from './localSnapshot';
 import { splitIntoBatches, type SyncRun } from './syncRun';
 import { verifyAccount } from './verifyAccount';
-
-type ListedRecord = [cloudId: string, version: string];
 
 /** A skipped record is read again once its cloud version or the app's version changes. */
 function getSkippedVersions({ repository, cloudIndex, appVersion }: SyncRun): Map<string, string> {
@@ -16,27 +14,6 @@ function getSkippedVersions({ repository, cloudIndex, appVersion }: SyncRun): Ma
   return new Map(
     records.filter(([id, version]) => cloudIndex.getVersions(getGroupId(id)).get(id) === version),
   );
-}
-
-/** An older cloud record differs too: it may have a newer field or a newer format. */
-function compareVersions({ repository, cloudIndex }: SyncRun): {
-  differingRecords: ListedRecord[];
-  totalCount: number;
-} {
-  const snapshot = takeSnapshot(repository);
-  const differingRecords: ListedRecord[] = [];
-  let totalCount = 0;
-  for (const groupId of cloudIndex.listChangedGroupIds(snapshot)) {
-    const localRecords = indexByCloudId(snapshot.get(groupId));
-    cloudIndex.getVersions(groupId).forEach((version, cloudId) => {
-      if (isPhotoCloudId(cloudId)) return;
-      totalCount += 1;
-      const record = localRecords.get(cloudId)?.record;
-      if (!record || serializeVersion(record) !== version)
-        differingRecords.push([cloudId, version]);
-    });
-  }
-  return { differingRecords: differingRecords.sort((a, b) => (a[0] < b[0] ? -1 : 1)), totalCount };
 }
 
 /** Adds each invalid or newer-format record of `batch` to `skippedVersions`. */
@@ -63,13 +40,13 @@ async function readBatch(
   });
 }
 
-/** A failed `merge` protects the colonies' cloud records, and blocks no other group. */
-async function awaitMerge(run: SyncRun, colonyIds: string[], merge: Promise<void>): Promise<void> {
+/** A failed `merge` blocks no other group. */
+async function awaitMerge(run: SyncRun, groupIds: string[], merge: Promise<void>): Promise<void> {
   try {
     await merge;
   } catch (error) {
     run.deferredErrors.push(error);
-    for (const colonyId of colonyIds) run.protectedIds.add(getColonyCloudId(colonyId));
+    for (const groupId of groupIds) run.failedGroupIds.add(groupId);
   }
 }
 
@@ -90,15 +67,18 @@ async function mergeEntriesAndFavorites(run: SyncRun, records: CloudRecord[]): P
 
 /** Stores each batch as it arrives, so an interrupted restore resumes at that batch. */
 export async function downloadRecords(run: SyncRun): Promise<void> {
-  const { repository, protectedIds, appVersion } = run;
+  const { repository, cloudIndex, statusStore, failedGroupIds, appVersion } = run;
   const skippedVersions = getSkippedVersions(run);
-  const { differingRecords, totalCount } = compareVersions(run);
+  const { differingRecords, comparedCount: totalCount } = findDifferingRecords(
+    cloudIndex,
+    takeSnapshot(repository),
+  );
   const recordsToRead = differingRecords.filter(([cloudId]) => !skippedVersions.has(cloudId));
   const cloudColonies: ColonyRecord[] = [];
   let doneCount = totalCount - recordsToRead.length;
 
   for (const batch of splitIntoBatches(recordsToRead)) {
-    run.reportProgress({ phase: 'records', doneCount, totalCount });
+    statusStore.setState({ progress: { phase: 'records', doneCount, totalCount } });
     const records = await readBatch(run, batch, skippedVersions);
     const colonies = records.filter((item) => item.kind === 'colony').map((item) => item.record);
     await mergeColonies(
@@ -111,13 +91,13 @@ export async function downloadRecords(run: SyncRun): Promise<void> {
   }
 
   // Whether a tombstone wins depends on the whole journal, so it is decided after the last batch.
+  // The live colonies are merged again, since one may now win against a local tombstone.
   await mergeColonies(
     run,
-    cloudColonies.filter(({ id }) => !protectedIds.has(getColonyCloudId(id))),
+    cloudColonies.filter(({ id }) => !failedGroupIds.has(id)),
   );
-  await repository.purgeDeletedColonies();
+  await repository.resolveOrphanedJournals();
 
-  for (const cloudId of skippedVersions.keys()) protectedIds.add(cloudId);
   await repository.updateSyncState({
     appVersion,
     skippedVersions: Object.fromEntries(skippedVersions),

@@ -1,23 +1,24 @@
 import { hasCloudReason, type CloudPage } from '~/types/cloud';
 
-import { MIN_SAVE_INTERVAL_MS, type IndexCheckpoint } from './indexCheckpoint';
+import { finishFirstRestore, startFirstRestore } from './firstRestore';
+import { MIN_SAVE_INTERVAL_MS } from './indexCheckpoint';
 import type { SyncRun } from './syncRun';
 import { verifyAccount } from './verifyAccount';
 
-type ListingRun = Pick<SyncRun, 'repository' | 'cloudStore' | 'cloudIndex'>;
+type ListingRun = Pick<SyncRun, 'repository' | 'cloudStore' | 'cloudIndex' | 'checkpoint'>;
 
-/** Creates the backup if this account has never had one, and rejects if it was deleted. */
-async function fetchNextPage(
-  { repository, cloudStore, cloudIndex }: ListingRun,
-  checkpoint: IndexCheckpoint,
-): Promise<CloudPage> {
+/** Creates a missing backup, unless that would upload records that the user has deleted there. */
+async function fetchNextPage(run: ListingRun): Promise<CloudPage> {
+  const { repository, cloudStore, cloudIndex, checkpoint } = run;
   try {
     return await cloudStore.list(cloudIndex.cursor);
   } catch (error) {
     if (!hasCloudReason(error, 'backupMissing', 'backupDeleted')) throw error;
     const { hasBackupExisted } = repository.syncStateStore.getState();
-    if (hasBackupExisted || hasCloudReason(error, 'backupDeleted')) {
-      await repository.updateSyncState({ hasBackupExisted: true, firstRestore: 'finished' });
+    const hasColonies = repository.colonyStore.getState().records.length > 0;
+    if ((hasBackupExisted && hasColonies) || hasCloudReason(error, 'backupDeleted')) {
+      await repository.updateSyncState({ hasBackupExisted: true });
+      await finishFirstRestore(repository);
       await checkpoint.clearIndex();
       throw error;
     }
@@ -26,20 +27,19 @@ async function fetchNextPage(
   }
 }
 
-/** Brings the cloud index up to date. */
-export async function listCloud(run: ListingRun, checkpoint: IndexCheckpoint): Promise<void> {
-  const { repository, cloudStore, cloudIndex } = run;
+/** Brings the cloud index up to date, and starts the first restore if the cloud has records. */
+export async function listCloud(run: ListingRun): Promise<void> {
+  const { repository, cloudStore, cloudIndex, checkpoint } = run;
   const startTime = performance.now();
   let page: CloudPage;
   do {
-    page = await fetchNextPage(run, checkpoint);
+    page = await fetchNextPage(run);
     await verifyAccount(repository, cloudStore);
     cloudIndex.applyPage(page);
 
-    let { firstRestore } = repository.syncStateStore.getState();
-    if (firstRestore === 'pending' && cloudIndex.groups.size > 0) firstRestore = 'started';
-    if (firstRestore === 'pending' && !page.hasMore) firstRestore = 'finished';
-    await repository.updateSyncState({ hasBackupExisted: true, firstRestore });
+    await repository.updateSyncState({ hasBackupExisted: true });
+    if (cloudIndex.groups.size > 0) await startFirstRestore(repository);
+    else if (!page.hasMore) await finishFirstRestore(repository);
 
     const isLongListing = performance.now() - startTime >= MIN_SAVE_INTERVAL_MS;
     if (isLongListing || !page.hasMore) await checkpoint.saveIfDue(cloudIndex);

@@ -32,17 +32,11 @@ export function isSameGroup(a: LocalGroup = {}, b: LocalGroup = {}): boolean {
   return a.colony === b.colony && a.journal === b.journal && a.favorites === b.favorites;
 }
 
-/** Calls `listener` when a record changes. Returns the unsubscribe function. */
-export function subscribeToRecords(repository: Repository, listener: () => void): () => void {
-  const stores = [repository.colonyStore, repository.journalStore, repository.favoriteStore];
-  const unsubscribers = stores.map((store) => store.subscribe(listener));
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-}
-
-export function indexByCloudId({ colony, journal, favorites }: LocalGroup = {}): Map<
-  string,
-  CloudRecord
-> {
+export function indexByCloudId({
+  colony,
+  journal,
+  favorites,
+}: LocalGroup): Map<string, CloudRecord> {
   const records = new Map<string, CloudRecord>();
   function addRecord(record: CloudRecord): void {
     records.set(getCloudId(record), record);

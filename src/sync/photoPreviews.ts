@@ -6,8 +6,6 @@ import type { Repository } from '~/stores/repository';
 import { MAX_PREVIEW_BYTES, type PreviewStore } from '~/types/previews';
 import type { KeyValueStore } from '~/types/storage';
 
-import { subscribeToRecords } from './localSnapshot';
-
 /** Android's Auto Backup skips the whole app above 25 MB. */
 const MAX_BACKUP_BYTES = 20_000_000;
 /** For the records that are written before the next photo change or launch. */
@@ -76,7 +74,7 @@ export function startPreviewUpdates(
   }
 
   scheduleUpdate();
-  const unsubscribe = subscribeToRecords(repository, scheduleUpdate);
+  const unsubscribe = repository.subscribeToEdits(scheduleUpdate);
   return () => {
     unsubscribe();
     clearTimeout(timer);

@@ -112,3 +112,36 @@ test('a photo that arrives after its colony was deleted is not stored', async ()
 
   expect(otherDevice.photos).toEqual({});
 });
+
+test("a new cover stays in the cloud while its colony's record cannot be downloaded", async () => {
+  await otherDevice.runSync();
+  await device.repository.updateColony(colonyId, { photo: createPickedPhoto('new cover') });
+  await device.runSync();
+  jest
+    .spyOn(otherDevice.cloudKit, 'fetchRecords')
+    .mockImplementation(async (ids) => ids.map((id) => ({ id, error: { code: 'unknownItem' } })));
+
+  await otherDevice.runSync();
+
+  expect(listCloudIds(account, 'photo.')).toHaveLength(2);
+});
+
+test('the first restore finishes although one photo always fails', async () => {
+  jest.spyOn(otherDevice.cloudKit, 'fetchPhoto').mockRejectedValue({ code: 'CKErrorDomain:16' });
+
+  await otherDevice.runSync();
+
+  expect(otherDevice.repository.syncStateStore.getState().firstRestore).toBe('finished');
+});
+
+test('at most three photos upload at once across interrupted runs', async () => {
+  const savePhoto = jest.spyOn(device.cloudKit, 'savePhoto').mockReturnValue(new Promise(() => {}));
+
+  for (const uri of ['a', 'b', 'c', 'd', 'e']) {
+    await device.addPhotoEntry(colonyId, uri);
+    void device.runSync();
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+
+  expect(savePhoto).toHaveBeenCalledTimes(3);
+});

@@ -11,8 +11,8 @@ const PHOTO_CONCURRENCY = 3;
 /** Three photos of 2 MB take 160 s at 0.3 Mbit/s. */
 export const PHOTO_TIMEOUT_MS = 180_000;
 
-/** The unfinished transfers, by cloud id. A transfer outlives a run that ends or times out. */
-export type ActiveTransfers = Map<string, Promise<void>>;
+type TransferPhoto = (photo: ReferencedPhoto) => Promise<void>;
+type TransferResult = 'finished' | 'interrupted';
 
 function affectsEveryPhoto(error: unknown): boolean {
   return (
@@ -20,45 +20,36 @@ function affectsEveryPhoto(error: unknown): boolean {
   );
 }
 
-/** The photo transfers of one run. */
+/** The photo transfers of one run. The error of a single photo is deferred, and any other rejects. */
 export class PhotoTransfers {
-  /** True when an error or another run's request left a photo untransferred. */
-  isIncomplete = false;
   /** Copied before the listing, which may lack a photo whose upload ends during the run. */
-  private readonly earlierTransfers: ActiveTransfers;
-  private readonly interruption: Promise<unknown>;
+  private readonly earlierTransfers: SyncRun['activeTransfers'];
 
-  /** `nextRunSignal` aborts when another run is requested, whose records then go first. */
   constructor(
     private readonly run: SyncRun,
-    private readonly activeTransfers: ActiveTransfers,
-    private readonly nextRunSignal: AbortSignal,
+    private readonly interruptSignal: AbortSignal,
   ) {
-    this.earlierTransfers = new Map(activeTransfers);
-    this.interruption = new Promise((resolve) => nextRunSignal.addEventListener('abort', resolve));
+    this.earlierTransfers = new Map(run.activeTransfers);
   }
 
-  downloadPhotos(photos: ReferencedPhoto[]): Promise<void> {
-    const { repository, cloudStore, photoService } = this.run;
+  downloadPhotos(photos: ReferencedPhoto[]): Promise<TransferResult> {
+    const { repository, cloudStore, photoService, statusStore } = this.run;
     const cloudPhotos = photos.filter((photo) => photo.isInCloud);
     const missingPhotos = cloudPhotos.filter(({ path }) => !photoService.hasPhoto(path));
     const totalCount = cloudPhotos.length;
-    return this.transferPhotos(
-      missingPhotos,
-      async ({ cloudId, path }) => {
-        const bytes = await cloudStore.readPhoto(cloudId);
-        if (bytes) await repository.storePhoto(path, bytes);
-      },
-      (remainingCount) =>
-        this.run.reportProgress({
-          phase: 'photos',
-          doneCount: totalCount - remainingCount,
-          totalCount,
-        }),
-    );
+
+    async function downloadPhoto({ cloudId, path }: ReferencedPhoto): Promise<void> {
+      const bytes = await cloudStore.readPhoto(cloudId);
+      if (bytes) await repository.storePhoto(path, bytes);
+    }
+
+    return this.transferPhotos(missingPhotos, downloadPhoto, (remainingCount) => {
+      const doneCount = totalCount - remainingCount;
+      statusStore.setState({ progress: { phase: 'photos', doneCount, totalCount } });
+    });
   }
 
-  uploadPhotos(photos: ReferencedPhoto[]): Promise<void> {
+  uploadPhotos(photos: ReferencedPhoto[]): Promise<TransferResult> {
     const { repository, cloudStore, photoService } = this.run;
     const missingPhotos = photos.filter((photo) => !photo.isInCloud);
     return this.transferPhotos(missingPhotos, async ({ cloudId, path, version }) => {
@@ -72,35 +63,50 @@ export class PhotoTransfers {
 
   private async transferPhotos(
     photos: ReferencedPhoto[],
-    transferPhoto: (photo: ReferencedPhoto) => Promise<void>,
-    onTransferStart?: (remainingCount: number) => void,
-  ): Promise<void> {
-    let remainingCount = photos.length;
-    let isBlocked = false;
+    transferPhoto: TransferPhoto,
+    onProgress?: (remainingCount: number) => void,
+  ): Promise<TransferResult> {
+    const { earlierTransfers, interruptSignal } = this;
+    if (photos.length === 0) return 'finished';
+    if (interruptSignal.aborted) return 'interrupted';
 
-    const transfers = pLimit(PHOTO_CONCURRENCY).map(photos, async (photo) => {
-      if (isBlocked || this.nextRunSignal.aborted) return;
-      onTransferStart?.(remainingCount);
-      try {
-        await applyTimeout(this.joinOrStartTransfer(photo, transferPhoto), PHOTO_TIMEOUT_MS);
-        remainingCount -= 1;
-      } catch (error) {
-        this.run.deferredErrors.push(error);
-        isBlocked ||= affectsEveryPhoto(error);
-      }
-    });
-    await Promise.race([transfers, this.interruption]);
-    this.isIncomplete ||= remainingCount > 0;
+    // The transfers in flight go first, so that they count against the concurrency limit.
+    const orderedPhotos = [
+      ...photos.filter(({ cloudId }) => earlierTransfers.has(cloudId)),
+      ...photos.filter(({ cloudId }) => !earlierTransfers.has(cloudId)),
+    ];
+    let remainingCount = photos.length;
+    onProgress?.(remainingCount);
+    const queue = pLimit(PHOTO_CONCURRENCY);
+    const transfers = orderedPhotos.map((photo) =>
+      queue(async () => {
+        const transfer =
+          earlierTransfers.get(photo.cloudId) ?? this.startTransfer(photo, transferPhoto);
+        try {
+          await applyTimeout(transfer, PHOTO_TIMEOUT_MS);
+          remainingCount -= 1;
+          onProgress?.(remainingCount);
+        } catch (error) {
+          this.run.deferredErrors.push(error);
+          if (!affectsEveryPhoto(error)) return;
+          queue.clearQueue();
+          throw error;
+        }
+      }),
+    );
+
+    const interruption = new Promise((resolve) =>
+      interruptSignal.addEventListener('abort', resolve),
+    );
+    await Promise.race([Promise.all(transfers), interruption]);
+    queue.clearQueue();
+    return interruptSignal.aborted ? 'interrupted' : 'finished';
   }
 
-  private joinOrStartTransfer(
-    photo: ReferencedPhoto,
-    transferPhoto: (photo: ReferencedPhoto) => Promise<void>,
-  ): Promise<void> {
-    const earlierTransfer = this.earlierTransfers.get(photo.cloudId);
-    if (earlierTransfer) return earlierTransfer;
-    const transfer = transferPhoto(photo).finally(() => this.activeTransfers.delete(photo.cloudId));
-    this.activeTransfers.set(photo.cloudId, transfer);
+  private startTransfer(photo: ReferencedPhoto, transferPhoto: TransferPhoto): Promise<void> {
+    const { activeTransfers } = this.run;
+    const transfer = transferPhoto(photo).finally(() => activeTransfers.delete(photo.cloudId));
+    activeTransfers.set(photo.cloudId, transfer);
     return transfer;
   }
 }

@@ -3,39 +3,57 @@ import { StorageError } from '~/db/storageError';
 import { hasCloudReason } from '~/types/cloud';
 
 import { downloadRecords } from './downloadRecords';
+import { finishFirstRestore } from './firstRestore';
+import { listCloud } from './listCloud';
 import { takeSnapshot } from './localSnapshot';
-import type { PhotoTransfers } from './photoTransfers';
+import { PhotoTransfers } from './photoTransfers';
+import { sendRecordChanges } from './sendRecordChanges';
 import { planSync } from './syncPlan';
-import type { SyncRun } from './syncRun';
-import { uploadRecords } from './uploadRecords';
+import type { SyncContext, SyncRun } from './syncRun';
+import { verifyAccount } from './verifyAccount';
 
-/** Exchanges records, then photos, with a listed cloud. Rejects with the first error. */
-export async function runSync(run: SyncRun, photoTransfers: PhotoTransfers): Promise<void> {
-  const { repository, deferredErrors } = run;
+/**
+ * Rejects with the first error. When `nextRunSignal` aborts, it leaves the remaining photos to the
+ * next run, so that new records are uploaded first.
+ */
+export async function runSync(context: SyncContext, nextRunSignal: AbortSignal): Promise<void> {
+  const { repository, cloudStore, checkpoint, statusStore } = context;
+  const accountId = await verifyAccount(repository, cloudStore);
+  const cloudIndex = await checkpoint.loadIndex(accountId);
+  const run: SyncRun = { ...context, cloudIndex, failedGroupIds: new Set(), deferredErrors: [] };
+  const photoTransfers = new PhotoTransfers(run, nextRunSignal);
+
+  await listCloud(run);
+  statusStore.setState({ problem: null });
+  if (!cloudIndex.isSynced(takeSnapshot(repository))) statusStore.setState({ isUpToDate: false });
+
   await downloadRecords(run);
+
   const snapshot = takeSnapshot(repository);
   const plan = planSync(run, snapshot);
-
-  // A quota error must not block the photo downloads.
-  const quotaError = await uploadRecords(run, plan).catch((error: unknown) => {
+  const quotaError = await sendRecordChanges(run, plan).catch((error: unknown) => {
     if (!hasCloudReason(error, 'quota')) throw error;
     return error;
   });
-  await photoTransfers.downloadPhotos(plan.photos);
-  if (deferredErrors.length === 0 && !photoTransfers.isIncomplete) {
-    await repository.updateSyncState({ firstRestore: 'finished' });
-  }
+
+  if ((await photoTransfers.downloadPhotos(plan.photos)) === 'interrupted') return;
+  if (run.failedGroupIds.size === 0) await finishFirstRestore(repository);
   // Another device would remove a photo whose record is not in the cloud.
   if (quotaError) throw quotaError;
-  await photoTransfers.uploadPhotos(plan.photos);
+  if ((await photoTransfers.uploadPhotos(plan.photos)) === 'interrupted') return;
 
-  if (deferredErrors.length > 0) throw deferredErrors[0];
+  if (run.deferredErrors.length > 0) throw run.deferredErrors[0];
   const storageStatus = repository.storageStatusStore.getState();
   if (hasUnreadableKeys(storageStatus)) {
     throw new StorageError('unreadable', `storage status is ${JSON.stringify(storageStatus)}`);
   }
-  if (photoTransfers.isIncomplete) return;
 
-  run.cloudIndex.markSynced(snapshot);
+  cloudIndex.markSynced(snapshot);
+  await checkpoint.saveIfDue(cloudIndex);
   await repository.updateSettings({ lastBackupAt: new Date().toISOString() });
+  const count = Object.keys(repository.syncStateStore.getState().skippedVersions).length;
+  statusStore.setState({
+    problem: count > 0 ? { reason: 'skippedRecords', count } : null,
+    isUpToDate: count === 0 && cloudIndex.isSynced(takeSnapshot(repository)),
+  });
 }

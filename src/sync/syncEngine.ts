@@ -1,16 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { waitForDuration } from '~/lib/async/waitForDuration';
 import type { Repository } from '~/stores/repository';
-import { INITIAL_SYNC_STATE } from '~/types/cloud';
+import { INITIAL_SYNC_STATE, ThrottleError } from '~/types/cloud';
 
 import { IndexCheckpoint } from './indexCheckpoint';
-import { listCloud } from './listCloud';
-import { subscribeToRecords, takeSnapshot } from './localSnapshot';
-import { PhotoTransfers, type ActiveTransfers } from './photoTransfers';
 import { runSync } from './runSync';
-import type { SyncRun, SyncServices } from './syncRun';
+import type { SyncContext, SyncServices } from './syncRun';
 import { toSyncProblem, type SyncStatus } from './syncStatus';
-import { verifyAccount } from './verifyAccount';
 
 /** No action rejects: `statusStore` has the problem. Each resolves when no run is left. */
 export interface SyncEngine {
@@ -31,37 +28,19 @@ export function createSyncEngine(repository: Repository, services: SyncServices)
     problem: null,
     progress: null,
   }));
-  const checkpoint = new IndexCheckpoint(services);
-  const activeTransfers: ActiveTransfers = new Map();
+  const context: SyncContext = {
+    ...services,
+    repository,
+    statusStore,
+    checkpoint: new IndexCheckpoint(services),
+    activeTransfers: new Map(),
+  };
   let syncLoopPromise: Promise<void> | null = null;
+  /** Aborted by a request for another run. */
   let nextRunController = new AbortController();
 
-  subscribeToRecords(repository, () => statusStore.setState({ isUpToDate: false }));
-
-  async function syncOnce(): Promise<void> {
-    const cloudIndex = await checkpoint.loadIndex(await verifyAccount(repository, cloudStore));
-    const run: SyncRun = {
-      ...services,
-      repository,
-      cloudIndex,
-      protectedIds: new Set(),
-      deferredErrors: [],
-      reportProgress: (progress) => statusStore.setState({ progress }),
-    };
-    const photoTransfers = new PhotoTransfers(run, activeTransfers, nextRunController.signal);
-    await listCloud(run, checkpoint);
-    statusStore.setState(({ isUpToDate }) => ({
-      problem: null,
-      isUpToDate: isUpToDate && cloudIndex.isSynced(takeSnapshot(repository)),
-    }));
-
-    await runSync(run, photoTransfers);
-    const count = run.protectedIds.size;
-    statusStore.setState({
-      problem: count > 0 ? { reason: 'skippedRecords', count } : null,
-      isUpToDate: count === 0 && cloudIndex.isSynced(takeSnapshot(repository)),
-    });
-    await checkpoint.saveIfDue(cloudIndex);
+  for (const store of [repository.colonyStore, repository.journalStore, repository.favoriteStore]) {
+    store.subscribe(() => statusStore.setState({ isUpToDate: false }));
   }
 
   function reportFailure(error: unknown): void {
@@ -69,11 +48,19 @@ export function createSyncEngine(repository: Repository, services: SyncServices)
     statusStore.setState({ problem: toSyncProblem(error) });
   }
 
+  /** A throttled run starts again, because the account and the cloud can change during the wait. */
+  async function handleRunError(error: unknown): Promise<void> {
+    reportFailure(error);
+    if (!(error instanceof ThrottleError)) return;
+    await waitForDuration(error.retryTime - performance.now());
+    nextRunController.abort();
+  }
+
   async function runSyncLoop(): Promise<void> {
     statusStore.setState({ isSyncing: true });
     do {
       nextRunController = new AbortController();
-      await syncOnce().catch(reportFailure);
+      await runSync(context, nextRunController.signal).catch(handleRunError);
     } while (nextRunController.signal.aborted);
     syncLoopPromise = null;
     statusStore.setState({ isSyncing: false });

@@ -23,17 +23,25 @@ export interface SyncPlan {
 }
 
 function planGroup(run: SyncRun, groupId: string, group: LocalGroup = {}): SyncPlan {
-  const { protectedIds } = run;
+  const { skippedVersions } = run.repository.syncStateStore.getState();
+  const colonyCloudId = getColonyCloudId(groupId);
   const cloudVersions = run.cloudIndex.getVersions(groupId);
   const localRecords = indexByCloudId(group);
+
+  /** Whether the cloud's record may hold changes that the local records lack. */
+  function isUnmerged(cloudId: string): boolean {
+    return (
+      cloudId in skippedVersions || (cloudId === colonyCloudId && run.failedGroupIds.has(groupId))
+    );
+  }
+
   const uploads: CloudRecord[] = [];
   const photos = new Map<string, ReferencedPhoto>();
-
   localRecords.forEach((local, ownerId) => {
     const version = serializeVersion(local.record);
     const cloudVersion = cloudVersions.get(ownerId);
     const isNewer = cloudVersion === undefined || version > cloudVersion;
-    if (isNewer && !protectedIds.has(ownerId)) uploads.push(local);
+    if (isNewer && !isUnmerged(ownerId)) uploads.push(local);
 
     const path = local.kind === 'favorite' ? null : getPhotoPath(local.record);
     if (path === null) return;
@@ -44,21 +52,24 @@ function planGroup(run: SyncRun, groupId: string, group: LocalGroup = {}): SyncP
   const isColonyDeleted =
     group.colony !== undefined &&
     isWinningTombstone(group.colony, group.journal ?? []) &&
-    !protectedIds.has(getColonyCloudId(groupId));
+    !isUnmerged(colonyCloudId);
 
-  /** Whether the cloud has a version of the record that the local records do not account for. */
-  function isUnmerged(cloudId: string): boolean {
-    const cloudVersion = cloudVersions.get(cloudId);
-    if (cloudVersion === undefined) return false;
-    if (protectedIds.has(cloudId)) return true;
-    const local = localRecords.get(cloudId);
-    return local ? cloudVersion > serializeVersion(local.record) : !isColonyDeleted;
+  function isEntryOfDeletedColony(cloudId: string): boolean {
+    return isColonyDeleted && !localRecords.has(cloudId) && !isUnmerged(cloudId);
   }
 
-  const removalIds = [...cloudVersions.keys()].filter((cloudId) => {
-    if (localRecords.has(cloudId) || photos.has(cloudId)) return false;
-    return !isUnmerged(isPhotoCloudId(cloudId) ? getPhotoOwnerId(cloudId) : cloudId);
-  });
+  function isUnreferencedPhoto(photoId: string): boolean {
+    const ownerId = getPhotoOwnerId(photoId);
+    if (photos.has(photoId) || isUnmerged(ownerId)) return false;
+    const cloudVersion = cloudVersions.get(ownerId);
+    if (cloudVersion === undefined || isEntryOfDeletedColony(ownerId)) return true;
+    const localOwner = localRecords.get(ownerId);
+    return localOwner !== undefined && serializeVersion(localOwner.record) >= cloudVersion;
+  }
+
+  const removalIds = [...cloudVersions.keys()].filter((cloudId) =>
+    isPhotoCloudId(cloudId) ? isUnreferencedPhoto(cloudId) : isEntryOfDeletedColony(cloudId),
+  );
   return { uploads, removalIds, photos: [...photos.values()] };
 }
 

@@ -1,29 +1,33 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { DataServices } from '~/services/services';
 import type { Repository } from '~/stores/repository';
 import type { CloudStore } from '~/types/cloud';
 
 import type { CloudIndex } from './cloudIndex';
+import type { IndexCheckpoint } from './indexCheckpoint';
+import type { SyncStatus } from './syncStatus';
 
 export interface SyncServices extends DataServices {
   cloudStore: CloudStore;
 }
 
-/** `totalCount` includes the items that an earlier run downloaded. */
-export interface DownloadProgress {
-  phase: 'records' | 'photos';
-  doneCount: number;
-  totalCount: number;
+/** The state that lasts from one run to the next. */
+export interface SyncContext extends SyncServices {
+  repository: Repository;
+  statusStore: StoreApi<SyncStatus>;
+  checkpoint: IndexCheckpoint;
+  /** The photo transfers in flight, by cloud id. A transfer outlives a run that ends or times out. */
+  activeTransfers: Map<string, Promise<void>>;
 }
 
-/** What the steps of one run share. */
-export interface SyncRun extends SyncServices {
-  repository: Repository;
+/** The state of one run. */
+export interface SyncRun extends SyncContext {
   cloudIndex: CloudIndex;
-  /** The cloud records that this run could not read or store. It neither writes nor removes them. */
-  protectedIds: Set<string>;
+  /** The groups with a downloaded record that could not be stored. */
+  failedGroupIds: Set<string>;
   /** These errors fail the run without stopping it. */
   deferredErrors: unknown[];
-  reportProgress(progress: DownloadProgress): void;
 }
 
 /** The number of records in one cloud request. */

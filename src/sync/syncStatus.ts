@@ -3,7 +3,6 @@ import { t } from '~/i18n';
 import { TimeoutError } from '~/lib/async/applyTimeout';
 import { CloudError, type CloudFailureReason } from '~/types/cloud';
 
-import type { DownloadProgress } from './syncRun';
 import { AccountChangedError } from './verifyAccount';
 
 /** `accountChanged` and `backupDeleted` pause the backup until the user confirms. */
@@ -11,6 +10,13 @@ export type SyncProblem =
   | { reason: CloudFailureReason | 'deviceStorage' | 'backupDeleted' }
   | { reason: 'accountChanged'; accountId: string }
   | { reason: 'skippedRecords'; count: number };
+
+/** `totalCount` includes the items that an earlier run downloaded. */
+export interface DownloadProgress {
+  phase: 'records' | 'photos';
+  doneCount: number;
+  totalCount: number;
+}
 
 export interface SyncStatus {
   isSyncing: boolean;

@@ -14,6 +14,16 @@ export class CloudError extends Error {
   }
 }
 
+export class ThrottleError extends CloudError {
+  /** `retryTime` is on the clock of `performance.now()`. */
+  constructor(
+    readonly retryTime: number,
+    options?: ErrorOptions,
+  ) {
+    super('throttled', options);
+  }
+}
+
 export function hasCloudReason(error: unknown, ...reasons: CloudErrorReason[]): boolean {
   return error instanceof CloudError && reasons.includes(error.reason);
 }
@@ -32,8 +42,8 @@ export interface CloudPage {
 }
 
 /**
- * The user's private cloud. Every method except `isAvailable` rejects with a `CloudError`. A call
- * waits while the cloud throttles, and every call except a photo transfer has a timeout.
+ * The user's private cloud. Every method except `isAvailable` rejects with a `CloudError`. During a
+ * throttle a call rejects without a request. Every call except a photo transfer has a timeout.
  */
 export interface CloudStore {
   isAvailable(): Promise<CloudAvailability>;

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { getPhotoPath } from '~/lib/journal/photoPaths';
+import { getPhotoPath, listPhotoPaths } from '~/lib/journal/photoPaths';
 import { serializeVersion } from '~/lib/records/versions';
 
 import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
 import { applyEdit, editArbitrary } from '../support/randomEdits';
-import { SimulatedDevice, syncInOrder } from '../support/simulatedDevice';
+import { listCloudIds, SimulatedDevice, syncInOrder } from '../support/simulatedDevice';
 
 const RUN_COUNT = 150;
 // Two clocks agree, which produces equal timestamps, and one is an hour behind.
@@ -87,7 +87,9 @@ async function runSteps(steps) {
     jest.setSystemTime(time + CLOCK_OFFSETS_MS[step.deviceIndex]);
     const previousRecords = device.records;
     injectFault(device, step);
-    await Promise.allSettled([applyEdit(device, step.edit)]);
+    await applyEdit(device, step.edit).catch((error) => {
+      if (!device.isKilled) throw error;
+    });
     writes.push(...listWrites(previousRecords, device));
     if (step.isFollowedBySync && !device.isKilled) await syncWithFakeTimers(device);
     await clearFault(device);
@@ -95,7 +97,9 @@ async function runSteps(steps) {
 
   await jest.advanceTimersByTimeAsync(SLOW_LATENCY_MS);
   await syncInOrder(...devices, ...devices, ...devices);
-  return { devices, writes };
+  const newDevice = await SimulatedDevice.launch(account);
+  await newDevice.runSync();
+  return { devices: [...devices, newDevice], writes, account };
 }
 
 function isColonyDeletedLater({ colonyId, version }, writes) {
@@ -135,7 +139,7 @@ beforeAll(async () => {
   for (const steps of scenarios) results.push(await runSteps(steps));
 });
 
-test('all devices have equal records', () => {
+test('all devices, and one that restores afterwards, have equal records', () => {
   for (const { devices } of results) {
     for (const device of devices) expect(device.records).toEqual(devices[0].records);
   }
@@ -179,7 +183,32 @@ test('a photo is on every device unless a user replaced or deleted it or its col
         ({ record }) => getPhotoPath(record) !== path,
       );
       if (isDropped || isColonyDeletedLater(write, writes)) continue;
-      expect(devices.map(({ photos }) => photos[path])).toEqual([content, content, content]);
+      expect(devices.map(({ photos }) => photos[path])).toEqual(devices.map(() => content));
+    }
+  }
+});
+
+test('a deletion that is newer than every edit of its colony persists', () => {
+  const deletedRecords = results.flatMap(({ devices: [{ records }], writes }) =>
+    writes
+      .filter(({ record }) => record.deleted)
+      .filter(({ colonyId, version }) =>
+        writes.every((other) => other.colonyId !== colonyId || other.version <= version),
+      )
+      .map(({ cloudId }) => records[cloudId]),
+  );
+
+  expect(new Set(deletedRecords.map(({ deleted }) => deleted))).toEqual(new Set([true]));
+});
+
+test('the cloud has no unreferenced photo', () => {
+  for (const {
+    devices: [{ colonies, entries }],
+    account,
+  } of results) {
+    const paths = listPhotoPaths([...colonies, ...entries]).join();
+    for (const cloudId of listCloudIds(account, 'photo.')) {
+      expect(paths).toContain(`${cloudId.split('.').at(-1)}.jpg`);
     }
   }
 });

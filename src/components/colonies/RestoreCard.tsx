@@ -10,8 +10,7 @@ import { useIsRestoring } from '~/hooks/useIsRestoring';
 import { usePalette } from '~/hooks/useTheme';
 import { t } from '~/i18n';
 import type { SyncEngine } from '~/sync/syncEngine';
-import type { DownloadProgress } from '~/sync/syncRun';
-import { describeSyncProblem } from '~/sync/syncStatus';
+import { describeSyncProblem, type DownloadProgress } from '~/sync/syncStatus';
 
 function ProgressBar({ doneCount, totalCount }: DownloadProgress): ReactNode {
   return (

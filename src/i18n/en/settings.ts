@@ -61,6 +61,7 @@ export const backup = {
   damagedTitle: 'Some saved data was damaged',
   damagedDetail: 'It has been set aside, and you can use the app as usual.',
   damagedRestore: 'Whatever your iCloud backup holds comes back by itself.',
+  recoveredName: 'Recovered colony',
   restore: {
     running: 'Restoring from iCloud',
     stopped: 'Restore paused',

@@ -35,12 +35,24 @@ function isNewerField(version: FieldVersion, otherVersion: FieldVersion): boolea
   return isNewerVersion(version, otherVersion);
 }
 
-export function buildColony(id: string, values: ColonyValues, version = createVersion()): Colony {
-  const fieldVersion = { ...version, isInferred: false };
+export function buildColony(
+  id: string,
+  values: ColonyValues,
+  fieldVersion: FieldVersion = { ...createVersion(), isInferred: false },
+): Colony {
+  const { updatedAt, revision } = fieldVersion;
   const fieldVersions = Object.fromEntries(
     FIELD_NAMES.map((field) => [field, fieldVersion]),
   ) as Colony['fieldVersions'];
-  return { id, ...values, createdAt: version.updatedAt, ...version, fieldVersions, deleted: false };
+  return {
+    id,
+    ...values,
+    createdAt: updatedAt,
+    updatedAt,
+    revision,
+    fieldVersions,
+    deleted: false,
+  };
 }
 
 /** Gives a new version to each field that `changes` alters. Returns `colony` if there is none. */

@@ -1,10 +1,11 @@
 import { TimeoutError } from '~/lib/async/applyTimeout';
-import { CloudError, type CloudErrorReason } from '~/types/cloud';
+import { CloudError, ThrottleError, type CloudErrorReason } from '~/types/cloud';
 
 import type { ErrorCodeName, NativeError } from './nativeCloudStore';
 
 /** CloudKit can report `zoneBusy` without a delay. */
 const DEFAULT_RETRY_AFTER_SECONDS = 5;
+const MIN_RETRY_AFTER_SECONDS = 1;
 
 const ERROR_REASONS: Partial<Record<string, CloudErrorReason>> = {
   networkUnavailable: 'offline',
@@ -35,11 +36,13 @@ export function isThrottleError(error: unknown): boolean {
   return ERROR_REASONS[parseErrorCode(error).codeName] === 'throttled';
 }
 
-export function getRetryDelayMs(error: unknown): number {
-  return 1000 * parseErrorCode(error).retryAfterSeconds;
-}
-
 export function toCloudError(cause: unknown): CloudError {
+  if (cause instanceof CloudError) return cause;
   if (cause instanceof TimeoutError) return new CloudError('timeout', { cause });
   return new CloudError(ERROR_REASONS[parseErrorCode(cause).codeName] ?? 'unknown', { cause });
+}
+
+export function toThrottleError(cause: unknown): ThrottleError {
+  const delayMs = 1000 * Math.max(MIN_RETRY_AFTER_SECONDS, parseErrorCode(cause).retryAfterSeconds);
+  return new ThrottleError(performance.now() + delayMs, { cause });
 }

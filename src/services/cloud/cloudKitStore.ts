@@ -1,10 +1,15 @@
 import { applyTimeout } from '~/lib/async/applyTimeout';
-import { CloudError, type CloudAvailability, type CloudPage, type CloudStore } from '~/types/cloud';
+import {
+  CloudError,
+  type CloudAvailability,
+  type CloudPage,
+  type CloudStore,
+  type ThrottleError,
+} from '~/types/cloud';
 
-import { hasErrorCode, isThrottleError, toCloudError } from './cloudKitErrors';
+import { hasErrorCode, isThrottleError, toCloudError, toThrottleError } from './cloudKitErrors';
 import type { NativeCloudStore, RecordInput, RecordResult } from './nativeCloudStore';
 import { createRecordBatcher } from './recordBatcher';
-import { createThrottledSender } from './throttle';
 
 export const CLOUD_TIMEOUT_MS = 15_000;
 
@@ -23,13 +28,24 @@ function ignoreMissingRecord(error: unknown): null {
 }
 
 export function createCloudKitStore(nativeStore: NativeCloudStore): CloudStore {
-  const sendRequest = createThrottledSender();
+  let lastThrottle: ThrottleError | null = null;
+
+  async function sendRequest<T>(request: () => Promise<T>): Promise<T> {
+    if (lastThrottle && performance.now() < lastThrottle.retryTime) throw lastThrottle;
+    try {
+      return await request();
+    } catch (error) {
+      if (!isThrottleError(error)) throw error;
+      lastThrottle = toThrottleError(error);
+      throw lastThrottle;
+    }
+  }
 
   function sendTimedRequest<T>(request: () => Promise<T>): Promise<T> {
     return sendRequest(() => applyTimeout(request(), CLOUD_TIMEOUT_MS));
   }
 
-  /** CloudKit reports a throttle for the request or for its records. Both repeat the request. */
+  /** CloudKit reports a throttle for the request or for its records. This rejects for both. */
   function sendRecordRequest(request: () => Promise<RecordResult[]>): Promise<RecordResult[]> {
     return sendTimedRequest(async () => {
       const results = await request();

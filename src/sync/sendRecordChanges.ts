@@ -19,7 +19,7 @@ async function sendInBatches<T>(
 }
 
 /** Uploads precede removals, so that the cloud has the tombstone that explains each removal. */
-export async function uploadRecords(
+export async function sendRecordChanges(
   run: SyncRun,
   { uploads, removalIds }: SyncPlan,
 ): Promise<void> {
