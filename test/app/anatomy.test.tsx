@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -41,6 +41,15 @@ describe('part panel', () => {
 
   test('opens from the text list', async () => {
     await pressControl('7. Mandible');
+
+    expect(getControl('Part 7, mandible')).toBeSelected();
+  });
+
+  test('ignores the second tap of the double tap that opened it', async () => {
+    fireEvent.press(getControl('7. Mandible'));
+    await advanceTime(250);
+
+    fireEvent.press(getControl('Next part'));
 
     expect(getControl('Part 7, mandible')).toBeSelected();
   });

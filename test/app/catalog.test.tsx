@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 
 import { getGlossaryTerm } from '~/lib/guides/glossary';
 
@@ -91,6 +91,16 @@ test('the result count is not announced on another screen', async () => {
   await advanceTime(1000);
 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('a press on the selected Catalog tab scrolls the list to its filters', async () => {
+  await launchApp();
+  await openTab('Catalog');
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await openTab('Catalog');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true });
 });
 
 test('the favorites filter lists a starred species after a restart', async () => {

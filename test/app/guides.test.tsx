@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getGlossaryTerm, GLOSSARY } from '~/lib/guides/glossary';
 
@@ -49,6 +49,16 @@ test('a term in an article opens its definition', async () => {
   await openGuide('Founding');
 
   await pressControl('nuptial flight', 'link');
+
+  expect(screen.getByText(getGlossaryTerm('nuptial-flight').definition)).toBeVisible();
+});
+
+test('a double tap on a term leaves its definition open', async () => {
+  await openGuide('Founding');
+
+  fireEvent.press(getControl('nuptial flight', 'link'));
+  await advanceTime(250);
+  fireEvent.press(getControl('Close'));
 
   expect(screen.getByText(getGlossaryTerm('nuptial-flight').definition)).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { BottomPanel } from '~/components/ui/BottomPanel';
 import { Caption } from '~/components/ui/Caption';
 import { NumberDisc } from '~/components/ui/NumberDisc';
 import { RoundButton } from '~/components/ui/RoundButton';
+import { useLayerTapGuard } from '~/components/ui/TapGuard';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import type { AnatomyPart } from '~/types/anatomy';
@@ -29,6 +30,7 @@ export function PartPanel({ parts, part, onChange }: PartPanelProps): ReactNode 
   const { dialogService } = useServices();
   const isMotionReduced = useReducedMotion();
 
+  useLayerTapGuard();
   useFocusEffect(
     useCallback(
       () => dialogService.interceptBackButton(() => onChange(null)),

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
@@ -39,6 +40,7 @@ export function CatalogList({
     scrollResetKey,
     hasCloseMatches ? `${t('catalog.approximate')} ${countText}` : countText,
   );
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
