@@ -47,6 +47,7 @@ test.each([
   ['queen lasius niger', 'lasius-niger'],
   ['Pheidole megacephala', 'pheidole-pallidula'],
   ['P. megacephala', 'pheidole-pallidula'],
+  ['megacephala ants', 'pheidole-pallidula'],
   ['Lasius alienus', 'lasius-americanus'],
 ])('"%s" matches %s approximately', (query, id) => {
   expect(getBestMatch(query)).toEqual({ id, isApproximate: true });

@@ -38,16 +38,28 @@ function matchesTerm(item: IndexedSpecies, { word, corrections }: QueryTerm): bo
   return matchesWord(item, word) || corrections.some((correction) => matchesWord(item, correction));
 }
 
-/** Without its third word, a trinomial such as "Lasius alienus americanus" names another species. */
-function omitsSubspecies({ bestName: { subspecies } }: RankedSpecies, words: string[]): boolean {
-  return subspecies !== undefined && !subspecies.startsWith(words[words.length - 1]);
+/**
+ * Whether one of `words` occurs only in trinomials whose third word the query omits. The query then
+ * names another species: "Lasius alienus" is not "Lasius alienus americanus".
+ */
+function omitsSubspecies({ names }: IndexedSpecies, words: string[]): boolean {
+  const lastWord = words[words.length - 1];
+  return words.some((word) => {
+    const matchingNames = names.filter((name) => hasWordPrefix(name, word));
+    return (
+      matchingNames.length > 0 &&
+      matchingNames.every(({ subspecies }) => subspecies && !subspecies.startsWith(lastWord))
+    );
+  });
 }
 
 function findExactMatches({ items }: SearchIndex, words: string[]): RankedSpecies[] {
   let matchingItems = items;
   for (const word of words) matchingItems = matchingItems.filter((item) => matchesWord(item, word));
-  const terms = words.map((word) => ({ word, corrections: [] }));
-  return rankSpecies(matchingItems, terms).filter((match) => !omitsSubspecies(match, words));
+  return rankSpecies(
+    matchingItems.filter((item) => !omitsSubspecies(item, words)),
+    words.map((word) => ({ word, corrections: [] })),
+  );
 }
 
 /** A typo can match an infix, or a prefix in a synonym, by chance: "carpinter" in "carpintera". */
