@@ -11,8 +11,13 @@ const browserDialogService: DialogService = {
   interceptBackButton: () => () => {},
 };
 
+// On a phone, pointerEvents 'box-only' covers the whole subtree. In CSS, a descendant can override it.
+const TAP_GUARD_CSS =
+  'body [data-testid="blocking-tap-guard"] * { pointer-events: none !important }';
+
 /** Adds stand-ins for the phone features that a browser lacks. */
 export function createBrowserServices(): Services {
+  document.head.insertAdjacentHTML('beforeend', `<style>${TAP_GUARD_CSS}</style>`);
   return {
     ...createDevServices(),
     photoService: new BrowserPhotoService(),

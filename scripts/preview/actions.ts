@@ -4,14 +4,8 @@ import type { Page } from '@playwright/test';
 
 type ControlRole = 'button' | 'link' | 'radio' | 'tab';
 
-/** While it blocks taps, the guard is the hit target in place of its content. */
-async function waitForTapGuard(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () =>
-      !document
-        .elementFromPoint(innerWidth / 2, innerHeight - 1)
-        ?.matches('[data-testid="tap-guard"]'),
-  );
+export function waitForTapGuard(page: Page): Promise<void> {
+  return page.getByTestId('blocking-tap-guard').first().waitFor({ state: 'detached' });
 }
 
 /** A string `name` is the whole label. */

@@ -47,8 +47,7 @@ export async function advanceTime(durationMs) {
 }
 
 async function waitForTapGuard() {
-  const guards = screen.queryAllByTestId('tap-guard', { includeHiddenElements: true });
-  if (guards.some(({ props }) => props.style.pointerEvents)) {
+  if (screen.queryAllByTestId('blocking-tap-guard', { includeHiddenElements: true }).length > 0) {
     await advanceTime(TAP_GUARD_DURATION_MS);
   }
 }

@@ -12,9 +12,8 @@ import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useKeyboardHeight } from '~/hooks/useKeyboardHeight';
 import { useBottomControlsHeight } from '~/hooks/useToastClearance';
 import type { ToastAction, ToastType } from '~/services/feedback';
+import { TAB_BAR_HEIGHT } from '~/theme/layout';
 
-/** The tab bar's height at its largest text size. */
-const MAX_TAB_BAR_HEIGHT = 64;
 const TOAST_MARGIN = 10;
 /** A toast does not scroll, and shares its row with its button. */
 const MAX_FONT_SCALE = 1.5;
@@ -77,7 +76,7 @@ const TOAST_CONFIG: Record<ToastType, ToastConfig[string]> = {
 export function ToastLayer(): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardOffset = Math.max(0, useKeyboardHeight() - insets.bottom);
-  const controlsHeight = useBottomControlsHeight() ?? insets.bottom + MAX_TAB_BAR_HEIGHT;
+  const controlsHeight = useBottomControlsHeight() ?? insets.bottom + TAB_BAR_HEIGHT;
   const isMotionReduced = useReducedMotion();
   return (
     <View

@@ -11,6 +11,7 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { IconDisc } from '~/components/ui/IconDisc';
 import { ModalLayer } from '~/components/ui/ModalLayer';
 import { RoundButton } from '~/components/ui/RoundButton';
+import { MAX_HEADER_FONT_SCALE } from '~/components/ui/Screen';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
@@ -84,7 +85,12 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
         style={{ marginTop: top + 12, paddingBottom: bottom }}
       >
         <View className="flex-row items-center py-2 pl-4 pr-3">
-          <AppText role="heading" variant="title" className="flex-1">
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="flex-1"
+          >
             {t('forms.chooseSpecies')}
           </AppText>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />

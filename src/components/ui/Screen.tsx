@@ -10,7 +10,7 @@ import { RoundButton } from './RoundButton';
 import { SecondaryText } from './SecondaryText';
 
 /** The header does not scroll, so it leaves the height to the content. */
-const MAX_HEADER_FONT_SCALE = 1.5;
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 interface ScreenProps {
   title?: string;

@@ -10,17 +10,21 @@ const IsBlockingContext = createContext(false);
 export const BlockTapsContext = createContext(() => {});
 
 const styles = StyleSheet.create({
-  open: { flex: 1 },
+  idle: { flex: 1 },
   // 'none' would clear userInteractionEnabled on iOS, where a field may be taking the focus.
   blocking: { flex: 1, pointerEvents: 'box-only' },
 });
 
 /** Wraps the content of a native window: the app's own, or a modal's. */
 export function TapGuard({ children }: { children: ReactNode }): ReactNode {
-  const style = use(IsBlockingContext) ? styles.blocking : styles.open;
+  const isBlocking = use(IsBlockingContext);
   // Fabric would reparent the children of a flattened view on each change of pointerEvents.
   return (
-    <View testID="tap-guard" collapsable={false} style={style}>
+    <View
+      testID={isBlocking ? 'blocking-tap-guard' : undefined}
+      collapsable={false}
+      style={isBlocking ? styles.blocking : styles.idle}
+    >
       {children}
     </View>
   );

@@ -7,7 +7,7 @@ import { LoadFailureNotice } from '~/components/colonies/LoadFailureNotice';
 import { NestPanel } from '~/components/colonies/NestPanel';
 import { RestoreCard } from '~/components/colonies/RestoreCard';
 import { StageFilterBar } from '~/components/colonies/StageFilterBar';
-import { ChipButton } from '~/components/ui/ChipButton';
+import { LogRoundButton } from '~/components/round/LogRoundButton';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { TabScreen } from '~/components/ui/Screen';
@@ -70,14 +70,7 @@ export function ColoniesScreen(): ReactNode {
       title={t('tabs.Colonies')}
       accessory={
         <View className="flex-row items-center gap-1">
-          {canLogRound && (
-            <ChipButton
-              label={t('round.title')}
-              icon="checkmark-done"
-              tone="accent"
-              onPress={() => navigation.navigate('Round', {})}
-            />
-          )}
+          {canLogRound && <LogRoundButton />}
           <RoundButton
             icon="add"
             tone="primary"
