@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 type ControlRole = 'button' | 'link' | 'radio' | 'tab';
 
-export function waitForTapGuard(page: Page): Promise<void> {
+function waitForTapGuard(page: Page): Promise<void> {
   return page.getByTestId('blocking-tap-guard').first().waitFor({ state: 'detached' });
 }
 

@@ -1,22 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { EVENT_STYLES } from '~/components/journal/eventStyles';
 import { AppText } from '~/components/ui/AppText';
-import type { IconName } from '~/components/ui/Icon';
 import { IconDisc } from '~/components/ui/IconDisc';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { ENTRY_TYPES, type EntryType } from '~/types/records';
-
-const TYPE_ICONS: Record<EntryType, IconName> = {
-  feeding: 'restaurant-outline',
-  watering: 'water-outline',
-  count: 'stats-chart-outline',
-  photo: 'camera-outline',
-  move: 'swap-horizontal',
-  note: 'document-text-outline',
-};
 
 interface EntryTypeSelectorProps {
   value: EntryType;
@@ -41,7 +32,10 @@ export function EntryTypeSelector({ value, onChange }: EntryTypeSelectorProps): 
           className="grow items-center gap-1"
           style={isLargeText ? { minWidth: '30%' } : undefined}
         >
-          <IconDisc icon={TYPE_ICONS[type]} tone={type === value ? 'primary' : 'neutral'} />
+          <IconDisc
+            icon={EVENT_STYLES[type].icon}
+            tone={type === value ? 'primary' : EVENT_STYLES[type].tone}
+          />
           <AppText variant="badge" color={type === value ? 'accent' : 'textSecondary'}>
             {t(`journal.type.${type}`)}
           </AppText>
