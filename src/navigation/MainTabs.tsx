@@ -15,6 +15,7 @@ import { GuidesScreen } from '~/screens/guides/GuidesScreen';
 import { SettingsTabScreen } from '~/screens/settings/SettingsTabScreen';
 import { playLightHaptic } from '~/services/feedback';
 import type { ColorToken } from '~/theme/colors';
+import { TAB_BAR_HEIGHT } from '~/theme/layout';
 
 import type { TabRoutes } from './routes';
 
@@ -26,8 +27,6 @@ const TAB_ICONS = {
 } as const;
 
 const MAX_TAB_FONT_SCALE = 1.5;
-/** Fits an icon and a label at MAX_TAB_FONT_SCALE. */
-const TAB_BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
