@@ -13,13 +13,25 @@ const LAYER_GROUPS = [
   ['generated', 'i18n', 'theme', 'types'],
 ];
 
+function listLayerPaths(groups) {
+  return groups.flat().map((layer) => `./src/${layer}`);
+}
+
 const layerZones = LAYER_GROUPS.slice(1).map((group, index) => ({
-  target: group.map((layer) => `./src/${layer}`),
-  from: LAYER_GROUPS.slice(0, index + 1).flatMap((layers) =>
-    layers.map((layer) => `./src/${layer}`),
-  ),
+  target: listLayerPaths([group]),
+  from: listLayerPaths(LAYER_GROUPS.slice(0, index + 1)),
   message: 'Imports point one way; see docs/architecture.md.',
 }));
+
+// Screens, components and hooks may import the route types, and nothing else from `navigation`.
+const navigationZones = [
+  {
+    target: listLayerPaths(LAYER_GROUPS.slice(0, 2)),
+    from: './src/navigation',
+    except: ['./routes.ts'],
+  },
+  { target: listLayerPaths(LAYER_GROUPS.slice(2)), from: './src/navigation' },
+];
 
 // Metro does not drop unused exports, so a root import bundles every locale, font or icon set.
 const OVERSIZED_IMPORTS = [
@@ -42,7 +54,7 @@ const MISSING_IN_HERMES = [
 const ITERATOR_HELPER_SELECTOR =
   "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name!='next']";
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.mock.ts', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
@@ -50,6 +62,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      'no-duplicate-imports': 'error',
       'import/order': [
         'error',
         {
@@ -62,7 +75,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    rules: { 'no-restricted-globals': ['error', { name: 'it', message: 'Use test.' }] },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
@@ -80,6 +97,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...navigationZones,
             { target: ['./index.ts', './src'], from: ['./dev', './test', './scripts'] },
           ],
         },

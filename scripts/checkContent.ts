@@ -4,6 +4,7 @@ import { SHEET_TERM_IDS } from '~/lib/sheet/terms';
 import { buildContentModules } from './assets/contentModules';
 import { checkAnatomy } from './content/checkAnatomy';
 import { checkArticles, checkGlossary, checkLinks } from './content/checkGuides';
+import { checkLicenses } from './content/checkLicenses';
 import { checkSpecies, checkThumbnails } from './content/checkSpecies';
 import { listBaseNames, readJson, readSpeciesRecords, readText } from './content/readContent';
 
@@ -33,6 +34,7 @@ const problems = [
   ...checkAnatomy(plates, listBaseNames('assets/images/plates', '.webp')),
   ...checkArticles(articles, linkTargets),
   ...checkGlossary(glossary),
+  ...checkLicenses(readJson('src/generated/licenses.json')),
   ...checkLinks('src/lib', sourceCodeUrls, linkTargets),
   ...Object.entries(buildContentModules())
     .filter(([projectPath, expectedText]) => readText(projectPath) !== expectedText)

@@ -1,4 +1,4 @@
-import type { DialogService, Services } from '~/services/services';
+import type { DialogService, InputService, Services } from '~/services/services';
 
 import { createDevServices } from '../devServices';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -7,6 +7,9 @@ import { BrowserPhotoService } from './BrowserPhotoService';
 
 const browserDialogService: DialogService = {
   requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+};
+
+const browserInputService: InputService = {
   moveScreenReaderFocus: (view) => view.focus(),
   interceptBackButton: () => () => {},
 };
@@ -23,6 +26,7 @@ export function createBrowserServices(): Services {
     photoService: new BrowserPhotoService(),
     exportService: browserExportService,
     dialogService: browserDialogService,
+    inputService: browserInputService,
     DatePicker: BrowserDatePicker,
   };
 }

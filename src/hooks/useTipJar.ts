@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { t } from '~/i18n';
 import { showToast, type ToastType } from '~/services/feedback';
 import type { PurchaseResult, TipStore, TipTier, TipTierId } from '~/types/tips';
 
+import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
 const RESULT_TOAST_TYPES: Record<PurchaseResult, ToastType> = {
@@ -24,8 +25,7 @@ export function useTipJar(tipStore: TipStore): TipJar {
   const { analytics, logger } = useServices();
   const [tiers, setTiers] = useState<TipJar['tiers']>('loading');
   const [purchasingTierId, setPurchasingTierId] = useState<TipTierId | null>(null);
-  // A second tap can arrive before the state disables the rows.
-  const isPurchasingRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
   useEffect(() => {
     if (tiers !== 'loading') return;
@@ -36,15 +36,17 @@ export function useTipJar(tipStore: TipStore): TipJar {
   }, [tiers, tipStore, logger]);
 
   async function purchaseTip(tierId: TipTierId): Promise<void> {
-    if (isPurchasingRef.current) return;
-    isPurchasingRef.current = true;
     setPurchasingTierId(tierId);
     const result = await tipStore.purchase(tierId);
-    isPurchasingRef.current = false;
     setPurchasingTierId(null);
     if (result === 'ok') analytics.track('tip_purchased');
     showToast(RESULT_TOAST_TYPES[result], t(`tips.result.${result}`));
   }
 
-  return { tiers, purchasingTierId, reloadTiers: () => setTiers('loading'), purchaseTip };
+  return {
+    tiers,
+    purchasingTierId,
+    reloadTiers: () => setTiers('loading'),
+    purchaseTip: (tierId) => runTask(() => purchaseTip(tierId)),
+  };
 }

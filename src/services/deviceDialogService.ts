@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Alert, BackHandler } from 'react-native';
+import { Alert } from 'react-native';
 
 import type { DialogService } from './services';
 
@@ -16,16 +16,4 @@ export const deviceDialogService: DialogService = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
-
-  moveScreenReaderFocus(view) {
-    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-  },
-
-  interceptBackButton(onPress) {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  },
 };

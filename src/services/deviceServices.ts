@@ -9,6 +9,7 @@ import { createCloudKitStore } from './cloud/cloudKitStore';
 import { createDeviceAnalytics } from './deviceAnalytics';
 import { deviceDialogService } from './deviceDialogService';
 import { deviceExportService } from './deviceExportService';
+import { deviceInputService } from './deviceInputService';
 import { deviceLogger } from './deviceLogger';
 import { devicePhotoService } from './devicePhotoService';
 import { devicePreviewStore } from './devicePreviewStore';
@@ -21,6 +22,7 @@ export const LOCAL_SERVICES = {
   photoService: devicePhotoService,
   exportService: deviceExportService,
   dialogService: deviceDialogService,
+  inputService: deviceInputService,
   logger: deviceLogger,
   createId: randomUUID,
   locale: getLocales()[0],

@@ -21,6 +21,10 @@ export interface Confirmation {
 export interface DialogService {
   /** Resolves to true when the user confirms. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+}
+
+/** Directs the system's input to a panel that is not a screen of its own. */
+export interface InputService {
   moveScreenReaderFocus(view: View): void;
   /** Gives Android's back button to `onPress` until the returned function is called. */
   interceptBackButton(onPress: () => void): () => void;
@@ -61,6 +65,7 @@ export interface DataServices {
 export interface Services extends DataServices {
   exportService: ExportService;
   dialogService: DialogService;
+  inputService: InputService;
   /** Null where the operating system runs the backup. */
   cloudStore: CloudStore | null;
   /** Null where the backup holds the original photos. */

@@ -87,6 +87,7 @@ export class PhotoTransfers {
           remainingCount -= 1;
           onProgress?.(remainingCount);
         } catch (error) {
+          this.run.logger.logError('transferPhoto', error);
           this.run.deferredErrors.push(error);
           if (!affectsEveryPhoto(error)) return;
           queue.clearQueue();

@@ -27,14 +27,14 @@ interface PartPanelProps {
 
 /** A bottom sheet that sits below the plate rather than over it, so the plate stays usable. */
 export function PartPanel({ parts, part, onChange }: PartPanelProps): ReactNode {
-  const { dialogService } = useServices();
+  const { inputService } = useServices();
   const isMotionReduced = useReducedMotion();
 
   useLayerTapGuard();
   useFocusEffect(
     useCallback(
-      () => dialogService.interceptBackButton(() => onChange(null)),
-      [dialogService, onChange],
+      () => inputService.interceptBackButton(() => onChange(null)),
+      [inputService, onChange],
     ),
   );
 

@@ -37,7 +37,7 @@ export function BottomPanel({
   onClose,
   children,
 }: BottomPanelProps): ReactNode {
-  const { dialogService } = useServices();
+  const { inputService } = useServices();
   const { bottom } = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * maxHeightFraction;
   const isLargeText = useIsLargeText();
@@ -45,10 +45,10 @@ export function BottomPanel({
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      if (titleRef.current) dialogService.moveScreenReaderFocus(titleRef.current);
+      if (titleRef.current) inputService.moveScreenReaderFocus(titleRef.current);
     }, FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dialogService, title]);
+  }, [inputService, title]);
 
   return (
     <View

@@ -25,7 +25,7 @@ export const errors = {
   loadTitle: 'Some saved data could not be read',
   loadDetail:
     'It has been left untouched, and the rest works as usual. If a newer Nanitic saved it, update the app.',
-  loadRetryFailed: 'The data still cannot be read',
+  loadRetryFailed: 'The data still cannot be read. Close Nanitic and open it again.',
   deleteFailed: 'Could not delete. Check that your phone has free space, then try again.',
   deleteUnreadable: 'Could not delete, because some of its saved data could not be read.',
   storage: {
