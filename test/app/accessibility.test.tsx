@@ -18,6 +18,7 @@ const PHOTO_GRID_PATH = [/^Q1,/, 'Photo', 'Add entry', 'Take photo', 'Save'];
 /** The labels to press, from launch, to reach each screen. */
 const SCREEN_PATHS = {
   Colonies: ['Founding, 1 colony'],
+  Round: ['Log a round'],
   'Colony form': ['Add colony', 'Take photo'],
   'Species picker': ['Add colony', 'Species, Unknown'],
   'Colony detail': [/^Q1,/],
@@ -25,6 +26,7 @@ const SCREEN_PATHS = {
   'Photo grid': PHOTO_GRID_PATH,
   'Journal photo': [...PHOTO_GRID_PATH, 'View photo, Today'],
   'Feeding form': ['Feed Q1'],
+  'Watering form': ['Feed Q1', 'Watering'],
   'Count form': [/^Q1,/, /^Count, /],
   'Photo form': ['Feed Q1', 'Photo'],
   'Move form': ['Feed Q1', 'Move'],
@@ -45,7 +47,7 @@ const SCREEN_PATHS = {
 };
 
 async function followPath(labels) {
-  await launchApp({ colonies: [colony], entries });
+  await launchApp({ colonies: [colony, createColony({ name: 'Q2' })], entries });
   for (const label of labels) {
     fireEvent.press(screen.getByLabelText(label));
     await flushUpdates();

@@ -45,6 +45,7 @@ export const colonies = {
     },
   },
   journalUnreadable: 'Journal could not be read',
+  foundedOn: 'Founded {{date}}',
   foundedToday: 'Founded today',
   foundedDays_one: 'Founded yesterday',
   foundedDays_other: 'Founded {{count}} days ago',

@@ -1,6 +1,8 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { t } from '~/i18n';
 import { findSpecies } from '~/lib/catalog/catalog';
-import { countDaysSince } from '~/lib/time/dates';
 import type { Colony, EntryOfType } from '~/types/records';
 
 import { findLatestEntry, omitFutureEntries, type Journal } from './entries';
@@ -12,6 +14,11 @@ export interface ColonyStatus {
   feedingText: string | null;
   wateringText: string | null;
 }
+
+type CareType = 'feeding' | 'watering';
+
+/** By day count. `t` is most of a status's cost, and the colonies of one round share these texts. */
+const careTextCache: Record<CareType, Record<number, string>> = { feeding: {}, watering: {} };
 
 function isAwaitingFirstWorkers(colony: Colony, journal: Journal): boolean {
   return (
@@ -34,20 +41,21 @@ export function findLastFeeding(journal: Journal, today: Date): EntryOfType<'fee
 
 export function isFedToday(journal: Journal, today: Date): boolean {
   const feeding = findLastFeeding(journal, today);
-  return feeding !== undefined && countDaysSince(new Date(feeding.at), today) === 0;
+  return feeding !== undefined && isSameDay(feeding.at, today);
 }
 
-function describeLastCare(
-  type: 'feeding' | 'watering',
-  journal: Journal,
-  today: Date,
-): string | null {
-  const entry = findLatestEntry(journal, type);
-  if (!entry) return null;
-  const dayCount = countDaysSince(new Date(entry.at), today);
+function formatCareText(type: CareType, dayCount: number): string {
   return dayCount === 0
     ? t(`colonies.${type}.today`)
     : t(`colonies.${type}.daysAgo`, { count: dayCount });
+}
+
+function describeLastCare(type: CareType, journal: Journal, today: Date): string | null {
+  const entry = findLatestEntry(journal, type);
+  if (!entry) return null;
+  const dayCount = differenceInCalendarDays(today, entry.at);
+  careTextCache[type][dayCount] ??= formatCareText(type, dayCount);
+  return careTextCache[type][dayCount];
 }
 
 function describeUnfedColony(colony: Colony, journal: Journal, today: Date): string {

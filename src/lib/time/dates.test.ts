@@ -46,6 +46,7 @@ test('a calendar date round-trips through parsing and formatting in every time z
 });
 
 test.each([
+  ['2027-07-15', 'Founded Jul 15, 2027'],
   ['2026-07-15', 'Founded today'],
   ['2026-07-14', 'Founded yesterday'],
   ['2026-06-01', 'Founded 44 days ago'],

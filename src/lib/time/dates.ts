@@ -15,11 +15,6 @@ export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
 }
 
-/** The number of local midnights from `date` to `today`. */
-export function countDaysSince(date: Date, today: Date): number {
-  return differenceInCalendarDays(today, date);
-}
-
 export function formatMonth(date: Date): string {
   return format(date, 'MMMM yyyy');
 }
@@ -55,5 +50,7 @@ export function formatColonyAge(foundedOn: string, today: Date): string {
   if (monthCount >= 24) return t('colonies.foundedYears', { count: Math.floor(monthCount / 12) });
   if (monthCount >= 2) return t('colonies.foundedMonths', { count: monthCount });
   if (dayCount >= 1) return t('colonies.foundedDays', { count: dayCount });
-  return t('colonies.foundedToday');
+  if (dayCount === 0) return t('colonies.foundedToday');
+  // A future date comes from a wrong device clock, and has no age.
+  return t('colonies.foundedOn', { date: formatFullDate(foundingDate) });
 }
