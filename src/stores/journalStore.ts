@@ -33,7 +33,8 @@ function createEntryTombstone(record: EntryRecord): EntryRecord {
 
 /** The first millisecond from `at` on that no entry has, so that entries keep their order. */
 function findUnusedTime(journal: Journal, at: string): string {
-  const isUsed = journal.some((record) => !record.deleted && record.at === at);
+  const nearestRecord = journal.find((record) => record.deleted || record.at <= at);
+  const isUsed = nearestRecord?.deleted === false && nearestRecord.at === at;
   return isUsed ? findUnusedTime(journal, new Date(Date.parse(at) + 1).toISOString()) : at;
 }
 
