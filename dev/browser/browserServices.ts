@@ -14,13 +14,16 @@ const browserInputService: InputService = {
   interceptBackButton: () => () => {},
 };
 
-// On a phone, pointerEvents 'box-only' covers the whole subtree. In CSS, a descendant can override it.
-const TAP_GUARD_CSS =
-  'body [data-testid="blocking-tap-guard"] * { pointer-events: none !important }';
+const PHONE_TOUCH_CSS = [
+  // On a phone, pointerEvents 'box-only' covers the whole subtree. In CSS, a descendant overrides it.
+  'body [data-testid="blocking-tap-guard"] * { pointer-events: none !important }',
+  // In a browser, gesture-handler sets touch-action to none, which blocks a scroll from the chart.
+  '[data-testid="growth-chart"] { touch-action: pan-y !important }',
+].join('\n');
 
 /** Adds stand-ins for the phone features that a browser lacks. */
 export function createBrowserServices(): Services {
-  document.head.insertAdjacentHTML('beforeend', `<style>${TAP_GUARD_CSS}</style>`);
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_TOUCH_CSS}</style>`);
   return {
     ...createDevServices(),
     photoService: new BrowserPhotoService(),

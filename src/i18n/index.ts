@@ -9,6 +9,7 @@ import { chart, journal } from './en/journal';
 import { round } from './en/round';
 import { about, backup, settings, tips } from './en/settings';
 import { share, sheet } from './en/sheet';
+import { formatInteger } from './formatInteger';
 
 const translation = {
   about,
@@ -47,5 +48,8 @@ void i18n.init({
   // Text components take plain text, and the PDF renderer escapes what it is given.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own formatter constructs an Intl.NumberFormat for each value, which is slow on Android.
+i18n.services.formatter?.add('number', formatInteger);
 
 export const { t } = i18n;

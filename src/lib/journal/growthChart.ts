@@ -4,8 +4,8 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { formatInteger } from '~/i18n/formatInteger';
 import { roundCoordinate } from '~/lib/figures/figure';
-import { formatInteger } from '~/lib/text/formatInteger';
 import type { Point } from '~/lib/zoom/zoomTransform';
 import { TYPE_STYLES } from '~/theme/typography';
 

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { t } from '~/i18n';
-import { formatInteger } from '~/lib/text/formatInteger';
+import { formatInteger } from '~/i18n/formatInteger';
 import { formatShortDate } from '~/lib/time/dates';
 import type { EntryOfType, EntryRecord } from '~/types/records';
 

@@ -1,6 +1,6 @@
 import { t } from '~/i18n';
+import { formatInteger } from '~/i18n/formatInteger';
 import { buildRangeFigure, type NumberRange, type RangeScale } from '~/lib/figures/rangeFigure';
-import { formatInteger } from '~/lib/text/formatInteger';
 import { RANGE_COLORS } from '~/theme/figureColors';
 import type { Species } from '~/types/species';
 
