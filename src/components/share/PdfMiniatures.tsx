@@ -28,7 +28,7 @@ function Heading({ scientificName, subtitle, portrait, warnings }: SheetHeading)
     <View className="shrink gap-[3px]">
       <View className="h-[140px] shrink flex-row rounded-lg bg-illustrationBackground">
         <View className="w-[160px] pl-2.5 pt-2">
-          <MiniatureText variant="species" fontSize={19}>
+          <MiniatureText variant="species" fontSize={17}>
             {scientificName.replace(' ', '\n')}
           </MiniatureText>
           <MiniatureText color="onIllustration" fontSize={7}>
@@ -63,8 +63,8 @@ function TileCard({ tiles }: { tiles: SheetTile[] }): ReactNode {
           <MiniatureText variant="value" fontSize={scale ? 12 : 8}>
             {value}
           </MiniatureText>
-          <TextLines text={caption} width={TILE_TEXT_WIDTH} />
           {scale && <FigureView figure={scale.figure} />}
+          <TextLines text={caption} width={TILE_TEXT_WIDTH} />
         </View>
       ))}
     </View>
@@ -73,7 +73,7 @@ function TileCard({ tiles }: { tiles: SheetTile[] }): ReactNode {
 
 function HandoutPage({ model }: { model: SheetModel }): ReactNode {
   return (
-    <View className="flex-1 justify-between gap-1">
+    <View className="flex-1 justify-between gap-1 pb-1">
       <View className="shrink gap-[5px]">
         <Heading {...model.heading} />
         <View className="flex-row gap-[5px]">

@@ -25,6 +25,7 @@ export const sheet = {
     humid: 'humid',
     wet: 'very humid',
     hint: 'Keep one zone damp',
+    wetHint: 'Keep most of it damp',
   },
   colonySize: {
     title: 'Colony size',

@@ -50,6 +50,16 @@ describe('temperature', () => {
   });
 });
 
+test.each([
+  [30, 50, 'Keep one zone damp'],
+  [85, 95, 'Keep most of it damp'],
+])(
+  'a humidity of %d–%d percent has the hint "%s"',
+  (humidityMinPct, humidityMaxPct, expectedHint) => {
+    expect(buildModel({ humidityMinPct, humidityMaxPct }).humidity.scale.hint).toBe(expectedHint);
+  },
+);
+
 describe('calendar', () => {
   test.each([
     ['north', 'Nov–Feb'],

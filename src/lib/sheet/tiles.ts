@@ -54,14 +54,15 @@ export function getHumidityLevel(species: Species): 'dry' | 'moderate' | 'humid'
 
 export function buildHumidityTile(species: Species, options: SheetOptions): SheetTile {
   const range = { min: species.humidityMinPct, max: species.humidityMaxPct };
+  const level = getHumidityLevel(species);
   return {
     title: t('sheet.humidity.title'),
     value: `${formatRange(range)}%`,
-    caption: t(`sheet.humidity.${getHumidityLevel(species)}`),
+    caption: t(`sheet.humidity.${level}`),
     scale: {
       figure: buildRangeFigure(range, HUMIDITY_SCALE, options.palette),
       tickRows: [getTickValues(HUMIDITY_SCALE.domain).map((percentage) => `${percentage}%`)],
-      hint: t('sheet.humidity.hint'),
+      hint: t(level === 'wet' ? 'sheet.humidity.wetHint' : 'sheet.humidity.hint'),
     },
   };
 }

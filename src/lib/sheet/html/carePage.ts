@@ -53,7 +53,7 @@ function renderRuledLines(title: string): Markup {
   </section>`;
 }
 
-/** Page 2. */
+/** Renders page 2. */
 export function renderCarePage(model: SheetModel): Markup {
   return html`<header class="running-head">
       <p class="name">${model.heading.scientificName}</p>

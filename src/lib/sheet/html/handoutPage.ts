@@ -74,7 +74,7 @@ function renderNote({ title, text }: TextSection): Markup {
   </aside>`;
 }
 
-/** Page 1, which holds all that a new keeper needs on the first day. */
+/** Renders page 1, which does not depend on page 2. */
 export function renderHandoutPage(model: SheetModel): Markup {
   return html`${renderHeading(model.heading)}
     <section>
