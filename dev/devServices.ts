@@ -7,7 +7,7 @@ import { FakeAnalytics } from './fakes/FakeAnalytics';
 import { FakeCloudKit } from './fakes/FakeCloudKit';
 import { FakeTipStore } from './fakes/FakeTipStore';
 
-/** The phone's own services, except for those that need an account or a store. */
+/** The device services, with fakes for CloudKit, StoreKit and analytics. */
 export function createDevServices(): Services {
   return {
     ...LOCAL_SERVICES,

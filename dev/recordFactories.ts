@@ -53,7 +53,7 @@ export function createEntry(colonyId: string, overrides: Partial<JournalEntry> =
   return { ...baseFields, ...fieldsByType[type], ...overrides } as JournalEntry;
 }
 
-/** The AsyncStorage keys and values that hold the records. */
+/** The AsyncStorage keys and values for `colonies` and `entries`. */
 export function buildStoredValues(
   colonies: readonly ColonyRecord[],
   entries: readonly EntryRecord[],

@@ -138,7 +138,7 @@ const SAMPLE_COLONIES: SampleColony[] = [
   },
 ];
 
-/** The stored values of the sample colonies, with dates that lead up to `now`. */
+/** The stored values of the sample colonies, dated relative to `now`. */
 export function buildSampleValues(now: Date): [key: string, value: string][] {
   const colonies = SAMPLE_COLONIES.map(({ name, speciesId, speciesName = null, stage, ageDays }) =>
     createColony({

@@ -8,7 +8,7 @@ async function writeSampleData(): Promise<void> {
   if (isEmpty) await AsyncStorage.multiSet(buildSampleValues(new Date()));
 }
 
-/** AsyncStorage with the sample colonies, unless it has ever held a colony. */
+/** AsyncStorage, seeded with the sample colonies if the `colonies` key is absent. */
 export function createSampleStore(): KeyValueStore {
   const sampleWrite = writeSampleData();
   return {

@@ -4,9 +4,9 @@ import { resolveProjectPath } from './paths';
 import { buildSampleValues } from '../dev/sampleColonies';
 import { getChromiumOptions } from './preview/chromium';
 import { buildPreview, openPreview, type PreviewOptions } from './preview/preview';
-import { visitAllScreens } from './preview/screenTour';
+import { visitAllScreens } from './preview/visitScreens';
 
-/** Covers a fade and the decoding of images. */
+/** Longer than a fade animation plus image decoding. */
 const SETTLE_DELAY_MS = 500;
 
 const VARIANTS: Record<string, PreviewOptions & { now: Date }> = {

@@ -1,4 +1,4 @@
-// Adds up the results that .ci/run has each runner write to test-results/.
+// Sums the pass and fail counts of the reports that .ci/run writes to test-results/.
 import { readJson, readText } from './content/readContent';
 
 interface ResultCounts {

@@ -18,7 +18,7 @@ function encodeDataUri(uri: string): Promise<string> {
   });
 }
 
-/** Picks a file, and keeps it as a data URI in localStorage. Sharing downloads it. */
+/** Picks a file, and stores it as a data URI in localStorage. Sharing downloads it. */
 export class BrowserPhotoService extends MemoryPhotoService {
   constructor() {
     super(new Map(Object.entries(localStorage).filter(([key]) => key.startsWith('photos/'))));

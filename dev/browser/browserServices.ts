@@ -21,7 +21,7 @@ const PHONE_TOUCH_CSS = [
   '[data-testid="growth-chart"] { touch-action: pan-y !important }',
 ].join('\n');
 
-/** Adds stand-ins for the phone features that a browser lacks. */
+/** The dev services, with a browser implementation of each native one. */
 export function createBrowserServices(): Services {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_TOUCH_CSS}</style>`);
   return {

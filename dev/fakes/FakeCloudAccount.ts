@@ -28,7 +28,7 @@ export class FakeCloudAccount {
 
   constructor(readonly id = 'dev-account') {}
 
-  /** As when the user deletes the app's data in iCloud settings. */
+  /** Simulates the user deleting the app's data in iCloud settings. */
   deleteZone(): void {
     this.items.clear();
     this.usedBytes = 0;

@@ -20,7 +20,7 @@ function toRecordResult(id: string, operation: () => string | void): RecordResul
   }
 }
 
-/** Stands in for the Swift module under the real adapter: one device's connection to an account. */
+/** An in-memory fake of the Swift module: one device's connection to `account`. */
 export class FakeCloudKit implements NativeCloudStore {
   accountStatus: AccountStatus = 'available';
   isOnline = true;

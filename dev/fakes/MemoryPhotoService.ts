@@ -1,6 +1,6 @@
 import type { PhotoPickResult, PhotoService, PickerSource } from '~/types/photos';
 
-/** Keeps photo files in memory. A file's bytes are its source URI, which also displays it. */
+/** Stores photo files in memory. A file's content is its source URI, which `findPhotoUri` returns. */
 export class MemoryPhotoService implements PhotoService {
   constructor(readonly urisByPath = new Map<string, string>()) {}
 

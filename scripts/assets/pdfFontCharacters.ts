@@ -4,5 +4,5 @@ function listCharacters(firstCode: number, lastCode: number): string {
   );
 }
 
-/** Latin-1 and typographic punctuation: the characters that the PDF's font subsets hold. */
+/** Latin-1 and typographic punctuation: the character set of the PDF's font subsets. */
 export const PDF_FONT_CHARACTERS = `${listCharacters(0x20, 0x7e)}${listCharacters(0xa0, 0xff)}–—‘’“”…`;

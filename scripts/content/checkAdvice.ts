@@ -48,8 +48,8 @@ function* checkDiapauseStep({ diapauseTempC, foundingSteps }: Species): Generato
 
 function* checkFoundingFood(species: Species): Generator<string> {
   const { foundingType, isFedWhileFounding } = species;
-  const [loneQueenText] = species.foundingSteps.join('\n').split(FIRST_WORKERS_REGEX);
-  const match = loneQueenText.match(isFedWhileFounding ? NO_FOOD_REGEX : FOOD_REGEX);
+  const [textBeforeFirstWorkers] = species.foundingSteps.join('\n').split(FIRST_WORKERS_REGEX);
+  const match = textBeforeFirstWorkers.match(isFedWhileFounding ? NO_FOOD_REGEX : FOOD_REGEX);
   if (match) {
     yield `isFedWhileFounding (${isFedWhileFounding}) contradicts foundingSteps ("${match[0]}")`;
   } else if (foundingType !== 'claustral' && !isFedWhileFounding) {
@@ -57,7 +57,7 @@ function* checkFoundingFood(species: Species): Generator<string> {
   } else if (
     foundingType === 'claustral' &&
     isFedWhileFounding &&
-    !FOOD_REGEX.test(loneQueenText)
+    !FOOD_REGEX.test(textBeforeFirstWorkers)
   ) {
     yield 'isFedWhileFounding (true) requires a food in foundingSteps before the first workers';
   }

@@ -5,7 +5,7 @@ import { t } from '~/i18n';
 import { resolveProjectPath } from '../paths';
 import { runExpo } from '../runExpo';
 
-// No server listens here: Playwright answers each request from the exported files.
+// No server listens on this URL: Playwright fulfills each request from the exported files.
 const PREVIEW_URL = 'http://localhost/';
 
 export interface PreviewOptions extends BrowserContextOptions {

@@ -93,7 +93,10 @@ export class TypedStorage {
     this.assertWritable(key);
     const json = serializeStoredValue(data);
     if (exceedsSizeLimit(json, maxBytes)) {
-      throw new StorageError('tooLarge', `value of key "${key}" exceeds ${maxBytes} bytes`);
+      throw new StorageError(
+        'tooLarge',
+        `value of key "${key}" (length ${json.length}) exceeds maxBytes (${maxBytes})`,
+      );
     }
     try {
       await this.keyValueStore.setItem(key, json);

@@ -8,7 +8,8 @@ const objectSchema = z.record(z.unknown());
 
 function migrateRecords(kind: DataKind, formatVersion: number, data: unknown): unknown[] {
   const migrateRecord = getMigration(kind, formatVersion);
-  if (!Array.isArray(data)) throw new TypeError(`data of kind "${kind}" is not an array`);
+  if (!Array.isArray(data))
+    throw new TypeError(`data of kind "${kind}" has type ${typeof data}; expected an array`);
   return formatVersion === FORMAT_VERSION ? data : data.map(migrateRecord);
 }
 

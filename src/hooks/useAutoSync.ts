@@ -11,7 +11,7 @@ import { useRepository } from './useStores';
 /** Null where the operating system runs the backup. */
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
 
-/** Keeps the cloud, or the previews for the system's backup, in step with the loaded stores. */
+/** Synchronizes the cloud, or the previews for the system's backup, with the loaded stores. */
 export function useAutoSync(): void {
   const services = useServices();
   const repository = useRepository();

@@ -22,10 +22,10 @@ export function useFormDraft(
   const storedValues = isEnabled ? draftValues : undefined;
 
   useEffect(() => {
-    const write = storedValues
+    const writePromise = storedValues
       ? saveFormDraft({ name, params: { ...params, draftValues: storedValues, initialValues } })
       : removeFormDraft();
-    write.catch((error: unknown) => logger.logError('updateFormDraft', error));
+    writePromise.catch((error: unknown) => logger.logError('updateFormDraft', error));
   }, [storedValues, initialValues, name, params, saveFormDraft, removeFormDraft, logger]);
 
   return () => void removeFormDraft().catch((error) => logger.logError('closeForm', error));

@@ -58,7 +58,7 @@ async function prepareApp(repository: Repository, services: Services): Promise<L
   const [formDraft] = await Promise.all([
     logFailure('consumeFormDraft', consumeFormDraft(repository, services)),
     logFailure('loadFonts', loadFonts(FONTS)),
-    // The receiving app may read a file after the share sheet closes, so files stay until now.
+    // Deferred to launch, because the receiving app may read a file after the share sheet closes.
     logFailure('removeExportFiles', services.exportService.removeExportFiles()),
     repository.loadStores(),
   ]);

@@ -8,12 +8,12 @@ import { useExclusiveTask } from './useExclusiveTask';
 import { useServices } from './useServices';
 
 export interface PhotoPicker {
-  /** On iOS this outlasts the system picker, which closes before its photo has loaded. */
+  /** True until the photo has loaded, which on iOS is after the system picker closes. */
   isPicking: boolean;
   isDenied: boolean;
   pickPhoto(source: PickerSource): Promise<void>;
   removePhoto(): void;
-  /** Resolves once no pick is pending, to false if the pending one gave no photo. */
+  /** Resolves once no pick is pending, to false if the pending one returned no photo. */
   waitForPick(): Promise<boolean>;
   /** Deletes the temporary file of the form's photo, and that of a pending pick. */
   releaseFiles(): Promise<void>;

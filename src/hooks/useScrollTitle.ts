@@ -6,11 +6,11 @@ interface ScrollTitle {
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-/** Gives the header its `title` once the content's own heading, `offset` down, has scrolled away. */
-export function useScrollTitle(title: string | undefined, offset: number): ScrollTitle {
+/** Returns `title` only while the scroll offset exceeds `scrollThreshold`. */
+export function useScrollTitle(title: string | undefined, scrollThreshold: number): ScrollTitle {
   const [isScrolled, setIsScrolled] = useState(false);
   return {
     title: isScrolled ? title : undefined,
-    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > offset),
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > scrollThreshold),
   };
 }

@@ -72,7 +72,7 @@ export function useZoom(
     .withTestId('zoom-pinch')
     .onTouchesMove(({ numberOfTouches }, stateManager) => {
       'worklet';
-      // Android's ScrollView would take a vertical pinch before the pinch activates by itself.
+      // Android's ScrollView would intercept a vertical pinch before the pinch activates by itself.
       if (IS_ANDROID && numberOfTouches > 1) stateManager.activate();
     })
     .onChange(({ scaleChange, focalX, focalY }) => {

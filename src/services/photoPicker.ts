@@ -27,13 +27,13 @@ function toPickResult(result: ImagePickerResult): PhotoPickResult {
 }
 
 async function requestCameraPhoto(): Promise<PhotoPickResult> {
-  // On iOS, launchCameraAsync rejects instead of asking for the permission.
+  // On iOS, launchCameraAsync rejects instead of requesting the permission.
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return { status: 'denied' };
   try {
     return toPickResult(await launchCameraAsync(PICKER_OPTIONS));
   } catch (error) {
-    // On Android 9 and older, launchCameraAsync also asks for WRITE_EXTERNAL_STORAGE.
+    // On Android 9 and older, launchCameraAsync also requests WRITE_EXTERNAL_STORAGE.
     const { code } = error as { code?: string };
     if (code === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
     throw error;

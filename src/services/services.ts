@@ -23,10 +23,10 @@ export interface DialogService {
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
 }
 
-/** Directs the system's input to a panel that is not a screen of its own. */
+/** Screen reader focus and back button handling, for a panel that is not a route. */
 export interface InputService {
   moveScreenReaderFocus(view: View): void;
-  /** Gives Android's back button to `onPress` until the returned function is called. */
+  /** Calls `onPress` for Android's back button instead of navigating. Returns the unsubscribe function. */
   interceptBackButton(onPress: () => void): () => void;
 }
 

@@ -63,7 +63,7 @@ export class JournalStore {
     return selectJournal(this.state.getState(), colonyId);
   }
 
-  /** Only a save passes `maxBytes`: a deletion shrinks the journal, and only iOS has a cloud. */
+  /** Only a save passes `maxBytes`, Android's limit: a deletion shrinks the value, and sync is iOS only. */
   async mergeRecords(
     colonyId: string,
     incomingRecords: readonly EntryRecord[],
@@ -131,7 +131,7 @@ export class JournalStore {
       await this.mergeRecords(key.colonyId, [createEntryTombstone(record)]);
   }
 
-  /** Writes no tombstones, so that the entries can return with their colony. */
+  /** Writes no tombstones, so that a merge that restores the colony restores its entries. */
   async removeLiveEntries(colonyId: string): Promise<void> {
     const journal = this.getJournal(colonyId);
     const tombstones = journal.filter((record) => record.deleted);

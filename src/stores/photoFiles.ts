@@ -4,7 +4,7 @@ import { StorageError } from '~/db/storageError';
 import { getPhotoDirectory, listPhotoPaths, type PhotoOwner } from '~/lib/journal/photoPaths';
 import type { DataServices } from '~/services/services';
 
-/** Keeps the photo files in step with the records that reference them. */
+/** Keeps the photo files consistent with the records that reference them. */
 export class PhotoFiles {
   readonly downloadCount = createStore(() => 0);
 

@@ -72,7 +72,7 @@ export function createRepository(services: DataServices): Repository {
   }
 
   async function loadStores(): Promise<void> {
-    // This lists the keys first, which tells an absent key from one whose read failed.
+    // This lists the keys first, which distinguishes an absent key from one whose read failed.
     await journals.loadRecords();
     await Promise.all([
       colonies.loadRecords(),

@@ -7,7 +7,7 @@ const EDIT_DEBOUNCE_MS = 2000;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** The engine retries a throttle. Any other problem needs the user, whose return starts a sync. */
+/** The engine retries a throttle. Every other reason requires a user action. */
 const TRANSIENT_REASONS: SyncProblem['reason'][] = ['offline', 'timeout', 'unknown'];
 
 type StopAutoSync = () => void;

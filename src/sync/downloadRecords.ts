@@ -30,7 +30,7 @@ async function readBatch(
     try {
       const record = parseCloudRecord(json);
       if (getCloudId(record) !== cloudId)
-        throw new Error(`record has cloud id "${getCloudId(record)}"`);
+        throw new Error(`record has cloud id "${getCloudId(record)}"; expected "${cloudId}"`);
       return record;
     } catch (cause) {
       run.logger.logError('readRecord', new Error(`cannot read cloud id "${cloudId}"`, { cause }));

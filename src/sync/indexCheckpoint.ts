@@ -14,7 +14,7 @@ interface StoredIndex {
   groups: [groupId: string, versions: [cloudId: string, version: string][]][];
 }
 
-/** Keeps the cloud index between runs and between launches. */
+/** Caches the cloud index across runs, and persists it across launches. */
 export class IndexCheckpoint {
   private index: CloudIndex | null = null;
   private nextSaveTime = 0;
@@ -26,11 +26,11 @@ export class IndexCheckpoint {
     this.index = new CloudIndex(accountId);
     try {
       const json = await this.services.keyValueStore.getItem(CHECKPOINT_KEY);
-      const stored: StoredIndex | null = json === null ? null : JSON.parse(json);
-      if (stored?.accountId === accountId) {
-        for (const [groupId, versions] of stored.groups)
+      const storedIndex: StoredIndex | null = json === null ? null : JSON.parse(json);
+      if (storedIndex?.accountId === accountId) {
+        for (const [groupId, versions] of storedIndex.groups)
           this.index.setGroup(groupId, new Map(versions));
-        this.index.cursor = stored.cursor;
+        this.index.cursor = storedIndex.cursor;
       }
     } catch (error) {
       this.services.logger.logError('loadIndex', error);
@@ -45,13 +45,13 @@ export class IndexCheckpoint {
     if (performance.now() < this.nextSaveTime) return;
     this.nextSaveTime = performance.now() + MIN_SAVE_INTERVAL_MS;
 
-    const stored: StoredIndex = {
+    const storedIndex: StoredIndex = {
       accountId,
       cursor,
       groups: [...groups].map(([groupId, versions]) => [groupId, [...versions]]),
     };
     try {
-      await this.services.keyValueStore.setItem(CHECKPOINT_KEY, JSON.stringify(stored));
+      await this.services.keyValueStore.setItem(CHECKPOINT_KEY, JSON.stringify(storedIndex));
       index.unsavedChangeCount = 0;
     } catch (error) {
       this.services.logger.logError('saveIndex', error);

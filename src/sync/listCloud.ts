@@ -27,7 +27,7 @@ async function fetchNextPage(run: ListingRun): Promise<CloudPage> {
   }
 }
 
-/** Brings the cloud index up to date, and starts the first restore if the cloud has records. */
+/** Applies every new page to `cloudIndex`, and starts the first restore if the cloud has records. */
 export async function listCloud(run: ListingRun): Promise<void> {
   const { repository, cloudStore, cloudIndex, checkpoint } = run;
   const startTime = performance.now();

@@ -70,7 +70,7 @@ export class PhotoTransfers {
     if (photos.length === 0) return 'finished';
     if (interruptSignal.aborted) return 'interrupted';
 
-    // The transfers in flight go first, so that they count against the concurrency limit.
+    // The transfers in flight are queued first, so that they count against the concurrency limit.
     const orderedPhotos = [
       ...photos.filter(({ cloudId }) => earlierTransfers.has(cloudId)),
       ...photos.filter(({ cloudId }) => !earlierTransfers.has(cloudId)),

@@ -51,9 +51,9 @@ export async function runSync(context: SyncContext, nextRunSignal: AbortSignal):
   cloudIndex.markSynced(snapshot);
   await checkpoint.saveIfDue(cloudIndex);
   await repository.updateSettings({ lastBackupAt: new Date().toISOString() });
-  const count = Object.keys(repository.syncStateStore.getState().skippedVersions).length;
+  const skippedCount = Object.keys(repository.syncStateStore.getState().skippedVersions).length;
   statusStore.setState({
-    problem: count > 0 ? { reason: 'skippedRecords', count } : null,
-    isUpToDate: count === 0 && cloudIndex.isSynced(takeSnapshot(repository)),
+    problem: skippedCount > 0 ? { reason: 'skippedRecords', count: skippedCount } : null,
+    isUpToDate: skippedCount === 0 && cloudIndex.isSynced(takeSnapshot(repository)),
   });
 }

@@ -18,7 +18,7 @@ async function sendInBatches<T>(
   }
 }
 
-/** Uploads precede removals, so that the cloud has the tombstone that explains each removal. */
+/** Uploads precede removals, so that no item is removed before its tombstone is in the cloud. */
 export async function sendRecordChanges(
   run: SyncRun,
   { uploads, removalIds }: SyncPlan,

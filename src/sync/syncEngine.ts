@@ -9,7 +9,7 @@ import { runSync } from './runSync';
 import type { SyncContext, SyncServices } from './syncRun';
 import { toSyncProblem, type SyncStatus } from './syncStatus';
 
-/** No action rejects: `statusStore` has the problem. Each resolves when no run is left. */
+/** No action rejects: `statusStore` has the problem. Each resolves when no run is pending. */
 export interface SyncEngine {
   statusStore: StoreApi<SyncStatus>;
   /** Starts a run, or queues one behind the active run. */

@@ -37,13 +37,13 @@ function planGroup(run: SyncRun, groupId: string, group: LocalGroup = {}): SyncP
 
   const uploads: CloudRecord[] = [];
   const photos = new Map<string, ReferencedPhoto>();
-  localRecords.forEach((local, ownerId) => {
-    const version = serializeVersion(local.record);
+  localRecords.forEach((localRecord, ownerId) => {
+    const version = serializeVersion(localRecord.record);
     const cloudVersion = cloudVersions.get(ownerId);
     const isNewer = cloudVersion === undefined || version > cloudVersion;
-    if (isNewer && !isUnmerged(ownerId)) uploads.push(local);
+    if (isNewer && !isUnmerged(ownerId)) uploads.push(localRecord);
 
-    const path = local.kind === 'favorite' ? null : getPhotoPath(local.record);
+    const path = localRecord.kind === 'favorite' ? null : getPhotoPath(localRecord.record);
     if (path === null) return;
     const cloudId = getPhotoCloudId(ownerId, path);
     photos.set(cloudId, { cloudId, path, version, isInCloud: cloudVersions.has(cloudId) });

@@ -12,7 +12,7 @@ export interface SyncServices extends DataServices {
   cloudStore: CloudStore;
 }
 
-/** The state that lasts from one run to the next. */
+/** The state that all runs share. */
 export interface SyncContext extends SyncServices {
   repository: Repository;
   statusStore: StoreApi<SyncStatus>;

@@ -1,7 +1,7 @@
 /** The band of a range figure. Each has a contrast of 3 against the scale in both schemes. */
 export const RANGE_COLORS = { temperature: '#DB5A1A', humidity: '#2585D0' };
 
-/** The sky's color at each hour, in step with `getSkyPhase`. */
+/** The sky's color at each hour, consistent with `getSkyPhase`. */
 export const DAY_SKY_STOPS: readonly (readonly [hour: number, color: string])[] = [
   [0, '#0B1338'],
   [4, '#1E2A66'],

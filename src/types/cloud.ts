@@ -2,7 +2,7 @@
 export type CloudFailureReason =
   'signedOut' | 'restricted' | 'quota' | 'offline' | 'timeout' | 'throttled' | 'unknown';
 
-/** `backupMissing` does not tell a backup that was never created from one that was deleted. */
+/** `backupMissing` is ambiguous: the backup was either never created or deleted. */
 export type CloudErrorReason = CloudFailureReason | 'backupMissing' | 'backupDeleted';
 
 export class CloudError extends Error {
@@ -51,7 +51,7 @@ export interface CloudStore {
   list(cursor: string | null): Promise<CloudPage>;
   /** Resolves to null when `id` does not exist. */
   read(id: string): Promise<string | null>;
-  /** Overwrites whatever `id` holds. */
+  /** Creates or overwrites the record `id`. */
   write(id: string, json: string, version: string): Promise<void>;
   /** Resolves to null when `id` does not exist. */
   readPhoto(id: string): Promise<Uint8Array | null>;

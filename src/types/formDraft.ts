@@ -7,7 +7,7 @@ export interface DraftParams<Values> {
   initialValues?: Values;
 }
 
-/** The route that reopens a form with the values that it held. */
+/** The route that reopens a form with its unsaved values. */
 export interface FormDraft {
   name: string;
   params: DraftParams<{ photo?: PhotoSelection | null }> & { colonyId?: string };

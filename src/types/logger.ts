@@ -1,4 +1,4 @@
 export interface Logger {
-  /** `operation` is a constant name, such as `saveEntry`. It never holds the user's data. */
+  /** `operation` is a constant name, such as `saveEntry`. It never contains user data. */
   logError(operation: string, cause: unknown): void;
 }

@@ -6,6 +6,6 @@ export interface PreviewStore {
   listPhotoPaths(): string[];
   /** Writes at most MAX_PREVIEW_BYTES. Does nothing when the original is absent. */
   createPreview(path: string): Promise<void>;
-  /** Takes the preview out of the backup. If the original is absent, the preview replaces it. */
+  /** Removes the preview from the backup. If the original is absent, the preview replaces it. */
   evictPreview(path: string): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { ANATOMY_PLATES } from '~/lib/guides/guides';
 import { test } from './appFixture';
 import { buildSampleValues } from '../../dev/sampleColonies';
 import { fillField, openSpeciesSheet, pressControl } from '../../scripts/preview/actions';
-import { visitAllScreens } from '../../scripts/preview/screenTour';
+import { visitAllScreens } from '../../scripts/preview/visitScreens';
 
 const NARROW_VIEWPORT = { width: 320, height: 568 };
 

@@ -66,7 +66,7 @@ export function mountApp(serviceOverrides) {
   return services;
 }
 
-/** Mounts the app over the given records, and waits for its intro. A second call is a restart. */
+/** Stores the records, mounts the app and waits for the launch animation. A second call restarts it. */
 export async function launchApp({ colonies, entries = [], services: serviceOverrides } = {}) {
   closeApp();
   if (colonies) await AsyncStorage.multiSet(buildStoredValues(colonies, entries));

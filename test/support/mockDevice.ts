@@ -7,7 +7,7 @@ import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-// A mock image file holds its metadata as JSON.
+// A mock image file contains its metadata as JSON.
 const CAMERA_PHOTO = { width: 4032, height: 3024, format: 'heic', exif: { GPSLatitude: 48.1 } };
 
 export function writeCacheFile(content) {
@@ -44,7 +44,7 @@ function createManipulatorContext(source) {
   };
 }
 
-/** A mock PDF holds the HTML that it was printed from. */
+/** A mock PDF contains the HTML that it was printed from. */
 export async function printMockPdf({ html, base64 }) {
   const file = new File(Paths.cache, 'Print', `${randomUUID()}.pdf`);
   file.create({ intermediates: true });

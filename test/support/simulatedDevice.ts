@@ -53,7 +53,7 @@ export class SimulatedDevice {
     }
   }
 
-  /** As if the process were killed after `writeCount` writes: every write fails until a restart. */
+  /** Simulates a process kill after `writeCount` writes: every write fails until a restart. */
   killAfterWrites(writeCount) {
     let remainingCount = writeCount;
     this.beforeWrite = (methodName) => {

@@ -1,6 +1,6 @@
 import { runInThisContext } from 'node:vm';
 
-// A test sees a copy of process.env, and only the real one changes the time zone.
+// Jest's sandbox has a copy of process.env, and only the real one changes the time zone.
 const environment = runInThisContext('process.env');
 
 export function runInTimeZone(timeZone, task) {

@@ -25,7 +25,7 @@ interface PartPanelProps {
   onChange(part: AnatomyPart | null): void;
 }
 
-/** A bottom sheet that sits below the plate rather than over it, so the plate stays usable. */
+/** A non-modal bottom sheet. It is laid out below the plate, which still receives touches. */
 export function PartPanel({ parts, part, onChange }: PartPanelProps): ReactNode {
   const { inputService } = useServices();
   const isMotionReduced = useReducedMotion();

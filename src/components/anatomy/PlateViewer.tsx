@@ -32,7 +32,7 @@ export function PlateViewer({
 
   return (
     <View className="overflow-hidden rounded-2xl bg-illustrationBackground">
-      {/* The plate's paper is light in both schemes. */}
+      {/* The plate's background is light in both schemes. */}
       <ThemeScope scheme="light">
         <View style={{ width: size, height: size }}>
           <ZoomView zoom={zoom}>

@@ -15,7 +15,7 @@ interface WaistFigureProps {
   className: string;
 }
 
-/** The badges are the key to the drawing: their tones match its highlighted segments. */
+/** The badges are the drawing's legend: their tones match its highlighted segments. */
 export function WaistFigure({ subfamily, className }: WaistFigureProps): ReactNode {
   return (
     <View accessible className={`${CARD_CLASSES} ${className}`}>

@@ -19,7 +19,7 @@ const TOAST_MARGIN = 10;
 const MAX_FONT_SCALE = 1.5;
 
 const styles = StyleSheet.create({
-  // Hidden overflow keeps a sliding toast off the controls below it.
+  // Clips the slide animation, which would otherwise overlap the controls below.
   viewport: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
 });
 

@@ -12,7 +12,7 @@ import { STAGES, type Stage } from '~/types/records';
 /** The longest stage name still fits a chamber's width on a 320 pt screen. */
 export const MAX_CHAMBER_FONT_SCALE = 1.3;
 
-// The nest follows the clock, not the theme.
+// The nest's colors depend on `skyPhase`, not on the color scheme.
 const { accent, onAccent } = PALETTES.light;
 
 interface ChamberButtonProps {

@@ -32,7 +32,7 @@ export function NestChambers({
   const width = useScreenWidth();
   const { fontScale } = useWindowDimensions();
   const scaleX = (width - 2 * SCREEN_GUTTER) / figure.width;
-  // On a narrow phone, and with large text, the soil deepens so that the text fits its chamber.
+  // scaleY exceeds scaleX on a narrow screen or at a large fontScale, so that each label fits.
   const scaleY = Math.max(scaleX, Math.min(fontScale, MAX_CHAMBER_FONT_SCALE));
 
   return (

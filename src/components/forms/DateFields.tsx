@@ -27,7 +27,7 @@ export function FoundingDateField(): ReactNode {
   );
 }
 
-/** Until the user sets a time, it shows `defaultTime`, or else follows the clock. */
+/** While `at` is null, it shows `defaultTime`, or else the current minute. */
 export function EntryDateField({ defaultTime }: { defaultTime?: string }): ReactNode {
   const { DatePicker } = useServices();
   const { field, fieldState } = useController<{ at: string | null }>({ name: 'at' });

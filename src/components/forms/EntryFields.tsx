@@ -14,7 +14,7 @@ interface EntryFieldsProps {
   type: EntryType;
   journal: Journal;
   photoPicker: PhotoPicker;
-  /** A new entry opens the keyboard on a field that has to be typed. */
+  /** Autofocuses the main field of a count, a move or a note. */
   isNew: boolean;
 }
 

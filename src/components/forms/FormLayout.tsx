@@ -27,7 +27,7 @@ interface FormLayoutProps {
   children: ReactNode;
 }
 
-/** Scrolls the focused field clear of the keyboard, and keeps Save on top of the keyboard. */
+/** Positions the focused field and the save button above the keyboard. */
 export function FormLayout({
   saveLabel,
   isSaveDisabled,

@@ -18,7 +18,7 @@ interface LabeledTextFieldProps extends Pick<
   /** Removes the value from the form on unmount, so that a hidden field cannot be invalid. */
   shouldUnregister?: boolean;
   isOptional?: boolean;
-  /** Called after the form has taken the typed `text`. */
+  /** Called after the form value is set to `text`. */
   onChangeText?(text: string): void;
 }
 

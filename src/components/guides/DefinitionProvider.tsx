@@ -6,7 +6,7 @@ import { BottomPanel } from '~/components/ui/BottomPanel';
 import { ModalLayer } from '~/components/ui/ModalLayer';
 import { getGlossaryTerm } from '~/lib/guides/glossary';
 
-/** Opens a glossary definition. It is null where nothing can be tapped. */
+/** Opens a glossary definition. Null outside a provider, as in an exported sheet. */
 export const DefinitionContext = createContext<((glossaryId: string) => void) | null>(null);
 
 export function DefinitionProvider({ children }: { children: ReactNode }): ReactNode {

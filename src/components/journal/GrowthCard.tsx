@@ -18,7 +18,7 @@ import { formatDateTime } from '~/lib/time/dates';
 
 import { GrowthChart } from './GrowthChart';
 
-/** How long a selection stays after the touch ends. */
+/** The delay from the end of a touch until its selection is cleared. */
 const SELECTION_TIMEOUT_MS = 3000;
 
 interface GrowthCardProps {

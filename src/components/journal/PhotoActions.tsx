@@ -33,7 +33,7 @@ export function SharePhotoButton({ uri }: { uri: string }): ReactNode {
   );
 }
 
-/** The cover is a copy of the file at `uri`, so it outlives the entry. */
+/** The cover is a copy of the file at `uri`, so it persists when the entry is deleted. */
 export function SetCoverButton({ colonyId, uri }: { colonyId: string; uri: string }): ReactNode {
   const { updateColony } = useRepository();
   const [isSaving, setIsSaving] = useState(false);

@@ -17,7 +17,7 @@ import { PhotoGridRow } from './PhotoGridRow';
 
 interface TimelineProps {
   colony: Colony;
-  /** Scrolls away above the filter chips, which stay in view. */
+  /** The list header, above the sticky filter chips. */
   header: ReactNode;
   typeFilter: EntryType | null;
   onChangeFilter(type: EntryType | null): void;

@@ -15,8 +15,8 @@ export function RoundFailureNotice({ savedEntries, failures }: RoundResult): Rea
   const namesById = new Map(failures.map(({ colony }) => [colony.id, colony.name]));
   const title = t('round.notSaved', { names: [...namesById.values()].join(', ') });
   const details = [...new Set(failures.map(({ error }) => describeSaveError(error)))];
-  const count = listColonyIds(savedEntries).filter((id) => !namesById.has(id)).length;
-  if (count > 0) details.push(t('round.othersSaved', { count }));
+  const savedCount = listColonyIds(savedEntries).filter((id) => !namesById.has(id)).length;
+  if (savedCount > 0) details.push(t('round.othersSaved', { count: savedCount }));
 
   useEffect(() => {
     announceMessage(title);

@@ -18,7 +18,7 @@ interface SyncAction {
   onPress(): Promise<void>;
 }
 
-/** Starts a sync. While the backup is paused, it asks for the confirmation that resumes it. */
+/** Starts a sync. While the backup is paused, it requests a confirmation and resumes the backup. */
 export function SyncButton({
   syncEngine,
   label,

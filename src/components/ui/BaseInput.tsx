@@ -7,7 +7,7 @@ import { FONT_FAMILIES, MAX_SCALED_FONT_SIZE } from '~/theme/typography';
 const FONT_SIZE = 16;
 
 export interface BaseInputProps extends Omit<TextInputProps, 'style'> {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   ref?: Ref<TextInput>;
 }

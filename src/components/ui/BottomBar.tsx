@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useToastClearance } from '~/hooks/useToastClearance';
 
-/** Holds a screen's main actions within thumb reach, clear of the home indicator and of toasts. */
+/** A screen's main actions, above the bottom safe area inset. Toasts are positioned above it. */
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { height, onLayout } = useLayoutSize();

@@ -19,9 +19,9 @@ interface BottomPanelProps {
   badge?: ReactNode;
   /** Shown before the close button. */
   actions?: ReactNode;
-  /** Keeps the header in place while the content changes. */
+  /** Prevents a layout shift of the header when the content changes. */
   minHeight?: number;
-  /** Of the window's height. Taller content scrolls. */
+  /** A fraction of the window height. Taller content scrolls. */
   maxHeightFraction?: number;
   onClose(): void;
   children: ReactNode;

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { SecondaryText } from './SecondaryText';
 
-/** In a shorter window, the full-size drawing pushes the action out of view. */
+/** In a shorter window, the full-size illustration moves the button outside the viewport. */
 const MIN_REGULAR_WINDOW_HEIGHT = 740;
 
 interface EmptyStateProps {

@@ -12,7 +12,7 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the control or text beside it carries the meaning. */
+/** Hidden from screen readers: the enclosing control or adjacent text has the label. */
 export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} color={usePalette()[color]} size={size} />;
 }

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 import { SecondaryText } from './SecondaryText';
 
-/** The header does not scroll, so it leaves the height to the content. */
+/** The header does not scroll, so a larger scale would leave the content too little height. */
 export const MAX_HEADER_FONT_SCALE = 1.5;
 
 interface ScreenProps {

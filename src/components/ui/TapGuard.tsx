@@ -30,7 +30,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Keeps the second tap of a double tap from the screen or layer that the first one revealed. */
+/** Blocks the second tap of a double tap when the first one changed the top screen or layer. */
 export function TapGuardProvider({ children }: { children: ReactNode }): ReactNode {
   const [blockStartTime, setBlockStartTime] = useState<number | null>(null);
   const [blockTaps] = useState(() => () => setBlockStartTime(Date.now()));

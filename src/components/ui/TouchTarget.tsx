@@ -5,7 +5,7 @@ import { hideErrorToast } from '~/services/feedback';
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
 export interface TouchTargetProps {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   onPress(): void;
   role?: 'button' | 'checkbox' | 'link' | 'radio' | 'tab';

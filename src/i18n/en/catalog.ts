@@ -1,4 +1,4 @@
-const emergencyAdvice =
+const EMERGENCY_ADVICE =
   'Call emergency services for trouble breathing, dizziness or a swollen face.';
 
 export const catalog = {
@@ -31,11 +31,11 @@ export const catalog = {
   sting: {
     painful: {
       label: 'Painful sting',
-      detail: `Use forceps, never fingers. Any sting can cause an allergic reaction. ${emergencyAdvice}`,
+      detail: `Use forceps, never fingers. Any sting can cause an allergic reaction. ${EMERGENCY_ADVICE}`,
     },
     severe: {
       label: 'Dangerous sting',
-      detail: `A sting can need medical care. Keep away from children, pets and allergic people. ${emergencyAdvice}`,
+      detail: `A sting can need medical care. Keep away from children, pets and allergic people. ${EMERGENCY_ADVICE}`,
     },
   },
 };

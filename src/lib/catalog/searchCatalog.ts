@@ -27,7 +27,7 @@ export interface CatalogResult {
   isApproximate: boolean;
 }
 
-// Built on first use, which keeps it out of the launch.
+// Initialized lazily, so that it adds no launch time.
 let catalogIndex: SearchIndex | undefined;
 
 function matchesWord({ fullText, subfamily }: IndexedSpecies, word: string): boolean {

@@ -149,7 +149,7 @@ export function createEntryFormValues(type: EntryType, journal: Journal): EntryF
   };
 }
 
-/** The fields that hold the form's state, not input that the user could lose. */
+/** UI state, which does not count as an edit. */
 const STATE_FIELDS = ['type', 'isFoodPrefilled', 'isAmountPrefilled'];
 
 export function listEditedEntryFields(

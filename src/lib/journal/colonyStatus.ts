@@ -27,7 +27,7 @@ function isAwaitingFirstWorkers(colony: Colony, journal: Journal): boolean {
   );
 }
 
-/** True for a founding queen who lives on her reserves, until a count has her first workers. */
+/** True at stage Founding if `isFedWhileFounding` is false, until a count has `workers` above 0. */
 export function needsNoFood(colony: Colony, journal: Journal, today: Date): boolean {
   return (
     findSpecies(colony.speciesId)?.isFedWhileFounding === false &&

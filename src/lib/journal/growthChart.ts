@@ -11,7 +11,7 @@ import { TYPE_STYLES } from '~/theme/typography';
 
 import type { WorkerCount } from './workerCounts';
 
-/** The space around the plot, which keeps a dot at its edge whole. */
+/** Prevents the clipping of a dot at the plot's edge. */
 const PLOT_PADDING = 8;
 const WORKER_TICK_COUNT = 3;
 const TIME_TICK_COUNT = 5;

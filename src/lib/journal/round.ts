@@ -8,7 +8,7 @@ import type { Journal } from './entries';
 export interface RoundChoices {
   care: RoundCare;
   at: string;
-  /** Null gives each colony its own last food. */
+  /** Null defaults to each colony's last food. */
   food: string | null;
   excludedColonyIds: readonly string[];
   /** The colonies that are fed despite a `skipReason`. */
@@ -23,7 +23,7 @@ type SkipReason = 'needsNoFood' | 'alreadyFed' | 'noLastFood';
 export interface ColonyPlan {
   colony: Colony;
   isSelected: boolean;
-  /** Why a round with a feeding skips this colony's, unless `isFeedingAdded`. */
+  /** Why the round skips this colony's feeding. `isFeedingAdded` overrides it. */
   skipReason: SkipReason | null;
   isFeedingAdded: boolean;
   /** True when an added feeding takes its food from `typedFoods`. */

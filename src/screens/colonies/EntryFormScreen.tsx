@@ -62,10 +62,10 @@ export function EntryFormScreen({ route: { params } }: StackScreenProps<'EntryFo
 
   async function saveEntry(input: EntryInput, editedFields: string[]): Promise<void> {
     if (!(await confirmDroppedInput(input, editedFields))) return;
-    const write = isNew
+    const writePromise = isNew
       ? addEntry(entryKey, input)
       : updateEntry(entryKey, pickFields(input, editedFields));
-    await write.then(() => {
+    await writePromise.then(() => {
       if (isNew) analytics.track('entry_created');
       showToast('success', t('forms.entrySaved', { type: t(`journal.type.${input.type}`) }));
       closeForm();

@@ -3,7 +3,7 @@ import type { RecordResult } from './nativeCloudStore';
 
 type SendRequest<Input> = (inputs: Input[]) => Promise<RecordResult[]>;
 
-/** Halves a request that CloudKit rejects as too large, until it fits or holds one record. */
+/** Halves a request that CloudKit rejects as too large, until it succeeds or has one record. */
 async function sendWithinLimit<Input>(
   sendRequest: SendRequest<Input>,
   inputs: Input[],

@@ -109,7 +109,7 @@ async function visitSettingsScreens(page: Page, visitScreen: VisitScreen): Promi
   await visitScreen('licenses');
 }
 
-/** Opens every screen of a preview that holds the sample colonies. */
+/** Opens every screen of a preview that is seeded with the sample colonies. */
 export async function visitAllScreens(page: Page, visitScreen: VisitScreen): Promise<void> {
   await visitColonyScreens(page, visitScreen);
   await visitEntryScreens(page, visitScreen);
