@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { KeyValueStore } from '~/types/storage';
+import type { KeyValueStore } from '~/services/services';
 
 import { buildSampleValues } from './sampleColonies';
 

@@ -1,4 +1,4 @@
-import type { Logger } from '~/types/logger';
+import type { Logger } from '~/services/services';
 
 export class FakeLogger implements Logger {
   readonly errors: { operation: string; cause: unknown }[] = [];

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '~/types/storage';
+import type { KeyValueStore } from '~/services/services';
 
 export class MemoryKeyValueStore implements KeyValueStore {
   constructor(readonly values = new Map<string, string>()) {}

@@ -1,16 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Logger } from '~/types/logger';
-import type { KeyValueStore } from '~/types/storage';
+import type { KeyValueStore, Logger } from '~/services/services';
 
 import { isJournalKey, JOURNAL_KEY_PREFIX, type StorageKey, type StoredValues } from './keys';
 import { NewerFormatError } from './migrations';
-import { StorageError } from './storageError';
 import { parseStoredValue, serializeStoredValue } from './storedValue';
 
 /** Android writes a value over about 2 MB, but cannot read it back. */
 export const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+export type StorageErrorCode = 'unreadable' | 'tooLarge' | 'writeFailed' | 'recordDeleted';
+
+export class StorageError extends Error {
+  constructor(
+    readonly code: StorageErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
 
 export interface StorageStatus {
   /** The keys with an I/O error or a newer format. They are write-protected. */

@@ -1,20 +1,8 @@
-import { getJournalKey } from '~/db/keys';
-import { isKeyUnreadable } from '~/db/storage';
 import { describeColonyStatus, type ColonyStatus } from '~/lib/journal/colonyStatus';
-import type { Journal } from '~/lib/journal/entries';
-import { selectJournal } from '~/stores/journalStore';
 import type { Colony } from '~/types/records';
 
 import { useToday } from './useClock';
-import { useJournalStore, useStorageStatus } from './useStores';
-
-export function useJournal(colonyId: string): Journal {
-  return useJournalStore((state) => selectJournal(state, colonyId));
-}
-
-export function useIsJournalUnreadable(colonyId: string): boolean {
-  return useStorageStatus((state) => isKeyUnreadable(state, getJournalKey(colonyId)));
-}
+import { useIsJournalUnreadable, useJournal } from './useStores';
 
 /** Null while the colony's journal is unreadable. */
 export function useColonyStatus(colony: Colony): ColonyStatus | null {

@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { StorageStatus } from '~/db/storage';
+import { getJournalKey } from '~/db/keys';
+import { isKeyUnreadable, type StorageStatus } from '~/db/storage';
+import type { Journal } from '~/lib/journal/entries';
 import type { ColonyState } from '~/stores/colonyStore';
 import type { FavoriteState } from '~/stores/favoriteStore';
-import type { JournalState } from '~/stores/journalStore';
+import { selectJournal, type JournalState } from '~/stores/journalStore';
 import type { Repository } from '~/stores/repository';
 import type { Settings } from '~/types/settings';
 
@@ -34,4 +36,17 @@ export function useSettingsStore<T>(selector: (settings: Settings) => T): T {
 
 export function useStorageStatus<T>(selector: (status: StorageStatus) => T): T {
   return useStore(useRepository().storageStatusStore, selector);
+}
+
+export function useJournal(colonyId: string): Journal {
+  return useJournalStore((state) => selectJournal(state, colonyId));
+}
+
+export function useIsJournalUnreadable(colonyId: string): boolean {
+  return useStorageStatus((status) => isKeyUnreadable(status, getJournalKey(colonyId)));
+}
+
+/** True from the first listed cloud record until this device has every record and photo. */
+export function useIsRestoring(): boolean {
+  return useStore(useRepository().syncStateStore, (state) => state.firstRestore === 'started');
 }

@@ -1,10 +1,8 @@
 import pLimit from 'p-limit';
 
 import { TypedStorage } from '~/db/storage';
-import type { Logger } from '~/types/logger';
-import type { KeyValueStore } from '~/types/storage';
 
-import type { Analytics, AnalyticsEvent } from './services';
+import type { Analytics, AnalyticsEvent, KeyValueStore, Logger } from './services';
 
 /** Counts events on the device and sends nothing. */
 export function createDeviceAnalytics(keyValueStore: KeyValueStore, logger: Logger): Analytics {

@@ -1,4 +1,4 @@
-import type { Logger } from '~/types/logger';
+import type { Logger } from './services';
 
 /** The messages of these errors quote the text that failed to parse, which can be colony content. */
 const INPUT_QUOTING_ERROR_NAMES = ['SyntaxError', 'ZodError'];

@@ -5,8 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import type { PhotoService } from '~/types/photos';
 
 import { encodeImage, limitImageSize, runWithBitmap } from './encodeImage';
-import { moveFile, removeIfExists } from './files';
-import { getPhotoFile, getPreviewFile, toPreviewPath } from './photoFileSystem';
+import { getPhotoFile, getPreviewFile, moveFile, removeIfExists, toPreviewPath } from './files';
 import { getPendingPhoto, requestPhoto } from './photoPicker';
 
 const MAX_PHOTO_DIMENSION = 2048;

@@ -2,11 +2,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { getPhotoDirectory } from '~/lib/journal/photoPaths';
-import { MAX_PREVIEW_BYTES, type PreviewStore } from '~/types/previews';
+import { MAX_PREVIEW_BYTES, type PreviewStore } from '~/types/photos';
 
 import { encodeImage, limitImageSize, runWithBitmap } from './encodeImage';
-import { moveFile, removeIfExists } from './files';
-import { getPhotoFile, getPreviewFile, PREVIEW_DIRECTORY } from './photoFileSystem';
+import { getPhotoFile, getPreviewFile, moveFile, PREVIEW_DIRECTORY, removeIfExists } from './files';
 
 const MAX_PREVIEW_DIMENSION = 800;
 const DIMENSION_STEP_FACTOR = 0.8;

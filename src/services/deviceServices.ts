@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import { APP_VERSION } from './appVersion';
 import { createCloudKitStore } from './cloud/cloudKitStore';
 import { createDeviceAnalytics } from './deviceAnalytics';
 import { deviceDialogService } from './deviceDialogService';
@@ -15,6 +14,7 @@ import { devicePhotoService } from './devicePhotoService';
 import { devicePreviewStore } from './devicePreviewStore';
 import type { Services } from './services';
 import { createStoreKitTipStore } from './storeKitTipStore';
+import appJson from '../../app.json';
 
 /** The services that need no account and no store, so that they also run in Expo Go. */
 export const LOCAL_SERVICES = {
@@ -26,7 +26,7 @@ export const LOCAL_SERVICES = {
   logger: deviceLogger,
   createId: randomUUID,
   locale: getLocales()[0],
-  appVersion: APP_VERSION,
+  appVersion: appJson.expo.version,
 } satisfies Partial<Services>;
 
 /** The date picker is a component, so the entry point adds it. */

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { StorageError } from '~/db/storageError';
+import { StorageError } from '~/db/storage';
 import { t } from '~/i18n';
 
 export type ToastType = 'success' | 'info' | 'error';

@@ -2,14 +2,24 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { CloudStore } from '~/types/cloud';
-import type { Logger } from '~/types/logger';
-import type { PhotoService } from '~/types/photos';
-import type { PreviewStore } from '~/types/previews';
+import type { PhotoService, PreviewStore } from '~/types/photos';
 import type { DeviceLocale } from '~/types/settings';
-import type { KeyValueStore } from '~/types/storage';
 import type { TipStore } from '~/types/tips';
 
 import type { ExportService } from './exportService';
+
+/** The part of AsyncStorage's interface that the app uses. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Logger {
+  /** `operation` is a constant name, such as `saveEntry`. It never contains user data. */
+  logError(operation: string, cause: unknown): void;
+}
 
 export interface Confirmation {
   title: string;

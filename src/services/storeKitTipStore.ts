@@ -1,5 +1,4 @@
 import { applyTimeout } from '~/lib/async/applyTimeout';
-import type { Logger } from '~/types/logger';
 import {
   TIP_TIER_IDS,
   type PurchaseResult,
@@ -7,6 +6,8 @@ import {
   type TipTier,
   type TipTierId,
 } from '~/types/tips';
+
+import type { Logger } from './services';
 
 const PRICE_TIMEOUT_MS = 15_000;
 

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { TypedStorage } from '~/db/storage';
-import { StorageError } from '~/db/storageError';
+import { StorageError, type TypedStorage } from '~/db/storage';
 import type { ColonyInput } from '~/lib/forms/colonyForm';
 import { buildColony, editColonyFields } from '~/lib/records/colonyFields';
 import { mergeByVersion } from '~/lib/records/versions';

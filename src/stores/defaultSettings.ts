@@ -1,4 +1,4 @@
-import { getRegionHemisphere } from '~/lib/time/hemisphere';
+import { getRegionHemisphere } from '~/lib/time/seasons';
 import type { DeviceLocale, Settings } from '~/types/settings';
 
 export function getDefaultSettings({ regionCode, temperatureUnit }: DeviceLocale): Settings {

@@ -2,8 +2,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { getJournalKey } from '~/db/keys';
-import { MAX_VALUE_BYTES, type TypedStorage } from '~/db/storage';
-import { StorageError } from '~/db/storageError';
+import { MAX_VALUE_BYTES, StorageError, type TypedStorage } from '~/db/storage';
 import type { EntryInput } from '~/lib/forms/entryForm';
 import type { Journal } from '~/lib/journal/entries';
 import { getPhotoColonyId, listPhotoPaths } from '~/lib/journal/photoPaths';

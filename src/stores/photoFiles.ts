@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { StorageError } from '~/db/storageError';
+import { StorageError } from '~/db/storage';
 import { getPhotoDirectory, listPhotoPaths, type PhotoOwner } from '~/lib/journal/photoPaths';
 import type { DataServices } from '~/services/services';
 

@@ -1,6 +1,5 @@
 import { hasCloudReason, type CloudPage } from '~/types/cloud';
 
-import { finishFirstRestore, startFirstRestore } from './firstRestore';
 import { MIN_SAVE_INTERVAL_MS } from './indexCheckpoint';
 import type { SyncRun } from './syncRun';
 import { verifyAccount } from './verifyAccount';
@@ -18,13 +17,18 @@ async function fetchNextPage(run: ListingRun): Promise<CloudPage> {
     const hasColonies = repository.colonyStore.getState().records.length > 0;
     if ((hasBackupExisted && hasColonies) || hasCloudReason(error, 'backupDeleted')) {
       await repository.updateSyncState({ hasBackupExisted: true });
-      await finishFirstRestore(repository);
+      await repository.updateSyncState({ firstRestore: 'finished' });
       await checkpoint.clearIndex();
       throw error;
     }
     await cloudStore.createBackup();
     return cloudStore.list(null);
   }
+}
+
+async function startFirstRestore({ repository }: ListingRun): Promise<void> {
+  if (repository.syncStateStore.getState().firstRestore !== 'pending') return;
+  await repository.updateSyncState({ firstRestore: 'started' });
 }
 
 /** Applies every new page to `cloudIndex`, and starts the first restore if the cloud has records. */
@@ -38,8 +42,8 @@ export async function listCloud(run: ListingRun): Promise<void> {
     cloudIndex.applyPage(page);
 
     await repository.updateSyncState({ hasBackupExisted: true });
-    if (cloudIndex.groups.size > 0) await startFirstRestore(repository);
-    else if (!page.hasMore) await finishFirstRestore(repository);
+    if (cloudIndex.groups.size > 0) await startFirstRestore(run);
+    else if (!page.hasMore) await repository.updateSyncState({ firstRestore: 'finished' });
 
     const isLongListing = performance.now() - startTime >= MIN_SAVE_INTERVAL_MS;
     if (isLongListing || !page.hasMore) await checkpoint.saveIfDue(cloudIndex);

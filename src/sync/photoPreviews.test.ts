@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { devicePhotoService } from '~/services/devicePhotoService';
 import { devicePreviewStore } from '~/services/devicePreviewStore';
-import { getPhotoFile, getPreviewFile } from '~/services/photoFileSystem';
+import { getPhotoFile, getPreviewFile } from '~/services/files';
 import { createRepository } from '~/stores/repository';
 
 import { startPreviewUpdates } from './photoPreviews';

@@ -1,10 +1,9 @@
 import pLimit from 'p-limit';
 
 import { listEntries } from '~/lib/journal/entries';
-import type { DataServices } from '~/services/services';
+import type { DataServices, KeyValueStore } from '~/services/services';
 import type { Repository } from '~/stores/repository';
-import { MAX_PREVIEW_BYTES, type PreviewStore } from '~/types/previews';
-import type { KeyValueStore } from '~/types/storage';
+import { MAX_PREVIEW_BYTES, type PreviewStore } from '~/types/photos';
 
 /** Android's Auto Backup skips the whole app above 25 MB. */
 const MAX_BACKUP_BYTES = 20_000_000;

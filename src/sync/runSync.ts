@@ -1,9 +1,7 @@
-import { hasUnreadableKeys } from '~/db/storage';
-import { StorageError } from '~/db/storageError';
+import { hasUnreadableKeys, StorageError } from '~/db/storage';
 import { hasCloudReason } from '~/types/cloud';
 
 import { downloadRecords } from './downloadRecords';
-import { finishFirstRestore } from './firstRestore';
 import { listCloud } from './listCloud';
 import { takeSnapshot } from './localSnapshot';
 import { PhotoTransfers } from './photoTransfers';
@@ -37,7 +35,7 @@ export async function runSync(context: SyncContext, nextRunSignal: AbortSignal):
   });
 
   if ((await photoTransfers.downloadPhotos(plan.photos)) === 'interrupted') return;
-  if (run.failedGroupIds.size === 0) await finishFirstRestore(repository);
+  if (run.failedGroupIds.size === 0) await repository.updateSyncState({ firstRestore: 'finished' });
   // Another device would remove a photo whose record is not in the cloud.
   if (quotaError) throw quotaError;
   if ((await photoTransfers.uploadPhotos(plan.photos)) === 'interrupted') return;

@@ -1,4 +1,4 @@
-import { StorageError } from '~/db/storageError';
+import { StorageError } from '~/db/storage';
 import { t } from '~/i18n';
 import { TimeoutError } from '~/lib/async/applyTimeout';
 import { CloudError, type CloudFailureReason } from '~/types/cloud';

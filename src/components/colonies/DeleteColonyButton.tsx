@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { RoundButton } from '~/components/ui/RoundButton';
-import { useIsJournalUnreadable, useJournal } from '~/hooks/useColonyStatus';
-import { useIsRestoring } from '~/hooks/useIsRestoring';
 import { useServices } from '~/hooks/useServices';
-import { useRepository } from '~/hooks/useStores';
+import {
+  useIsJournalUnreadable,
+  useIsRestoring,
+  useJournal,
+  useRepository,
+} from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { formatDeletionMessage } from '~/lib/journal/deletionMessage';
 import { reportDeleteError, showToast } from '~/services/feedback';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RoundButton } from '~/components/ui/RoundButton';
 import { useToday } from '~/hooks/useClock';
-import { useJournal } from '~/hooks/useColonyStatus';
+import { useJournal } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { isFedToday } from '~/lib/journal/colonyStatus';
 import { useStackNavigation } from '~/navigation/routes';

@@ -6,7 +6,7 @@ import { SyncButton } from '~/components/settings/SyncButton';
 import { CARD_CLASSES } from '~/components/ui/Card';
 import { GroupRow } from '~/components/ui/GroupRow';
 import { SyncEngineContext } from '~/hooks/useAutoSync';
-import { useIsRestoring } from '~/hooks/useIsRestoring';
+import { useIsRestoring } from '~/hooks/useStores';
 import { usePalette } from '~/hooks/useTheme';
 import { t } from '~/i18n';
 import type { SyncEngine } from '~/sync/syncEngine';

@@ -3,8 +3,8 @@ import { SectionList, View, type NativeScrollEvent, type NativeSyntheticEvent } 
 
 import { Caption } from '~/components/ui/Caption';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { useJournal } from '~/hooks/useColonyStatus';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { useJournal } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { listEntries } from '~/lib/journal/entries';
 import { buildTimeline, type TimelineRow } from '~/lib/journal/timeline';

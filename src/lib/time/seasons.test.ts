@@ -1,5 +1,4 @@
-import { getRegionHemisphere } from './hemisphere';
-import { getSeason, getSkyPhase } from './seasons';
+import { getRegionHemisphere, getSeason, getSkyPhase } from './seasons';
 
 test.each([
   ['winter', [12, 1, 2], [6, 7, 8]],

@@ -9,7 +9,7 @@ import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
 import { useRecordForm } from '~/hooks/useRecordForm';
 import { useServices } from '~/hooks/useServices';
-import { useColonyStore, useJournalStore, useRepository } from '~/hooks/useStores';
+import { useColonyStore, useJournal, useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { pickFields } from '~/lib/forms/editedFields';
 import {
@@ -25,7 +25,6 @@ import { listEntries, type Journal } from '~/lib/journal/entries';
 import type { StackRoutes, StackScreenProps } from '~/navigation/routes';
 import { reportDeleteError, reportSaveError, showToast } from '~/services/feedback';
 import { selectColony } from '~/stores/colonyStore';
-import { selectJournal } from '~/stores/journalStore';
 
 function getInitialValues(params: StackRoutes['EntryForm'], journal: Journal): EntryFormValues {
   const entry = listEntries(journal).find(({ id }) => id === params.entryId);
@@ -39,7 +38,7 @@ export function EntryFormScreen({ route: { params } }: StackScreenProps<'EntryFo
   const isNew = params.entryId === undefined;
   const { createId, dialogService, analytics } = useServices();
   const { addEntry, updateEntry, deleteEntry } = useRepository();
-  const journal = useJournalStore((state) => selectJournal(state, colonyId));
+  const journal = useJournal(colonyId);
   const colonyName = useColonyStore((state) => selectColony(state, colonyId)?.name);
   const [entryKey] = useState(() => ({ id: params.entryId ?? createId(), colonyId }));
   const { form, values, photoPicker, isWriting, submitForm, runWrite, closeForm } = useRecordForm({

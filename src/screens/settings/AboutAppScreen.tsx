@@ -7,19 +7,20 @@ import { Card } from '~/components/ui/Card';
 import { StackScreen } from '~/components/ui/Screen';
 import { ScrollBody } from '~/components/ui/ScrollBody';
 import { SecondaryText } from '~/components/ui/SecondaryText';
+import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
-import { APP_VERSION } from '~/services/appVersion';
 
 import markImage from '../../../assets/images/identity/splash.png';
 
 export function AboutAppScreen(): ReactNode {
+  const { appVersion } = useServices();
   return (
     <StackScreen title={t('about.title')}>
       <ScrollBody>
         <View accessible className="items-center gap-1 pb-1">
           <Image source={markImage} style={{ width: 150, height: 150, marginVertical: -20 }} />
           <AppText variant="screenTitle">{t('common.appName')}</AppText>
-          <SecondaryText>{t('about.version', { version: APP_VERSION })}</SecondaryText>
+          <SecondaryText>{t('about.version', { version: appVersion })}</SecondaryText>
           <AppText className="text-center">{t('about.tagline')}</AppText>
         </View>
         <Card title={t('about.privacy.title')}>

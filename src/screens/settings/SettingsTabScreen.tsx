@@ -8,11 +8,12 @@ import { GroupRow } from '~/components/ui/GroupRow';
 import { Icon } from '~/components/ui/Icon';
 import { RowGroup } from '~/components/ui/RowGroup';
 import { TabScreen } from '~/components/ui/Screen';
+import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 import { useStackNavigation } from '~/navigation/routes';
-import { APP_VERSION } from '~/services/appVersion';
 
 export function SettingsTabScreen(): ReactNode {
+  const { appVersion } = useServices();
   const navigation = useStackNavigation();
   const chevron = <Icon name="chevron-forward" color="textSecondary" size={16} />;
 
@@ -22,7 +23,7 @@ export function SettingsTabScreen(): ReactNode {
         <DisplayGroup />
         <BackupGroup />
         <TipJarGroup />
-        <RowGroup title={t('about.title')} footer={t('about.version', { version: APP_VERSION })}>
+        <RowGroup title={t('about.title')} footer={t('about.version', { version: appVersion })}>
           <GroupRow
             icon="information-circle-outline"
             title={t('about.open')}

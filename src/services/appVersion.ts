@@ -1,3 +1,0 @@
-import appJson from '../../app.json';
-
-export const APP_VERSION = appJson.expo.version;
