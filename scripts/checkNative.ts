@@ -8,6 +8,9 @@ import { after, before, describe, test } from 'node:test';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { readJson } from './content/readContent';
+import { resolveProjectPath } from './paths';
+
 const PREBUILD_INPUTS = [
   'app.config.ts',
   'app.json',
@@ -30,12 +33,11 @@ interface AppleModule {
   modules: { class: string }[];
 }
 
-const repositoryDirectory = path.resolve(__dirname, '..');
-const projectDirectory = mkdtempSync(path.join(tmpdir(), 'nanitic-prebuild-'));
+const prebuildDirectory = mkdtempSync(path.join(tmpdir(), 'nanitic-prebuild-'));
 
 function runCommand(binaryName: string, args: string[]): string {
-  return execFileSync(path.join(repositoryDirectory, 'node_modules/.bin', binaryName), args, {
-    cwd: projectDirectory,
+  return execFileSync(resolveProjectPath('node_modules/.bin', binaryName), args, {
+    cwd: prebuildDirectory,
     encoding: 'utf8',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
@@ -44,24 +46,21 @@ function runCommand(binaryName: string, args: string[]): string {
 
 function generateNativeProjects(): void {
   for (const inputPath of PREBUILD_INPUTS) {
-    cpSync(path.join(repositoryDirectory, inputPath), path.join(projectDirectory, inputPath), {
+    cpSync(resolveProjectPath(inputPath), path.join(prebuildDirectory, inputPath), {
       recursive: true,
     });
   }
-  symlinkSync(
-    path.join(repositoryDirectory, 'node_modules'),
-    path.join(projectDirectory, 'node_modules'),
-  );
+  symlinkSync(resolveProjectPath('node_modules'), path.join(prebuildDirectory, 'node_modules'));
   runCommand('expo', ['prebuild', '--no-install', '--platform', 'all']);
 }
 
-function readProjectFile(filePath: string): string {
-  return readFileSync(path.join(projectDirectory, filePath), 'utf8');
+function readPrebuildFile(filePath: string): string {
+  return readFileSync(path.join(prebuildDirectory, filePath), 'utf8');
 }
 
 /** Returns the XML without the whitespace between its elements. */
 function readPlist(fileName: string): string {
-  return readProjectFile(`ios/Nanitic/${fileName}`).replace(/>\s+</g, '><');
+  return readPrebuildFile(`ios/Nanitic/${fileName}`).replace(/>\s+</g, '><');
 }
 
 function assertPlistValue(fileName: string, key: string, expectedXml: string): void {
@@ -70,20 +69,20 @@ function assertPlistValue(fileName: string, key: string, expectedXml: string): v
 }
 
 function readManifest(filePath: string): Promise<AndroidConfig.Manifest.AndroidManifest> {
-  return AndroidConfig.Manifest.readAndroidManifestAsync(path.join(projectDirectory, filePath));
+  return AndroidConfig.Manifest.readAndroidManifestAsync(path.join(prebuildDirectory, filePath));
 }
 
 async function readAndroidResource(filePath: string): Promise<XML.XMLObject> {
-  const resource = await XML.parseXMLAsync(readProjectFile(`${RESOURCE_DIRECTORY}/${filePath}`));
+  const resource = await XML.parseXMLAsync(readPrebuildFile(`${RESOURCE_DIRECTORY}/${filePath}`));
   // The parser's objects have a null prototype, which assert.deepEqual would compare.
   return structuredClone(resource);
 }
 
 /** Merges the manifests of the app and its npm dependencies. Gradle adds those of Maven packages. */
 async function listAndroidPermissions(): Promise<string[]> {
-  const libraryManifests = Object.keys(JSON.parse(readProjectFile('package.json')).dependencies)
+  const libraryManifests = Object.keys(JSON.parse(readPrebuildFile('package.json')).dependencies)
     .map((packageName) => `node_modules/${packageName}/android/src/main/AndroidManifest.xml`)
-    .filter((filePath) => existsSync(path.join(projectDirectory, filePath)));
+    .filter((filePath) => existsSync(path.join(prebuildDirectory, filePath)));
 
   const permissions = new Set<string>();
   for (const filePath of [...libraryManifests, APP_MANIFEST]) {
@@ -103,10 +102,10 @@ function resolveAppleModules(): AppleModule[] {
 
 describe('expo prebuild', () => {
   before(generateNativeProjects);
-  after(() => rmSync(projectDirectory, { recursive: true, force: true }));
+  after(() => rmSync(prebuildDirectory, { recursive: true, force: true }));
 
   test('iOS: grants CloudKit access to the default container', () => {
-    const { bundleIdentifier } = JSON.parse(readProjectFile('app.json')).expo.ios;
+    const { bundleIdentifier } = JSON.parse(readPrebuildFile('app.json')).expo.ios;
     assertPlistValue(
       'Nanitic.entitlements',
       'com.apple.developer.icloud-services',
@@ -155,7 +154,7 @@ describe('expo prebuild', () => {
       const linkedModule = resolveAppleModules().find((entry) => entry.packageName === packageName);
       assert.equal(linkedModule?.pods[0].podName, podName);
       assert.equal(linkedModule?.modules[0].class, className);
-      const source = readProjectFile(`modules/${packageName}/ios/${className}.swift`);
+      const source = readPrebuildFile(`modules/${packageName}/ios/${className}.swift`);
       assert.match(source, new RegExp(`public final class ${className}: Module`));
     });
   }
@@ -171,20 +170,23 @@ describe('expo prebuild', () => {
 
   test('Android: disables right-to-left layout', () => {
     assert.match(
-      readProjectFile(`${RESOURCE_DIRECTORY}/values/strings.xml`),
+      readPrebuildFile(`${RESOURCE_DIRECTORY}/values/strings.xml`),
       /name="ExpoLocalization_supportsRTL"[^>]*>false</,
     );
   });
 
   test('Android: disables the contrast scrim of the navigation bar', () => {
     assert.match(
-      readProjectFile(`${RESOURCE_DIRECTORY}/values/styles.xml`),
+      readPrebuildFile(`${RESOURCE_DIRECTORY}/values/styles.xml`),
       /name="android:enforceNavigationBarContrast"[^>]*>false</,
     );
   });
 
   test('Android: raises the AsyncStorage size limit to 100 MB', () => {
-    assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
+    assert.match(
+      readPrebuildFile('android/gradle.properties'),
+      /^AsyncStorage_db_size_in_MB=100$/m,
+    );
   });
 
   test('Android: enables Auto Backup with both rule formats', async () => {
@@ -195,12 +197,12 @@ describe('expo prebuild', () => {
   });
 
   test('Android: the backup rules name the database that AsyncStorage opens', () => {
-    const source = readProjectFile(
+    const source = readPrebuildFile(
       'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
     );
     assert.match(source, /DATABASE_NAME = "RKStorage"/);
     // This property switches the library to a database with another name.
-    assert.doesNotMatch(readProjectFile('android/gradle.properties'), /useNextStorage/);
+    assert.doesNotMatch(readPrebuildFile('android/gradle.properties'), /useNextStorage/);
   });
 
   test('Android 7 and 8: backs up the database and the previews only', async () => {
@@ -227,9 +229,7 @@ describe('expo prebuild', () => {
 });
 
 describe('development server scripts', () => {
-  const { scripts } = JSON.parse(
-    readFileSync(path.join(repositoryDirectory, 'package.json'), 'utf8'),
-  );
+  const { scripts } = readJson<{ scripts: Record<string, string> }>('package.json');
 
   test('dev starts the CLI with --offline', () => {
     assert.match(scripts.dev, /expo start --offline$/);

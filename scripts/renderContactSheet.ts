@@ -35,11 +35,9 @@ async function renderContactSheet(outputFile: string): Promise<void> {
 }
 
 const [outputFile] = process.argv.slice(2);
-if (!outputFile) {
+if (outputFile) {
+  void renderContactSheet(outputFile);
+} else {
   console.error('usage: npm run export:portraits -- <outputFile>');
-  process.exit(2);
+  process.exitCode = 2;
 }
-renderContactSheet(outputFile).catch((error: unknown) => {
-  console.error(error);
-  process.exitCode = 1;
-});

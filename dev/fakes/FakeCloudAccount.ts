@@ -1,6 +1,6 @@
 import type { ChangePage, ErrorCodeName, NativeError } from '~/services/cloud/nativeCloudStore';
 
-export interface CloudItem {
+interface CloudItem {
   content: string | Uint8Array;
   version: string;
 }

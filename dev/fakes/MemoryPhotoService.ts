@@ -1,6 +1,6 @@
 import type { PhotoPickResult, PhotoService, PickerSource } from '~/types/photos';
 
-/** Stores photo files in memory. A file's content is its source URI, which `findPhotoUri` returns. */
+/** Stores photo files in memory. A file's content is its source URI. */
 export class MemoryPhotoService implements PhotoService {
   constructor(readonly urisByPath = new Map<string, string>()) {}
 

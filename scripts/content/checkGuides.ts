@@ -7,7 +7,7 @@ const MIN_WORD_COUNT = 700;
 const MAX_WORD_COUNT = 1500;
 
 /** The ids that a link can point to, by scheme. */
-export type LinkTargets = Partial<Record<string, readonly string[]>>;
+type LinkTargets = Partial<Record<string, readonly string[]>>;
 
 export function checkLinks(
   source: string,

@@ -33,8 +33,10 @@ function* checkRanges(species: Species): Generator<string> {
     ['humidityMinPct', species.humidityMinPct, 'humidityMaxPct', species.humidityMaxPct],
     ['workerSizeRangeMm.min', workerSizeRangeMm.min, 'sizesMm.worker', sizesMm.worker],
     ['sizesMm.worker', sizesMm.worker, 'workerSizeRangeMm.max', workerSizeRangeMm.max],
-    ['diapauseTempC.min', diapauseTempC?.min ?? 0, 'diapauseTempC.max', diapauseTempC?.max ?? 0],
   ];
+  if (diapauseTempC) {
+    ranges.push(['diapauseTempC.min', diapauseTempC.min, 'diapauseTempC.max', diapauseTempC.max]);
+  }
   for (const [minField, min, maxField, max] of ranges) {
     if (min > max) yield `${minField} (${min}) exceeds ${maxField} (${max})`;
   }

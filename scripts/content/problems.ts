@@ -1,6 +1,6 @@
 import type { z } from 'zod/v3';
 
-export interface ParsedRecords<T> {
+interface ParsedRecords<T> {
   records: T[];
   problems: string[];
 }

@@ -19,7 +19,7 @@ export function buildPreview(): void {
   runExpo(['export', '--platform', 'web'], resolveProjectPath('dev'));
 }
 
-export async function waitForLaunch(page: Page): Promise<void> {
+async function waitForLaunch(page: Page): Promise<void> {
   await page.getByRole('tablist').waitFor();
   await page.getByRole('img', { name: t('common.appName') }).waitFor({ state: 'detached' });
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { resolveProjectPath } from '../paths';
 import { fillField, goBack, openSpeciesSheet, pressControl } from './actions';
 
-export type VisitScreen = (screenName: string) => Promise<void>;
+type VisitScreen = (screenName: string) => Promise<void>;
 
 async function visitColonyScreens(page: Page, visitScreen: VisitScreen): Promise<void> {
   await visitScreen('colonies');

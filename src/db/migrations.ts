@@ -2,7 +2,7 @@
 export type DataKind =
   'colony' | 'entry' | 'favorite' | 'settings' | 'syncState' | 'usageCounts' | 'formDraft';
 
-export type UntypedData = Record<string, unknown>;
+type UntypedData = Record<string, unknown>;
 
 /** A kind that a step omits is the same in both formats. */
 type MigrationStep = Partial<Record<DataKind, (data: UntypedData) => UntypedData>>;

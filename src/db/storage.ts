@@ -10,7 +10,7 @@ import { parseStoredValue, serializeStoredValue } from './storedValue';
 export const MAX_VALUE_BYTES = 1_900_000;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
-export type StorageErrorCode = 'unreadable' | 'tooLarge' | 'writeFailed' | 'recordDeleted';
+type StorageErrorCode = 'unreadable' | 'tooLarge' | 'writeFailed' | 'recordDeleted';
 
 export class StorageError extends Error {
   constructor(

@@ -15,7 +15,7 @@ export interface FormExit {
   closeForm(navigate?: () => void): void;
 }
 
-/** Requests a confirmation before leaving if `hasChanges`. `onClose` follows a discard or a write. */
+/** Confirms back navigation if `hasChanges`. `onClose` follows a discard or a write. */
 export function useFormExit(hasChanges: boolean, onClose?: () => void): FormExit {
   const { dialogService } = useServices();
   const navigation = useNavigation();

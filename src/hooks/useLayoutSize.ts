@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-interface LayoutSize {
-  width: number;
-  height: number;
+import type { Size } from '~/types/geometry';
+
+interface LayoutSize extends Size {
   onLayout(event: LayoutChangeEvent): void;
 }
 

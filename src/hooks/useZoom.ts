@@ -16,9 +16,9 @@ import {
   createZoomBounds,
   IDENTITY_TRANSFORM,
   MAX_ZOOM_SCALE,
-  type Point,
   type ZoomTransform,
 } from '~/lib/zoom/zoomTransform';
+import type { Point } from '~/types/geometry';
 
 /** Two presses of a zoom button cover the whole range. */
 const BUTTON_ZOOM_FACTOR = 1.75;

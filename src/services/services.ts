@@ -21,7 +21,7 @@ export interface Logger {
   logError(operation: string, cause: unknown): void;
 }
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
@@ -36,7 +36,7 @@ export interface DialogService {
 /** Screen reader focus and back button handling, for a panel that is not a route. */
 export interface InputService {
   moveScreenReaderFocus(view: View): void;
-  /** Calls `onPress` for Android's back button instead of navigating. Returns the unsubscribe function. */
+  /** Overrides Android's back button with `onPress`. Returns the unsubscribe function. */
   interceptBackButton(onPress: () => void): () => void;
 }
 

@@ -67,7 +67,7 @@ export class ColonyStore {
     );
   }
 
-  /** A `stored` photo is no change, since a sync may have replaced the cover after the form opened. */
+  /** A `stored` photo is no change: a sync may have replaced the cover after the form opened. */
   private commitWithCover(
     colonyId: string,
     photo: PhotoSelection | null | undefined,

@@ -18,7 +18,7 @@ export interface JournalState {
   journals: ReadonlyMap<string, Journal>;
 }
 
-export type EntryKey = Pick<EntryRecord, 'id' | 'colonyId'>;
+type EntryKey = Pick<EntryRecord, 'id' | 'colonyId'>;
 
 const EMPTY_JOURNAL: Journal = [];
 
@@ -62,7 +62,7 @@ export class JournalStore {
     return selectJournal(this.state.getState(), colonyId);
   }
 
-  /** Only a save passes `maxBytes`, Android's limit: a deletion shrinks the value, and sync is iOS only. */
+  /** Only a save passes `maxBytes`: a deletion shrinks the value, and Android has no sync. */
   async mergeRecords(
     colonyId: string,
     incomingRecords: readonly EntryRecord[],

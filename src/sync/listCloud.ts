@@ -31,7 +31,7 @@ async function startFirstRestore({ repository }: ListingRun): Promise<void> {
   await repository.updateSyncState({ firstRestore: 'started' });
 }
 
-/** Applies every new page to `cloudIndex`, and starts the first restore if the cloud has records. */
+/** Updates `cloudIndex`, and starts the first restore if the cloud has records. */
 export async function listCloud(run: ListingRun): Promise<void> {
   const { repository, cloudStore, cloudIndex, checkpoint } = run;
   const startTime = performance.now();

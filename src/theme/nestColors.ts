@@ -1,6 +1,6 @@
 import type { Season, SkyPhase } from '~/types/time';
 
-export interface SkyColors {
+interface SkyColors {
   zenith: string;
   middle: string;
   horizon: string;

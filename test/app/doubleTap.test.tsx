@@ -15,7 +15,7 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
 const colony = createColony({ name: 'Q1' });
 const records = { colonies: [colony], entries: [createEntry(colony.id, { type: 'feeding' })] };
 
-/** Simulates a double tap whose first tap hits `firstName` and whose second tap hits `secondName`. */
+/** Simulates a double tap that hits the control `firstName`, then `secondName`. */
 async function pressTwice(firstName, secondName) {
   fireEvent.press(getControl(firstName));
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);

@@ -66,7 +66,7 @@ export function mountApp(serviceOverrides) {
   return services;
 }
 
-/** Stores the records, mounts the app and waits for the launch animation. A second call restarts it. */
+/** Stores the records, mounts the app and waits for its launch. A second call is a restart. */
 export async function launchApp({ colonies, entries = [], services: serviceOverrides } = {}) {
   closeApp();
   if (colonies) await AsyncStorage.multiSet(buildStoredValues(colonies, entries));

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Point, ZoomTransform } from '~/lib/zoom/zoomTransform';
+import type { ZoomTransform } from '~/lib/zoom/zoomTransform';
 import type { AnatomyPart } from '~/types/anatomy';
+import type { Point } from '~/types/geometry';
 
 export interface PartPin {
   part: AnatomyPart;

@@ -8,7 +8,7 @@ import { SecondaryText } from '~/components/ui/SecondaryText';
 import { useToday } from '~/hooks/useClock';
 import { useColonyStatus } from '~/hooks/useColonyStatus';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useStoredPhotoUri } from '~/hooks/usePhotoUri';
 import { t } from '~/i18n';
 import { formatColonyAge } from '~/lib/time/dates';
 import type { Colony } from '~/types/records';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
 import { PhotoThumbnail } from '~/components/journal/PhotoThumbnail';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useStoredPhotoUri } from '~/hooks/usePhotoUri';
 import type { Colony } from '~/types/records';
 
 /** The cover photo, or else the species portrait. */

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { BottomPanel } from '~/components/ui/BottomPanel';
+import { ModalPanel } from '~/components/ui/BottomPanel';
 import { ChipButton } from '~/components/ui/ChipButton';
 import { Icon } from '~/components/ui/Icon';
-import { ModalLayer } from '~/components/ui/ModalLayer';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
 import { useRepository } from '~/hooks/useStores';
@@ -67,25 +66,22 @@ export function StageChip({ colony }: { colony: Colony }): ReactNode {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ModalLayer onClose={closePanel}>
-          <Pressable aria-hidden accessible={false} className="flex-1" onPress={closePanel} />
-          <BottomPanel
-            title={t('colonies.stageLabel')}
-            maxHeightFraction={PANEL_HEIGHT_FRACTION}
-            onClose={closePanel}
-          >
-            <View role="radiogroup" className="-mx-2">
-              {STAGES.map((stage) => (
-                <StageOption
-                  key={stage}
-                  stage={stage}
-                  isSelected={stage === colony.stage}
-                  onPress={() => selectStage(stage)}
-                />
-              ))}
-            </View>
-          </BottomPanel>
-        </ModalLayer>
+        <ModalPanel
+          title={t('colonies.stageLabel')}
+          maxHeightFraction={PANEL_HEIGHT_FRACTION}
+          onClose={closePanel}
+        >
+          <View role="radiogroup" className="-mx-2">
+            {STAGES.map((stage) => (
+              <StageOption
+                key={stage}
+                stage={stage}
+                isSelected={stage === colony.stage}
+                onPress={() => selectStage(stage)}
+              />
+            ))}
+          </View>
+        </ModalPanel>
       )}
     </>
   );

@@ -8,7 +8,7 @@ import { Notice } from '~/components/ui/Notice';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import type { PhotoPicker } from '~/hooks/usePhotoPicker';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { usePhotoUri } from '~/hooks/usePhotoUri';
 import { usePalette } from '~/hooks/useTheme';
 import { t } from '~/i18n';
 import type { PhotoSelection } from '~/types/photos';
@@ -29,10 +29,10 @@ function PhotoProgress(): ReactNode {
 }
 
 function PhotoPreview({ photo, onRemove }: { photo: PhotoSelection; onRemove(): void }): ReactNode {
-  const storedUri = useStoredPhotoUri(photo.kind === 'stored' ? photo.path : null);
+  const uri = usePhotoUri(photo);
   return (
     <View>
-      <PhotoButton uri={photo.kind === 'picked' ? photo.uri : storedUri} />
+      <PhotoButton uri={uri} />
       <View className="absolute right-1 top-1">
         <RoundButton icon="close" label={t('forms.removePhoto')} onPress={onRemove} />
       </View>

@@ -1,9 +1,7 @@
 import { createContext, useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { BottomPanel } from '~/components/ui/BottomPanel';
-import { ModalLayer } from '~/components/ui/ModalLayer';
+import { ModalPanel } from '~/components/ui/BottomPanel';
 import { getGlossaryTerm } from '~/lib/guides/glossary';
 
 /** Opens a glossary definition. Null outside a provider, as in an exported sheet. */
@@ -18,12 +16,9 @@ export function DefinitionProvider({ children }: { children: ReactNode }): React
     <DefinitionContext value={setGlossaryId}>
       {children}
       {entry && (
-        <ModalLayer onClose={closeDefinition}>
-          <Pressable aria-hidden accessible={false} className="flex-1" onPress={closeDefinition} />
-          <BottomPanel title={entry.term} onClose={closeDefinition}>
-            <AppText variant="article">{entry.definition}</AppText>
-          </BottomPanel>
-        </ModalLayer>
+        <ModalPanel title={entry.term} onClose={closeDefinition}>
+          <AppText variant="article">{entry.definition}</AppText>
+        </ModalPanel>
       )}
     </DefinitionContext>
   );

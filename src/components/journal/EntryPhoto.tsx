@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useStoredPhotoUri } from '~/hooks/usePhotoUri';
 import type { EntryOfType } from '~/types/records';
 
 import { PhotoButton, type PhotoButtonProps } from './PhotoButton';

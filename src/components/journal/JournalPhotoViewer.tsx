@@ -6,7 +6,7 @@ import { BottomBar } from '~/components/ui/BottomBar';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { StackScreen } from '~/components/ui/Screen';
 import { useCloseWhenDeleted } from '~/hooks/useCloseWhenDeleted';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useStoredPhotoUri } from '~/hooks/usePhotoUri';
 import { useJournal } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import { listEntries } from '~/lib/journal/entries';

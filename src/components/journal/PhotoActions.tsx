@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '~/components/ui/Button';
+import { useExclusiveTask } from '~/hooks/useExclusiveTask';
 import { useServices } from '~/hooks/useServices';
 import { useRepository } from '~/hooks/useStores';
 import { t } from '~/i18n';
@@ -9,16 +10,14 @@ import { reportSaveError, showToast } from '~/services/feedback';
 /** `uri` is a stored photo, which has no location data. */
 export function SharePhotoButton({ uri }: { uri: string }): ReactNode {
   const { photoService, logger } = useServices();
-  // True while the system share sheet is open: Android rejects a concurrent share.
-  const [isSharing, setIsSharing] = useState(false);
+  // The task runs until the system share sheet closes: Android rejects a concurrent share.
+  const { isRunning, runTask } = useExclusiveTask();
 
   async function sharePhoto(): Promise<void> {
-    setIsSharing(true);
     await photoService.sharePhoto(uri).catch((error: unknown) => {
       logger.logError('sharePhoto', error);
       showToast('error', t('journal.viewer.shareFailed'));
     });
-    setIsSharing(false);
   }
 
   return (
@@ -27,8 +26,8 @@ export function SharePhotoButton({ uri }: { uri: string }): ReactNode {
       icon="share-outline"
       tone="plain"
       className="grow"
-      isBusy={isSharing}
-      onPress={sharePhoto}
+      isBusy={isRunning}
+      onPress={() => runTask(sharePhoto)}
     />
   );
 }
@@ -36,15 +35,13 @@ export function SharePhotoButton({ uri }: { uri: string }): ReactNode {
 /** The cover is a copy of the file at `uri`, so it persists when the entry is deleted. */
 export function SetCoverButton({ colonyId, uri }: { colonyId: string; uri: string }): ReactNode {
   const { updateColony } = useRepository();
-  const [isSaving, setIsSaving] = useState(false);
+  const { isRunning, runTask } = useExclusiveTask();
 
   async function setCover(): Promise<void> {
-    setIsSaving(true);
     await updateColony(colonyId, { photo: { kind: 'picked', uri } }).then(
       () => showToast('success', t('journal.viewer.coverChanged')),
       reportSaveError,
     );
-    setIsSaving(false);
   }
 
   return (
@@ -53,8 +50,8 @@ export function SetCoverButton({ colonyId, uri }: { colonyId: string; uri: strin
       icon="image-outline"
       tone="plain"
       className="grow"
-      isBusy={isSaving}
-      onPress={setCover}
+      isBusy={isRunning}
+      onPress={() => runTask(setCover)}
     />
   );
 }

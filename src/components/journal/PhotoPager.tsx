@@ -4,8 +4,8 @@ import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } fro
 
 import { ZoomView } from '~/components/ui/ZoomView';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
+import { usePhotoUri } from '~/hooks/usePhotoUri';
 import { useScreenWidth } from '~/hooks/useScreenWidth';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
 import { useZoom } from '~/hooks/useZoom';
 import { t } from '~/i18n';
 import type { PhotoSelection } from '~/types/photos';
@@ -20,8 +20,7 @@ interface PhotoPageProps {
 }
 
 function PhotoPage({ photo, onLoad }: PhotoPageProps): ReactNode {
-  const storedUri = useStoredPhotoUri(photo.kind === 'stored' ? photo.path : null);
-  const uri = photo.kind === 'picked' ? photo.uri : storedUri;
+  const uri = usePhotoUri(photo);
   if (uri === null) return <MissingPhoto />;
   return (
     <Image

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '~/hooks/useIsLargeText';
@@ -7,6 +7,7 @@ import { useServices } from '~/hooks/useServices';
 import { t } from '~/i18n';
 
 import { AppText } from './AppText';
+import { ModalLayer } from './ModalLayer';
 import { RoundButton } from './RoundButton';
 
 const DEFAULT_MAX_HEIGHT_FRACTION = 0.46;
@@ -79,5 +80,15 @@ export function BottomPanel({
         <View className="gap-3 px-4 pb-5 pt-1">{children}</View>
       </ScrollView>
     </View>
+  );
+}
+
+/** A modal `BottomPanel`. A press on the backdrop calls `onClose`. */
+export function ModalPanel(props: BottomPanelProps): ReactNode {
+  return (
+    <ModalLayer onClose={props.onClose}>
+      <Pressable aria-hidden accessible={false} className="flex-1" onPress={props.onClose} />
+      <BottomPanel {...props} />
+    </ModalLayer>
   );
 }

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Longer than the interval between the two taps of a double tap. */
@@ -33,7 +41,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
 /** Blocks the second tap of a double tap when the first one changed the top screen or layer. */
 export function TapGuardProvider({ children }: { children: ReactNode }): ReactNode {
   const [blockStartTime, setBlockStartTime] = useState<number | null>(null);
-  const [blockTaps] = useState(() => () => setBlockStartTime(Date.now()));
+  const blockTaps = useCallback(() => setBlockStartTime(Date.now()), []);
 
   useEffect(() => {
     if (blockStartTime === null) return;

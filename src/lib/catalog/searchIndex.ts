@@ -2,7 +2,7 @@ import { normalizeSearchText } from '~/lib/text/normalizeSearchText';
 import type { Species } from '~/types/species';
 
 /** Normalized names, with a space on both sides of each word. */
-export interface SearchText {
+interface SearchText {
   /** " trap jaw ant " */
   spaced: string;
   /** " trapjawant jawant ant ", so that a query may omit the spaces and hyphens of a name. */

@@ -2,7 +2,7 @@ const WORDS_PER_MINUTE = 200;
 const LINK_TARGET_REGEX = /\]\(([^)]*)\)/g;
 
 /** A guide's links and images point inside the app, as in `species:lasius-niger`. */
-export interface GuideLink {
+interface GuideLink {
   scheme: string;
   id: string;
 }

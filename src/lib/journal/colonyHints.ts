@@ -7,7 +7,7 @@ import { findSpeciesName } from './colonies';
 import { omitFutureEntries, type Journal } from './entries';
 import { isWorkerCount } from './workerCounts';
 
-export type DiapauseHint = 'diapauseSeason' | 'diapauseNextMonth';
+type DiapauseHint = 'diapauseSeason' | 'diapauseNextMonth';
 export type ColonyHint = DiapauseHint | 'firstWorkers' | 'unknownQueen';
 
 /** The guide section that each hint opens. */

@@ -5,7 +5,7 @@ import type { TimelineEvent } from './timeline';
 
 const BROOD_FIELDS = ['eggs', 'larvae', 'pupae'] as const;
 
-export interface EventDescription {
+interface EventDescription {
   /** Null where `detail` is the user's own text, which is then the row's body. */
   title: string | null;
   detail: string | null;

@@ -6,8 +6,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import { formatInteger } from '~/i18n/formatInteger';
 import { roundCoordinate } from '~/lib/figures/figure';
-import type { Point } from '~/lib/zoom/zoomTransform';
 import { TYPE_STYLES } from '~/theme/typography';
+import type { Point, Size } from '~/types/geometry';
 
 import type { WorkerCount } from './workerCounts';
 
@@ -21,7 +21,7 @@ const MAX_DAY_LABEL_SPAN = 120;
 const CHARACTER_WIDTH = 7.5;
 const TIME_LABEL_SPACING = 72;
 
-export interface ChartTick {
+interface ChartTick {
   /** Along the tick's axis. */
   position: number;
   label: string;
@@ -40,9 +40,7 @@ export interface ChartLayout {
   totalHeight: number;
 }
 
-interface ChartSize {
-  width: number;
-  height: number;
+interface ChartSize extends Size {
   fontScale: number;
 }
 

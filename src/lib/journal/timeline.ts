@@ -40,9 +40,9 @@ function groupByPeriod<Event extends TimelineEvent>(
 /** The founding precedes every entry of its day, and follows an entry with an earlier date. */
 function insertFounding(entries: JournalEntry[], foundedOn: string): TimelineEvent[] {
   const at = parseCalendarDate(foundedOn).toISOString();
-  const index = entries.findLastIndex((entry) => entry.at >= at) + 1;
+  const laterCount = entries.filter((entry) => entry.at >= at).length;
   const founding = { type: 'founding', id: 'founding', at } as const;
-  return [...entries.slice(0, index), founding, ...entries.slice(index)];
+  return [...entries.slice(0, laterCount), founding, ...entries.slice(laterCount)];
 }
 
 function buildEventRows(monthEvents: TimelineEvent[]): TimelineRow[] {

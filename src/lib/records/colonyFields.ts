@@ -15,7 +15,7 @@ const FIELD_PROPERTIES = {
 
 const FIELD_NAMES = Object.keys(FIELD_PROPERTIES) as FieldName[];
 
-export type ColonyValues = Pick<Colony, (typeof FIELD_PROPERTIES)[FieldName][number]>;
+type ColonyValues = Pick<Colony, (typeof FIELD_PROPERTIES)[FieldName][number]>;
 
 function setField(
   colony: Colony,

@@ -1,5 +1,5 @@
 /** An inclusive range. `last` is less than `first` when the range wraps around. */
-export interface CyclicRange {
+interface CyclicRange {
   first: number;
   last: number;
 }

@@ -1,3 +1,5 @@
+import type { Point, Size } from '~/types/geometry';
+
 /** The plate images have the pixels for this scale on a 3× screen. */
 export const MAX_ZOOM_SCALE = 3;
 
@@ -10,18 +12,8 @@ export type ZoomTransform = {
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 
-export interface Point {
-  x: number;
-  y: number;
-}
-
-interface Size {
-  width: number;
-  height: number;
-}
-
 /** At scale 1, the content is centered in the viewport. */
-export interface ZoomBounds {
+interface ZoomBounds {
   viewport: Size;
   content: Size;
 }

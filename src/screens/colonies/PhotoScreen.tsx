@@ -9,7 +9,7 @@ import { StackScreen } from '~/components/ui/Screen';
 import { SystemBars } from '~/components/ui/SystemBars';
 import { ThemeScope } from '~/components/ui/ThemeScope';
 import { useCloseWhenDeleted } from '~/hooks/useCloseWhenDeleted';
-import { useStoredPhotoUri } from '~/hooks/useStoredPhotoUri';
+import { useStoredPhotoUri } from '~/hooks/usePhotoUri';
 import { useColonyStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
 import type { StackRoutes, StackScreenProps } from '~/navigation/routes';

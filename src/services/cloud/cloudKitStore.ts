@@ -11,7 +11,7 @@ import { hasErrorCode, isThrottleError, toCloudError, toThrottleError } from './
 import type { NativeCloudStore, RecordInput, RecordResult } from './nativeCloudStore';
 import { createRecordBatcher } from './recordBatcher';
 
-export const CLOUD_TIMEOUT_MS = 15_000;
+const CLOUD_TIMEOUT_MS = 15_000;
 
 const STATUS_REASONS = {
   noAccount: 'signedOut',
