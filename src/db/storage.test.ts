@@ -29,7 +29,7 @@ describe.each([
     await device.restartApp();
   });
 
-  test('is kept under a quarantine key', () => {
+  test('is moved to a quarantine key', () => {
     expect(listQuarantinedTexts()).toEqual([text]);
   });
 
@@ -64,7 +64,7 @@ test.each([
   expect([device.records, device.photos]).toEqual([records, photos]);
 });
 
-test('a truncated syncState makes the sync ask for the account', async () => {
+test('a truncated syncState fails the sync with reason accountChanged', async () => {
   await device.runSync();
   await truncateValue('syncState');
   device.cloudKit.account = new FakeCloudAccount('other-account');

@@ -13,12 +13,17 @@ test('the camera opens for still images', async () => {
   expect(ImagePicker.launchCameraAsync.mock.calls).toEqual([[PICKER_OPTIONS]]);
 });
 
-test('the library opens without a permission request', async () => {
+test('the library opens for still images with their EXIF data', async () => {
   await requestPhoto('library');
 
   expect(ImagePicker.launchImageLibraryAsync.mock.calls).toEqual([
     [{ ...PICKER_OPTIONS, exif: true }],
   ]);
+});
+
+test('the library opens without a permission request', async () => {
+  await requestPhoto('library');
+
   expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 

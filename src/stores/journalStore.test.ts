@@ -25,7 +25,7 @@ test("a save writes only its own colony's key", async () => {
   expect(device.beforeWrite.mock.calls).toEqual([['setItem', `journalEntries:${colonyId}`]]);
 });
 
-test('a journal stays sorted by `at` whatever the order of its saves', async () => {
+test('a journal is sorted by `at` regardless of insertion order', async () => {
   for (const day of [3, 1, 5, 2, 4]) {
     await device.addEntry(colonyId, {
       type: 'note',
@@ -37,7 +37,7 @@ test('a journal stays sorted by `at` whatever the order of its saves', async () 
   expect(device.entries.map(({ text }) => text).join('')).toBe('54321');
 });
 
-test('a new entry whose `at` is taken gets the next free millisecond', async () => {
+test('a duplicate `at` is incremented to the next unused millisecond', async () => {
   for (let index = 0; index < 3; index += 1) await device.addEntry(colonyId);
 
   expect(device.entries.map(({ at }) => at.slice(-4))).toEqual(['002Z', '001Z', '000Z']);

@@ -1,7 +1,10 @@
 import { startBackgroundSync, startForegroundSync } from './autoSync';
 import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
-import { buildStoredValues, createColony, createEntry } from '../../dev/recordFactories';
-import { listCloudIds, SimulatedDevice } from '../../test/support/simulatedDevice';
+import {
+  launchForRestore,
+  launchWithEntries,
+  listCloudIds,
+} from '../../test/support/simulatedDevice';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -14,16 +17,8 @@ beforeEach(() => {
   account = new FakeCloudAccount();
 });
 
-function launchWithEntries(entryCount, entryFields) {
-  const colonies = Array.from({ length: 10 }, () => createColony());
-  const entries = Array.from({ length: entryCount }, (_, index) =>
-    createEntry(colonies[index % colonies.length].id, entryFields),
-  );
-  return SimulatedDevice.launch(account, buildStoredValues(colonies, entries));
-}
-
 async function launchWithPhotos(photoCount, bytesPerPhoto) {
-  const device = await launchWithEntries(photoCount, { type: 'photo' });
+  const device = await launchWithEntries(account, photoCount, { type: 'photo' });
   const { photoService } = device.services;
   for (const { photoPath } of device.entries) await photoService.importPhoto('photo', photoPath);
   const bytes = new Uint8Array(bytesPerPhoto);
@@ -31,15 +26,7 @@ async function launchWithPhotos(photoCount, bytesPerPhoto) {
   return device;
 }
 
-/** A device with empty storage and 1 s of latency, whose account holds 5,000 entries. */
-async function launchForRestore() {
-  await (await launchWithEntries(5000)).runSync();
-  const device = await SimulatedDevice.launch(account);
-  device.cloudKit.latencyMs = 1000;
-  return device;
-}
-
-function openApp({ syncEngine, repository }) {
+function startAutoSync({ syncEngine, repository }) {
   return startForegroundSync(syncEngine, repository);
 }
 
@@ -48,7 +35,7 @@ describe('a throttle of 30 s', () => {
     ['the listing', 10_000],
     ['the download', 40_000],
   ])('during %s of 5,000 entries delays the run, which then completes', async (_, elapsedMs) => {
-    const device = await launchForRestore();
+    const device = await launchForRestore(account);
     void device.runSync();
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -74,7 +61,7 @@ describe('a throttle of 30 s', () => {
       expect(device.cloudKit.throttledRequestCount).toBe(3);
     });
 
-    test('drops no photo', () => {
+    test('does not prevent any upload', () => {
       expect(listCloudIds(account, 'photo.')).toHaveLength(250);
     });
   });
@@ -85,10 +72,10 @@ describe('while offline', () => {
   let stopForegroundSync;
 
   beforeEach(async () => {
-    device = await launchWithEntries(1);
+    device = await launchWithEntries(account, 1);
     device.cloudKit.isOnline = false;
     jest.spyOn(device.cloudKit, 'fetchChanges');
-    stopForegroundSync = openApp(device);
+    stopForegroundSync = startAutoSync(device);
     await jest.advanceTimersByTimeAsync(0);
   });
 
@@ -103,7 +90,7 @@ describe('while offline', () => {
     expect(delaysInSeconds).toEqual([5, 10, 20, 40, 60, 60]);
   });
 
-  test('the backup completes within a minute of the connection returning', async () => {
+  test('the backup completes within a minute of reconnecting', async () => {
     await jest.advanceTimersByTimeAsync(HOUR_MS);
 
     device.cloudKit.isOnline = true;
@@ -136,7 +123,7 @@ test.each([
     Object.assign(device.cloudKit, { bitsPerSecond, latencyMs: 200 });
     const savePhoto = jest.spyOn(device.cloudKit, 'savePhoto');
 
-    openApp(device);
+    startAutoSync(device);
     for (let editIndex = 0; editIndex < 20; editIndex += 1) {
       await jest.advanceTimersByTimeAsync(11_000);
       await device.addEntry(device.colonies[0].id);
@@ -150,7 +137,7 @@ test.each([
   },
 );
 
-test('deleting 50 MB of photos lets a backup with a quota error complete', async () => {
+test('deleting 50 MB of photos resolves a quota error', async () => {
   const device = await launchWithPhotos(60, 1_000_000);
   await device.runSync();
   account.quotaBytes = account.usedBytes;
@@ -164,12 +151,13 @@ test('deleting 50 MB of photos lets a backup with a quota error complete', async
 });
 
 test.each([
+  ['a new entry', (device) => device.addEntry(device.colonies[0].id)],
   ['a removed favorite', ({ repository }) => repository.toggleFavorite('lasius-niger')],
   ['a deleted colony', ({ repository, colonies }) => repository.deleteColony(colonies[0].id)],
 ])('a quota error for %s starts no second run', async (_, applyEdit) => {
-  const device = await launchWithEntries(20);
+  const device = await launchWithEntries(account, 20);
   await device.repository.toggleFavorite('lasius-niger');
-  openApp(device);
+  startAutoSync(device);
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   account.quotaBytes = 0;
   const fetchChanges = jest.spyOn(device.cloudKit, 'fetchChanges');
@@ -178,104 +166,4 @@ test.each([
   await jest.advanceTimersByTimeAsync(HOUR_MS);
 
   expect(fetchChanges).toHaveBeenCalledTimes(1);
-});
-
-describe('the checkpoint of a listing', () => {
-  function recordCheckpointTimes(device) {
-    const times = [];
-    device.beforeWrite = (_, key) => key === 'cloudIndex' && times.push(Date.now());
-    return times;
-  }
-
-  test('lets the next launch resume after a kill', async () => {
-    const device = await launchForRestore();
-    void device.runSync();
-    await jest.advanceTimersByTimeAsync(22_500);
-    jest.clearAllTimers();
-    await device.restartApp();
-    const fetchChanges = jest.spyOn(device.cloudKit, 'fetchChanges');
-
-    void device.runSync();
-    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
-
-    // The checkpoint at 20 s holds 20 of the 26 pages.
-    expect([fetchChanges.mock.calls.length, device.entries.length]).toEqual([6, 5000]);
-  });
-
-  test('is saved at most every 10 s', async () => {
-    const device = await launchForRestore();
-    const times = recordCheckpointTimes(device);
-
-    void device.runSync();
-    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
-
-    expect(Math.min(...times.slice(1).map((time, index) => time - times[index]))).toBe(10_000);
-  });
-
-  test('is not saved by the sync after one edit', async () => {
-    const device = await launchWithEntries(500);
-    await device.runSync();
-    await device.runSync();
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
-    const times = recordCheckpointTimes(device);
-
-    await device.addEntry(device.colonies[0].id);
-    await device.runSync();
-    await device.runSync();
-
-    expect(times).toEqual([]);
-  });
-
-  test('is ignored when it is corrupt', async () => {
-    const device = await launchWithEntries(1);
-    device.storedValues.set('cloudIndex', '{"accountId":');
-
-    expect(await device.runSync()).toBeNull();
-  });
-});
-
-test('the first sync of an account creates its zone', async () => {
-  account.zoneError = 'zoneNotFound';
-
-  expect(await (await launchWithEntries(1)).runSync()).toBeNull();
-});
-
-test('a device that has never synced pauses on userDeletedZone', async () => {
-  account.deleteZone();
-
-  expect(await (await launchWithEntries(1)).runSync()).toEqual({ reason: 'backupDeleted' });
-});
-
-describe.each(['userDeletedZone', 'zoneNotFound'])('after a backup, the error %s', (zoneError) => {
-  let device;
-
-  beforeEach(async () => {
-    device = await launchWithEntries(300);
-    await device.runSync();
-    await device.runSync();
-    account.deleteZone();
-    account.zoneError = zoneError;
-  });
-
-  test('pauses the backup across edits and restarts', async () => {
-    await device.runSync();
-    await device.restartApp();
-
-    openApp(device);
-    await device.addColony();
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
-
-    expect([device.syncStatus.problem, account.items.size]).toEqual([
-      { reason: 'backupDeleted' },
-      0,
-    ]);
-  });
-
-  test('ends with recreateBackup, which uploads every record', async () => {
-    await device.runSync();
-
-    await device.syncEngine.recreateBackup();
-
-    expect(account.items.size).toBe(310);
-  });
 });

@@ -19,10 +19,10 @@ beforeEach(async () => {
   deviceA = await SimulatedDevice.launch(account);
   deviceB = await SimulatedDevice.launch(account);
   colonyId = await deviceA.addColony({ name: 'Q1', stage: 'Founding' });
-  await syncAll();
+  await syncBothDevices();
 });
 
-async function syncAll() {
+async function syncBothDevices() {
   await syncInOrder(deviceA, deviceB, deviceA, deviceB);
   jest.advanceTimersByTime(DAY_MS);
 }
@@ -45,7 +45,7 @@ function countItems({ colonies, entries, photos }) {
   };
 }
 
-test("A's name and cover and B's later stage are all kept", async () => {
+test("A's name and cover and B's later stage all persist", async () => {
   await deviceA.repository.updateColony(colonyId, {
     name: 'Amber',
     photo: createPickedPhoto('cover'),
@@ -54,7 +54,7 @@ test("A's name and cover and B's later stage are all kept", async () => {
   jest.advanceTimersByTime(DAY_MS);
   await deviceB.repository.updateColony(colonyId, { stage: 'Growing' });
 
-  await syncAll();
+  await syncBothDevices();
 
   for (const {
     colonies: [colony],
@@ -70,13 +70,13 @@ test("A's name and cover and B's later stage are all kept", async () => {
 
 test("A's replaced photo and B's later caption become two entries", async () => {
   const key = await deviceA.addPhotoEntry(colonyId, 'old');
-  await syncAll();
+  await syncBothDevices();
   await deviceA.repository.updateEntry(key, { photo: createPickedPhoto('new') });
   await deviceA.runSync();
   jest.advanceTimersByTime(DAY_MS);
   await deviceB.repository.updateEntry(key, { caption: 'Edited' });
 
-  await syncAll();
+  await syncBothDevices();
 
   for (const { entries, photos } of [deviceA, deviceB]) {
     const captions = entries.map(({ photoPath, caption }) => [photos[photoPath], caption]);
@@ -84,15 +84,15 @@ test("A's replaced photo and B's later caption become two entries", async () => 
   }
 });
 
-test('a colony that A deletes and B later archives returns with every entry and photo', async () => {
+test('a colony that A deletes and B later archives is restored with every entry and photo', async () => {
   await deviceA.addPhotoEntry(colonyId, 'brood');
   await addEntries(deviceA, 20);
-  await syncAll();
+  await syncBothDevices();
   await deleteColonyOnA();
   await deviceA.runSync();
   await deviceB.repository.updateColony(colonyId, { stage: 'Archived' });
 
-  await syncAll();
+  await syncBothDevices();
 
   expect(countItems(deviceA)).toEqual({ colonyCount: 1, entryCount: 21, photoCount: 1 });
 });
@@ -114,10 +114,10 @@ describe.each([
   ['that overrides a tombstone', () => deviceB, () => deviceA],
 ])('a merge %s', (_, getMergingDevice, getOtherDevice) => {
   test.each([0, 1, 2, 3, 4, 5])(
-    'loses nothing when it is killed after %i writes',
+    'loses no record or photo when it is killed after %i writes',
     async (writeCount) => {
       await addEntries(deviceA, 60);
-      await syncAll();
+      await syncBothDevices();
       await deleteColonyOnA();
       await deviceB.addPhotoEntry(colonyId, 'brood');
       await addEntries(deviceB, 60);
@@ -126,7 +126,7 @@ describe.each([
       getMergingDevice().killAfterWrites(writeCount);
       await getMergingDevice().runSync();
       await getMergingDevice().restartApp();
-      await syncAll();
+      await syncBothDevices();
 
       expect(countItems(deviceA)).toEqual({ colonyCount: 1, entryCount: 121, photoCount: 1 });
     },
@@ -136,7 +136,7 @@ describe.each([
 describe('a deletion that is newer than every edit', () => {
   beforeEach(async () => {
     await deviceB.addPhotoEntry(colonyId, 'synced');
-    await syncAll();
+    await syncBothDevices();
     await deviceB.addPhotoEntry(colonyId, 'not synced');
     jest.advanceTimersByTime(DAY_MS);
     await deleteColonyOnA();
@@ -152,14 +152,14 @@ describe('a deletion that is newer than every edit', () => {
   });
 });
 
-test('a deleted entry stays deleted when its colony returns', async () => {
+test('a deleted entry remains deleted when its colony is restored', async () => {
   const key = await deviceA.addEntry(colonyId);
-  await syncAll();
+  await syncBothDevices();
   await deviceA.repository.deleteEntry(key);
   await deleteColonyOnA();
   await deviceB.repository.updateColony(colonyId, { stage: 'Archived' });
 
-  await syncAll();
+  await syncBothDevices();
 
   expect(countItems(deviceB)).toMatchObject({ colonyCount: 1, entryCount: 0 });
 });
@@ -169,7 +169,7 @@ test('a tombstone is not applied while the journal is unreadable', async () => {
   deviceB.storedValues.set(`journalEntries:${colonyId}`, '{"formatVersion":99,"data":[]}');
   await deviceB.restartApp();
 
-  await syncAll();
+  await syncBothDevices();
 
   expect(deviceB.colonies).toHaveLength(1);
 });
@@ -188,7 +188,7 @@ test("a tombstone removes no cloud entry after the journal's merge failed", asyn
 
 test('a newer entry in the second batch keeps the colony with its name', async () => {
   await addEntries(deviceB, 120);
-  await syncAll();
+  await syncBothDevices();
   const deviceC = await SimulatedDevice.launch(account);
   await deviceC.runSync();
   await addEntries(deviceB, 120);
@@ -219,7 +219,7 @@ describe("after concurrent syncs of A's tombstone and B's later entries", () => 
     expect([deviceC.colonies[0].name, deviceC.entries.length]).toEqual(['Recovered colony', 35]);
   });
 
-  test("B's next sync gives that colony its name back", async () => {
+  test("B's next sync restores that colony's name", async () => {
     await syncInOrder(deviceB, deviceC);
 
     expect(deviceC.colonies[0].name).toBe('Q1');
@@ -228,7 +228,7 @@ describe("after concurrent syncs of A's tombstone and B's later entries", () => 
 
 test('a deletion downloads none of the deleted entries', async () => {
   await addEntries(deviceA, 5);
-  await syncAll();
+  await syncBothDevices();
   await deleteColonyOnA();
   const fetchRecords = jest.spyOn(deviceA.cloudKit, 'fetchRecords');
 
@@ -239,7 +239,7 @@ test('a deletion downloads none of the deleted entries', async () => {
 
 test('nothing is removed from the cloud before its tombstone is uploaded', async () => {
   await deviceA.addPhotoEntry(colonyId, 'brood');
-  await syncAll();
+  await syncBothDevices();
   await deleteColonyOnA();
   jest.spyOn(deviceA.cloudKit, 'saveRecords').mockRejectedValue({ code: 'networkFailure' });
 
@@ -253,7 +253,7 @@ test('two journals merge although together they exceed the size limit of a save'
     await device.addEntry(colonyId, { type: 'note', text: 'a'.repeat(1_000_000) });
   }
 
-  await syncAll();
+  await syncBothDevices();
 
   expect(deviceA.entries).toHaveLength(2);
 });

@@ -93,7 +93,7 @@ test('300 existing photos beside 5,000 entries all get a preview', async () => {
   expect(devicePreviewStore.listPhotoPaths()).toHaveLength(300);
 });
 
-describe('with more photos than fit', () => {
+describe('with more photos than the backup size limit allows', () => {
   let paths;
 
   beforeEach(async () => {

@@ -51,7 +51,7 @@ test('a photo stays in the cloud while its record is unreadable', async () => {
   expect(listCloudIds(account, 'photo.')).toHaveLength(1);
 });
 
-test('a run completes when a referenced photo exists nowhere', async () => {
+test('a run completes when a referenced photo is absent from both the device and the cloud', async () => {
   account.removeItem(listCloudIds(account, 'photo.')[0]);
 
   await otherDevice.runSync();
@@ -95,7 +95,7 @@ test('a download that exceeds PHOTO_TIMEOUT_MS fails the run', async () => {
   expect(otherDevice.syncStatus.problem).toEqual({ reason: 'timeout' });
 });
 
-test('a photo that arrives after the timeout is still stored', async () => {
+test('a download that completes after the timeout is still stored', async () => {
   const finishDownload = await startSlowRestore();
   await jest.advanceTimersByTimeAsync(PHOTO_TIMEOUT_MS);
 
@@ -104,7 +104,7 @@ test('a photo that arrives after the timeout is still stored', async () => {
   expect(Object.values(otherDevice.photos)).toEqual(['cover']);
 });
 
-test('a photo that arrives after its colony was deleted is not stored', async () => {
+test('a download that completes after its colony was deleted is not stored', async () => {
   const finishDownload = await startSlowRestore();
   await otherDevice.repository.deleteColony(colonyId);
 

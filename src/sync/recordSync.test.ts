@@ -34,7 +34,7 @@ test('a run with no changes reads and writes no record', async () => {
   expect(spies.flatMap(({ mock }) => mock.calls)).toEqual([]);
 });
 
-test('a favorite reaches another device', async () => {
+test('a favorite syncs to another device', async () => {
   await device.repository.toggleFavorite('lasius-niger');
 
   await syncInOrder(device, otherDevice);
@@ -86,7 +86,7 @@ test('an edit made during an upload leaves isUpToDate false', async () => {
   expect(device.syncStatus).toMatchObject({ problem: null, isUpToDate: false });
 });
 
-test('three requests during a run lead to one more run', async () => {
+test('three requests during a run coalesce into one more run', async () => {
   const fetchChanges = jest.spyOn(device.cloudKit, 'fetchChanges');
 
   await Promise.all([device.runSync(), device.runSync(), device.runSync(), device.runSync()]);
@@ -94,7 +94,7 @@ test('three requests during a run lead to one more run', async () => {
   expect(fetchChanges).toHaveBeenCalledTimes(2);
 });
 
-test('an entry whose colony has not arrived is kept', async () => {
+test('an entry persists when its colony is absent from the cloud', async () => {
   await device.addEntry(colonyId);
   await device.runSync();
   account.removeItem(cloudId);

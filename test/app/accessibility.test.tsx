@@ -46,7 +46,7 @@ const SCREEN_PATHS = {
   Licenses: ['Settings', 'Licenses'],
 };
 
-async function followPath(labels) {
+async function openScreen(labels) {
   await launchApp({ colonies: [colony, createColony({ name: 'Q2' })], entries });
   for (const label of labels) {
     fireEvent.press(screen.getByLabelText(label));
@@ -78,7 +78,7 @@ function findProblems({ type, props }) {
 test.each(Object.entries(SCREEN_PATHS))(
   '%s: every control has a role, a label and a 44 pt target',
   async (_, labels) => {
-    await followPath(labels);
+    await openScreen(labels);
 
     const controls = listControls();
 
@@ -90,7 +90,7 @@ test.each(Object.entries(SCREEN_PATHS))(
 test.each(['Species picker', 'Stage sheet', 'Definition'])(
   "%s closes with Android's back button",
   async (name) => {
-    await followPath(SCREEN_PATHS[name]);
+    await openScreen(SCREEN_PATHS[name]);
 
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 

@@ -1,19 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { advanceTime, getControl, launchApp, openTab, pressControl } from '../support/appDriver';
+import { performGesture } from '../support/journalDriver';
 
 const ANIMATION_MS = 500;
 
 function getPlateTransform() {
   return Object.assign({}, ...getAnimatedStyle(screen.getByTestId('zoomed-content')).transform);
-}
-
-async function performGesture(testId, events) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime(ANIMATION_MS);
 }
 
 beforeEach(async () => {
@@ -93,9 +88,14 @@ describe('zoom', () => {
     expect(getPlateTransform()).toEqual({ scale: 2, translateX: -100, translateY: -50 });
   });
 
+  test('a double tap zooms to a scale of 2.5', async () => {
+    await performGesture('zoom-double-tap', [{ x: 100, y: 100 }]);
+
+    expect(getPlateTransform().scale).toBe(2.5);
+  });
+
   test('a second double tap resets the transform', async () => {
     await performGesture('zoom-double-tap', [{ x: 100, y: 100 }]);
-    expect(getPlateTransform().scale).toBe(2.5);
 
     await performGesture('zoom-double-tap', [{ x: 20, y: 20 }]);
     expect(getPlateTransform()).toEqual({ scale: 1, translateX: 0, translateY: 0 });

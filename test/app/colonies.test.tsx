@@ -75,7 +75,7 @@ describe('card', () => {
     expect(getFeedIconName()).toBe(expectedIconName);
   });
 
-  test('the feed button loses its check at midnight', async () => {
+  test('the feed button resets its icon at midnight', async () => {
     await launchApp({
       colonies: [colony],
       entries: [createDatedEntry(colony, 0, { type: 'feeding' })],
@@ -92,7 +92,7 @@ describe('card', () => {
     expect(listLabels(/Q1/)).toEqual(['Q1, Lasius niger, Archived']);
   });
 
-  test('a card names the usual diapause season of the hemisphere', async () => {
+  test('shows the usual diapause season of the hemisphere', async () => {
     await launchApp({ colonies: [colony] });
 
     await openTab('Settings');

@@ -44,8 +44,8 @@ describe('header', () => {
   });
 
   test.each([
-    [/Celsius|°C/, /^20–25 °C.+50–70% humidity$/],
-    [/Fahrenheit|°F/, /^68–77 °F.+50–70% humidity$/],
+    ['Celsius', /^20–25 °C.+50–70% humidity$/],
+    ['Fahrenheit', /^68–77 °F.+50–70% humidity$/],
   ])('shows the climate in the unit %s', async (unitLabel, expectedText) => {
     await launchApp({ colonies: [colony] });
     await openTab('Settings');
@@ -104,13 +104,19 @@ describe('stage chip', () => {
     expect(AsyncStorage.setItem).not.toHaveBeenCalled();
   });
 
-  test('a failed write keeps the stage and shows an error', async () => {
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  describe('a failed write', () => {
+    beforeEach(async () => {
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+      await pressControl(/^Mature, /, 'radio');
+    });
 
-    await pressControl(/^Mature, /, 'radio');
+    test('keeps the stage', () => {
+      expect(getControl('Stage, Growing')).toBeVisible();
+    });
 
-    expect(getControl('Stage, Growing')).toBeVisible();
-    expect(getLastAnnouncement()).toMatch(/^Could not save/);
+    test('shows an error', () => {
+      expect(getLastAnnouncement()).toMatch(/^Could not save/);
+    });
   });
 });
 

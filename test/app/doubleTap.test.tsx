@@ -32,7 +32,7 @@ test('the second tap does not reach the screen that the first one opened', async
   expect(screen.getByRole('heading', { name: 'New entry' })).toBeVisible();
 });
 
-test('the second tap does not reach the screen that the first one uncovered', async () => {
+test('the second tap does not reach the screen under the one that the first one closed', async () => {
   await launchApp(records);
   await openColony('Q1');
   await pressControl('Add entry');

@@ -1,21 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 
 import { createColony, createEntry } from '../../dev/recordFactories';
 import {
-  flushUpdates,
   getControl,
   getLastAlert,
   launchApp,
   NOW,
-  openColony,
   openNewEntry,
   pressAlertButton,
+  pressBeforeRender,
   pressControl,
   selectDate,
   typeText,
 } from '../support/appDriver';
+import { launchColonyScreen } from '../support/journalDriver';
 import { readStoredEntries } from '../support/storedRecords';
 
 const colony = createColony({ name: 'Q1' });
@@ -25,9 +25,8 @@ function createFeeding(food, amount, day) {
   return createEntry(colony.id, { type: 'feeding', food, amount, at });
 }
 
-async function openJournal(...entries) {
-  await launchApp({ colonies: [colony], entries });
-  await openColony('Q1');
+function openJournal(...entries) {
+  return launchColonyScreen(colony, entries);
 }
 
 async function typeNewNote() {
@@ -112,8 +111,7 @@ test("pressing Feed on two cards before a render opens a form with the second co
     entries: [createFeeding('Honey', null, 1), otherFeeding],
   });
 
-  act(() => ['Feed Q1', 'Feed Q2'].forEach((name) => fireEvent.press(getControl(name))));
-  await flushUpdates();
+  await pressBeforeRender('Feed Q1', 'Feed Q2');
   await pressControl('Save');
 
   expect(await readStoredEntries(otherColony)).toMatchObject([

@@ -71,7 +71,7 @@ test('selecting a catalog species replaces a synced speciesName', async () => {
 });
 
 test.each(['Edit colony', /^Feeding, /])(
-  'an unchanged save of the form behind %s writes nothing',
+  'an unchanged save of the form opened by %s writes nothing',
   async (controlName) => {
     await pressControl(controlName);
     await applyRemoteChange(({ updateColony }) => updateColony(colony.id, { stage: 'Mature' }));

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { getPhotoFile } from '~/services/files';
 
 import { createColony } from '../../dev/recordFactories';
 import {
@@ -11,6 +13,7 @@ import {
   getLastAnnouncement,
   listLabels,
   pressAlertButton,
+  pressBeforeRender,
   pressControl,
 } from '../support/appDriver';
 import { createDeferred } from '../support/deferred';
@@ -27,8 +30,8 @@ const entries = [
   createDatedEntry(colony, 30, { type: 'photo' }),
 ];
 
-function getPhotoFile({ photoPath }) {
-  return new File(Paths.document, photoPath);
+function getEntryFile({ photoPath }) {
+  return getPhotoFile(photoPath);
 }
 
 async function openGrid() {
@@ -44,7 +47,7 @@ async function openSecondPhoto() {
   return services;
 }
 
-async function swipeToPage(pageIndex) {
+function swipeToPage(pageIndex) {
   fireEvent.scroll(screen.getByTestId('photo-pager'), {
     nativeEvent: {
       contentOffset: { x: pageIndex * VIEWPORT.width, y: 0 },
@@ -52,7 +55,6 @@ async function swipeToPage(pageIndex) {
       layoutMeasurement: VIEWPORT,
     },
   });
-  await flushUpdates();
 }
 
 async function deleteShownEntry() {
@@ -62,7 +64,7 @@ async function deleteShownEntry() {
 }
 
 beforeEach(() => {
-  for (const file of entries.map(getPhotoFile)) {
+  for (const file of entries.map(getEntryFile)) {
     file.create({ intermediates: true });
     file.write(JSON.stringify({ width: 2048, height: 1536, format: 'jpeg' }));
   }
@@ -80,7 +82,7 @@ describe('grid', () => {
   });
 
   test('shows a placeholder for an absent file', async () => {
-    getPhotoFile(entries[0]).delete();
+    getEntryFile(entries[0]).delete();
 
     await openGrid();
 
@@ -95,7 +97,7 @@ describe('viewer', () => {
     await pressControl('View photo');
 
     expect(screen.getByLabelText('First eggs').props.source[0].uri).toBe(
-      getPhotoFile(entries[1]).uri,
+      getEntryFile(entries[1]).uri,
     );
   });
 
@@ -114,16 +116,16 @@ describe('viewer', () => {
   ])('a swipe to page %i shows the date %s', async (pageIndex, expectedDate) => {
     await openSecondPhoto();
 
-    await swipeToPage(pageIndex);
+    swipeToPage(pageIndex);
 
     expect(screen.getByRole('heading', { name: expectedDate })).toBeVisible();
   });
 
   test('a page whose file is absent has no Share button', async () => {
-    getPhotoFile(entries[0]).delete();
+    getEntryFile(entries[0]).delete();
     await openSecondPhoto();
 
-    await swipeToPage(0);
+    swipeToPage(0);
 
     expect(screen.queryByLabelText('Share')).toBeNull();
   });
@@ -159,6 +161,7 @@ describe('zoom', () => {
   test('a double tap beside a panorama keeps it vertically centered', async () => {
     const source = { width: 2048, height: 256 };
     fireEvent(screen.getByLabelText('First eggs'), 'load', { nativeEvent: { source } });
+    // GestureDetector applies new callbacks asynchronously.
     await flushUpdates();
 
     await performGesture('zoom-double-tap', [{ x: 100, y: 20 }]);
@@ -180,31 +183,38 @@ describe('zoom', () => {
 describe('Share', () => {
   test('shares the file of the current page', async () => {
     await openSecondPhoto();
-    await swipeToPage(2);
+    swipeToPage(2);
 
     await pressControl('Share');
 
-    expect(shareAsync.mock.lastCall[0]).toBe(getPhotoFile(entries[2]).uri);
+    expect(shareAsync.mock.lastCall[0]).toBe(getEntryFile(entries[2]).uri);
   });
 
-  test('a second press opens no second share sheet', async () => {
+  test('two presses before a render open one share sheet', async () => {
     await openSecondPhoto();
     shareAsync.mockReturnValue(createDeferred().promise);
 
-    await pressControl('Share');
-    await pressControl('Share');
+    await pressBeforeRender('Share', 'Share');
 
     expect(shareAsync).toHaveBeenCalledTimes(1);
   });
 
-  test('a failure is shown and logged', async () => {
-    const { logger } = await openSecondPhoto();
-    shareAsync.mockRejectedValue(new Error('no activity'));
+  describe('a failure', () => {
+    let logger;
 
-    await pressControl('Share');
+    beforeEach(async () => {
+      ({ logger } = await openSecondPhoto());
+      shareAsync.mockRejectedValue(new Error('no activity'));
+      await pressControl('Share');
+    });
 
-    expect(getLastAnnouncement()).toBe('Could not share the photo');
-    expect(logger.errors).toMatchObject([{ operation: 'sharePhoto' }]);
+    test('shows an error', () => {
+      expect(getLastAnnouncement()).toBe('Could not share the photo');
+    });
+
+    test('is logged', () => {
+      expect(logger.errors).toMatchObject([{ operation: 'sharePhoto' }]);
+    });
   });
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -9,30 +9,27 @@ import { createColony } from '../../dev/recordFactories';
 import {
   addPhotoEntry,
   flushUpdates,
-  getControl,
-  launchApp,
   NOW,
-  openColony,
   openNewEntry,
   pressAlertButton,
+  pressBeforeRender,
   pressControl,
   selectDate,
 } from '../support/appDriver';
 import { createDeferred } from '../support/deferred';
+import { launchColonyScreen } from '../support/journalDriver';
 import { createPickerResult, listFileUris } from '../support/mockDevice';
 import { readStoredColonies, readStoredEntries } from '../support/storedRecords';
 
 const colony = createColony({ name: 'Q1' });
 
 async function openPhotoForm(services) {
-  await launchApp({ colonies: [colony], services });
-  await openColony('Q1');
+  await launchColonyScreen(colony, [], services);
   await openNewEntry('Photo');
 }
 
 async function openColonyForm() {
-  await launchApp({ colonies: [colony] });
-  await openColony('Q1');
+  await launchColonyScreen(colony);
   await pressControl('Edit colony');
 }
 
@@ -67,16 +64,15 @@ describe('denied permission', () => {
 });
 
 test('two presses of Save during a slow import run one import', async () => {
-  const copy = createDeferred();
+  const pendingImport = createDeferred();
   const importPhoto = jest.fn((...args) =>
-    copy.promise.then(() => devicePhotoService.importPhoto(...args)),
+    pendingImport.promise.then(() => devicePhotoService.importPhoto(...args)),
   );
   await openPhotoForm({ photoService: { ...devicePhotoService, importPhoto } });
   await pressControl('Take photo');
 
-  fireEvent.press(getControl('Save'));
-  await pressControl('Save');
-  copy.resolve();
+  await pressBeforeRender('Save', 'Save');
+  pendingImport.resolve();
   await flushUpdates();
 
   expect(importPhoto).toHaveBeenCalledTimes(1);
@@ -121,7 +117,7 @@ describe('pending pick', () => {
     expect(await readStoredColonies()).toMatchObject([{ coverPhotoPath: expect.any(String) }]);
   });
 
-  test('a waiting Save keeps the form open when the pick fails', async () => {
+  test('a pending Save keeps the form open when the pick fails', async () => {
     await openColonyForm();
     const finishPick = await startSlowPick();
 
@@ -131,7 +127,7 @@ describe('pending pick', () => {
     expect(screen.getByRole('heading', { name: 'Edit colony' })).toBeVisible();
   });
 
-  test('a photo that arrives after the form is discarded leaves no file', async () => {
+  test('a pick that resolves after the form is discarded leaves no file', async () => {
     await openPhotoForm();
     const finishPick = await startSlowPick();
     await pressControl('Back');
@@ -206,8 +202,7 @@ test("a saved form leaves no copy of the picker's original, which has the locati
 });
 
 test('deleting a photo entry removes its file', async () => {
-  await launchApp({ colonies: [colony] });
-  await openColony('Q1');
+  await launchColonyScreen(colony);
   await addPhotoEntry();
 
   await pressControl('Photo, Today');
@@ -218,8 +213,7 @@ test('deleting a photo entry removes its file', async () => {
 });
 
 test('replacing a cover photo removes the old file', async () => {
-  await launchApp({ colonies: [colony] });
-  await openColony('Q1');
+  await launchColonyScreen(colony);
   await setCoverPhoto();
   const [oldUri] = listFileUris(Paths.document);
 

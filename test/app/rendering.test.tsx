@@ -53,7 +53,7 @@ beforeEach(async () => {
   await launchApp({ colonies: [createColony({ name: 'Q1' }), createColony({ name: 'Q2' })] });
 });
 
-test('starring a species renders one row', async () => {
+test('toggling a favorite renders one row', async () => {
   await openTab('Catalog');
 
   const renderedIds = await recordRenders(() => pressControl('Favorite Anochetus risii'));

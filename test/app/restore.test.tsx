@@ -66,7 +66,7 @@ test('"Try again" finishes a stopped restore', async () => {
   expect(screen.queryByText(/^Restor/)).toBeNull();
 });
 
-test('each photo shows as it arrives, before the restore ends', async () => {
+test('each photo shows once it is downloaded, before the restore ends', async () => {
   await completeRequests(3);
   await openColony('Q1');
 

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createColony, createEntry } from '../../dev/recordFactories';
 import {
-  flushUpdates,
   getControl,
   getLastAlert,
   launchApp,
+  pressBeforeRender,
   pressControl,
   selectDate,
   typeText,
@@ -75,9 +75,11 @@ test('"Log a round" is hidden with one active colony', async () => {
 });
 
 test('a repeat round of 25 colonies takes two presses, also after a restart', async () => {
-  const shelf = Array.from({ length: 26 }, (_, index) => createColony({ name: `Q${index}` }));
-  const feedings = shelf.map(({ id }) => createEntry(id, { type: 'feeding' }));
-  await launchApp({ colonies: shelf, entries: feedings });
+  const activeColonies = Array.from({ length: 26 }, (_, index) =>
+    createColony({ name: `Q${index}` }),
+  );
+  const feedings = activeColonies.map(({ id }) => createEntry(id, { type: 'feeding' }));
+  await launchApp({ colonies: activeColonies, entries: feedings });
   await pressControl('Log a round');
   await pressControl('Both', 'radio');
   await pressControl(/^Q0,/, 'checkbox');
@@ -88,7 +90,7 @@ test('a repeat round of 25 colonies takes two presses, also after a restart', as
   await pressControl('Log a round');
   await pressControl('Save for 25 colonies');
 
-  const journals = await Promise.all(shelf.map(readStoredEntries));
+  const journals = await Promise.all(activeColonies.map(readStoredEntries));
   expect(journals.map(({ length }) => length)).toEqual([1, ...Array(25).fill(5)]);
 });
 
@@ -207,10 +209,8 @@ test('"Select all" adds no skipped feeding', async () => {
 
 test('two presses of Save before a render save one round', async () => {
   await openRound('Both');
-  const saveButton = getControl('Save for 5 colonies');
 
-  act(() => [saveButton, saveButton].forEach((button) => fireEvent.press(button)));
-  await flushUpdates();
+  await pressBeforeRender('Save for 5 colonies', 'Save for 5 colonies');
 
   expect(await readAddedEntries()).toEqual(FULL_ROUND);
 });
@@ -257,7 +257,7 @@ describe('after failed writes', () => {
     shouldFailWrite = () => false;
   });
 
-  test('a notice names the colonies that were not saved', () => {
+  test('a notice lists the colonies that were not saved', () => {
     expect(screen.getByText('Not saved for Amber, Granary')).toBeVisible();
   });
 

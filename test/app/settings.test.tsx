@@ -23,29 +23,34 @@ async function openSettings(services) {
 }
 
 describe('display', () => {
-  test('Dark applies at once, status bar included', async () => {
-    await openSettings();
+  describe('Dark', () => {
+    beforeEach(async () => {
+      await openSettings();
+      await pressControl('Dark', 'radio');
+    });
 
-    await pressControl('Dark', 'radio');
+    test('applies without a restart', () => {
+      expect(screen.getByText('Appearance')).toHaveStyle({ color: PALETTES.dark.text });
+    });
 
-    expect(screen.getByText('Appearance')).toHaveStyle({ color: PALETTES.dark.text });
-    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+    test('sets light status bar icons', () => {
+      expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+    });
+
+    test('persists across a restart', async () => {
+      await launchApp();
+
+      expect(screen.getByText('No colonies yet')).toHaveStyle({ color: PALETTES.dark.text });
+    });
   });
 
-  test('Dark survives a restart', async () => {
-    await openSettings();
-    await pressControl('Dark', 'radio');
+  test.each([
+    [{ regionCode: 'US', temperatureUnit: 'fahrenheit' }, 'Fahrenheit'],
+    [{ regionCode: 'AU', temperatureUnit: 'celsius' }, 'South'],
+  ])('the locale %j defaults to %s', async (locale, expectedOption) => {
+    await openSettings({ locale });
 
-    await launchApp();
-
-    expect(screen.getByText('No colonies yet')).toHaveStyle({ color: PALETTES.dark.text });
-  });
-
-  test('a phone in the US starts with Fahrenheit and the northern hemisphere', async () => {
-    await openSettings();
-
-    expect(getControl('Fahrenheit', 'radio')).toBeChecked();
-    expect(getControl('North', 'radio')).toBeChecked();
+    expect(getControl(expectedOption, 'radio')).toBeChecked();
   });
 
   test('a sheet uses the selected temperature unit', async () => {
@@ -69,19 +74,27 @@ describe('tip jar', () => {
     ]);
   });
 
-  test.each([
+  describe.each([
     ['ok', 'Thank you for supporting Nanitic!', ['tip_purchased']],
     ['cancelled', 'Tip cancelled', []],
     ['failed', 'The tip did not go through', []],
     ['pending', 'Your tip is awaiting approval', []],
-  ])('the result "%s" shows "%s"', async (result, expectedMessage, expectedEvents) => {
-    const { tipStore, analytics } = await openSettings();
-    tipStore.purchaseResult = result;
+  ])('the result "%s"', (result, expectedMessage, expectedEvents) => {
+    let services;
 
-    await pressControl('Small tip, $0.99');
+    beforeEach(async () => {
+      services = await openSettings();
+      services.tipStore.purchaseResult = result;
+      await pressControl('Small tip, $0.99');
+    });
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(analytics.events).toEqual(expectedEvents);
+    test(`shows "${expectedMessage}"`, () => {
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    test(`tracks ${JSON.stringify(expectedEvents)}`, () => {
+      expect(services.analytics.events).toEqual(expectedEvents);
+    });
   });
 
   test('a failure to load the prices offers a retry', async () => {
@@ -110,7 +123,7 @@ describe('tip jar', () => {
   });
 });
 
-test('About says that the content is model-written', async () => {
+test('About labels the content as model-written', async () => {
   await openSettings();
 
   await pressControl('About Nanitic');

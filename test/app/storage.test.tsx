@@ -56,13 +56,19 @@ test('"Try again" loads the values whose read failed', async () => {
   expect(screen.queryByText(LOAD_FAILURE_TITLE)).toBeNull();
 });
 
-test('an unreadable colony list is not shown as an empty one', async () => {
-  await AsyncStorage.setItem('colonies', NEWER_FORMAT_VALUE);
+describe('with a colony list in a newer format', () => {
+  beforeEach(async () => {
+    await AsyncStorage.setItem('colonies', NEWER_FORMAT_VALUE);
+    await launchApp();
+  });
 
-  await launchApp();
+  test('the empty state is hidden', () => {
+    expect(screen.queryByText('No colonies yet')).toBeNull();
+  });
 
-  expect(screen.queryByText('No colonies yet')).toBeNull();
-  expect(getControl('Add colony')).toBeDisabled();
+  test('"Add colony" is disabled', () => {
+    expect(getControl('Add colony')).toBeDisabled();
+  });
 });
 
 describe('with a truncated colony list', () => {

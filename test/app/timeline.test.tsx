@@ -116,7 +116,7 @@ describe('filter', () => {
     expect(getControl('Count, 5 workers, Today')).toBeVisible();
   });
 
-  test('stays when it shows the saved entry', async () => {
+  test('persists when it matches the saved entry', async () => {
     await pressControl('Count', 'radio');
 
     await addCountEntry('5', NOW);

@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
 import {
-  flushUpdates,
   getControl,
   launchApp,
   openSpeciesSheet,
@@ -37,7 +36,6 @@ test('toasts stay above a bottom bar that large text has made 180 pt tall', asyn
   await openColonyForm();
 
   fireEvent(getControl('Save'), 'layout', { nativeEvent: { layout: { width: 320, height: 180 } } });
-  await flushUpdates();
 
   expect(screen.getByTestId('toast-viewport')).toHaveStyle({ bottom: 180 });
 });

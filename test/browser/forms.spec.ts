@@ -6,7 +6,7 @@ import { fillField, pressControl } from '../../scripts/preview/actions';
 // The smallest phone, 320 × 568, without its status bar.
 const viewport = { width: 320, height: 548 };
 
-test('"Add your first colony" is above the fold', async ({ openApp }) => {
+test('"Add your first colony" is inside the initial viewport', async ({ openApp }) => {
   const page = await openApp({ viewport });
 
   await expect(page.getByRole('button', { name: 'Add your first colony' })).toBeInViewport({
@@ -14,7 +14,7 @@ test('"Add your first colony" is above the fold', async ({ openApp }) => {
   });
 });
 
-test('Save brings the error of an offscreen field into view', async ({ openApp }) => {
+test('Save scrolls the error of an offscreen field into view', async ({ openApp }) => {
   const page = await openApp({ viewport });
   await pressControl(page, 'Add colony');
   await page.getByRole('button', { name: 'Choose photo' }).scrollIntoViewIfNeeded();

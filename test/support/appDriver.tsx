@@ -79,7 +79,9 @@ export async function launchApp({ colonies, entries = [], services: serviceOverr
 export function getControl(name, role = 'button') {
   // The `name` option of getByRole also matches the text of descendants.
   const controls = screen.getAllByLabelText(name).filter(({ props }) => props.role === role);
-  expect(controls.length).toBe(1);
+  if (controls.length !== 1) {
+    throw new Error(`found ${controls.length} controls for name (${name}) and role (${role})`);
+  }
   return controls[0];
 }
 
@@ -91,6 +93,12 @@ export function listLabels(pattern) {
 export async function pressControl(name, role = 'button') {
   await waitForTapGuard();
   fireEvent.press(getControl(name, role));
+  await flushUpdates();
+}
+
+/** Presses the buttons in one batch, so that no render can disable one in between. */
+export async function pressBeforeRender(...names) {
+  act(() => names.forEach((name) => fireEvent.press(getControl(name))));
   await flushUpdates();
 }
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { getBounds, type Bounds, type Point } from '~/lib/figures/ant/geometry';
+import { getBounds, type Bounds, type PathPoint } from '~/lib/figures/ant/geometry';
 import type { Figure } from '~/lib/figures/figure';
 
 /** The density at which sharp maps one viewBox unit to one pixel. */
@@ -18,7 +18,7 @@ export async function measureVisibleBounds(svg: string, pixelsPerUnit: number): 
     .raw()
     .toBuffer({ resolveWithObject: true });
 
-  const corners: Point[] = [];
+  const corners: PathPoint[] = [];
   for (let y = 0; y < info.height; y += 1) {
     const row = data.subarray(y * info.width, (y + 1) * info.width);
     const left = row.indexOf(OPAQUE_ALPHA);
@@ -28,7 +28,7 @@ export async function measureVisibleBounds(svg: string, pixelsPerUnit: number): 
     }
   }
   if (corners.length === 0) {
-    throw new Error('svg has no visible pixels');
+    throw new Error(`svg (${info.width} × ${info.height} px) has no visible pixels`);
   }
   return getBounds(corners.map(([x, y]) => [x / pixelsPerUnit, y / pixelsPerUnit]));
 }

@@ -6,7 +6,12 @@ import { createSyncEngine } from '~/sync/syncEngine';
 import { FakeCloudAccount } from '../../dev/fakes/FakeCloudAccount';
 import { FakeCloudKit } from '../../dev/fakes/FakeCloudKit';
 import { createMemoryServices } from '../../dev/fakes/memoryServices';
-import { createSequentialId } from '../../dev/recordFactories';
+import {
+  buildStoredValues,
+  createColony,
+  createEntry,
+  createSequentialId,
+} from '../../dev/recordFactories';
 
 const COLONY_INPUT = {
   name: 'Q1',
@@ -132,4 +137,20 @@ export async function syncInOrder(...devices) {
 
 export function listCloudIds(account, prefix) {
   return [...account.items.keys()].filter((id) => id.startsWith(prefix));
+}
+
+export function launchWithEntries(account, entryCount, entryFields) {
+  const colonies = Array.from({ length: 10 }, () => createColony());
+  const entries = Array.from({ length: entryCount }, (_, index) =>
+    createEntry(colonies[index % colonies.length].id, entryFields),
+  );
+  return SimulatedDevice.launch(account, buildStoredValues(colonies, entries));
+}
+
+/** A device with empty storage and 1 s of latency, whose account holds 5,000 entries. */
+export async function launchForRestore(account) {
+  await (await launchWithEntries(account, 5000)).runSync();
+  const device = await SimulatedDevice.launch(account);
+  device.cloudKit.latencyMs = 1000;
+  return device;
 }

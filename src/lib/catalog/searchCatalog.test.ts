@@ -65,7 +65,7 @@ test('every scientific and common name ranks its own species first', () => {
   expect(misrankedNames).toEqual([]);
 });
 
-test('a match through a synonym names the synonym', () => {
+test('a synonym match sets matchedSynonym', () => {
   expect(searchCatalog('Camponotus gigas').matches[0]).toMatchObject({
     species: { id: 'dinomyrmex-gigas' },
     matchedSynonym: 'Camponotus gigas',

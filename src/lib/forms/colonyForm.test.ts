@@ -4,9 +4,12 @@ function parseColony(values) {
   return colonyFormSchema.safeParse({ ...createColonyFormValues(null), name: 'Q1', ...values });
 }
 
-test.each(['é', 'e\u0301', '🐜', '👩🏽‍🔬'])('a name of 40 × "%s" is kept whole', (character) => {
-  expect(parseColony({ name: character.repeat(40) }).data.name).toBe(character.repeat(40));
-});
+test.each(['é', 'e\u0301', '🐜', '👩🏽‍🔬'])(
+  'a name of 40 × "%s" is accepted unchanged',
+  (character) => {
+    expect(parseColony({ name: character.repeat(40) }).data.name).toBe(character.repeat(40));
+  },
+);
 
 test.each([
   ['spaces', '   '],

@@ -47,7 +47,7 @@ test.each([
   ['1e3', 'Enter a whole number, 0 or more'],
   ['1000001', 'Enter at most 1,000,000'],
   ['', 'Count workers or brood'],
-])('the count "%s" gets the message "%s"', (workers, expectedMessage) => {
+])('the count "%s" is rejected with "%s"', (workers, expectedMessage) => {
   expect(parseEntry('count', { workers }).errors).toEqual({ workers: [expectedMessage] });
 });
 

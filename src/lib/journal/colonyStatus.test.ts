@@ -74,7 +74,7 @@ describe('at Founding', () => {
     ['a counted worker', 'lasius-niger', [{ type: 'count', workers: 1 }], '1 worker · Not fed yet'],
     ['a feeding', 'lasius-niger', [{ type: 'feeding' }], 'Fed today'],
     ['a semi-claustral queen', 'harpegnathos-venator', [], 'Not fed yet'],
-    ['a claustral queen whose sheet says to feed', 'dinomyrmex-gigas', [], 'Not fed yet'],
+    ['a claustral queen with isFedWhileFounding', 'dinomyrmex-gigas', [], 'Not fed yet'],
     [
       'a count of brood alone',
       'lasius-niger',

@@ -53,7 +53,7 @@ test('a feeding dated in the future is not the last food', () => {
 test.each([
   ['with', [pastFeeding]],
   ['without', []],
-])('a colony %s a last food gets the given food and no amount', (_, journal) => {
+])('a colony %s a last food gets choices.food and no amount', (_, journal) => {
   expect(planColony(colony, journal, { food: 'Seeds' }).feeding).toEqual({
     food: 'Seeds',
     amount: null,
@@ -68,7 +68,7 @@ test('an excluded colony gets no entry', () => {
   expect(planColony(colony, [pastFeeding], { excludedColonyIds: [colony.id] }).inputs).toEqual([]);
 });
 
-test('a given food does not feed a queen who needs none', () => {
+test('choices.food does not override skipReason needsNoFood', () => {
   expect(planColony(foundingColony, [], { food: 'Seeds' }).feeding).toBeNull();
 });
 

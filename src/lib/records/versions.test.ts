@@ -8,7 +8,7 @@ test('createVersion supersedes a version from the future by 1 ms', () => {
   expect(updatedAt).toBe('2999-01-01T00:00:00.001Z');
 });
 
-test('merging gives one result in either order, also for equal timestamps', () => {
+test('mergeByVersion is commutative, also for equal timestamps', () => {
   const record = fc.record({
     updatedAt: fc.constantFrom('2026-01-01T00:00:00.000Z', '2026-01-02T00:00:00.000Z'),
     revision: fc.string(),

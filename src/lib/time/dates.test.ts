@@ -52,13 +52,13 @@ test.each([
   ['2026-06-01', 'Founded 44 days ago'],
   ['2025-06-01', 'Founded 13 months ago'],
   ['2023-07-15', 'Founded 3 years ago'],
-])('formatColonyAge gives, for %s on 2026-07-15, "%s"', (foundedOn, expectedText) => {
+])('formatColonyAge(%s) on 2026-07-15 returns "%s"', (foundedOn, expectedText) => {
   expect(formatColonyAge(foundedOn, new Date(2026, 6, 15))).toBe(expectedText);
 });
 
 test.each([
   [true, '22:15'],
   [false, '10:15 PM'],
-])('formatClockTime gives, when uses24HourClock is %s, %s', (uses24HourClock, expectedText) => {
+])('formatClockTime with uses24HourClock %s returns %s', (uses24HourClock, expectedText) => {
   expect(formatClockTime(new Date(2026, 6, 15, 22, 15), uses24HourClock)).toBe(expectedText);
 });

@@ -22,7 +22,7 @@ test.each([
   [19, 'dusk'],
   [20, 'dusk'],
   [21, 'night'],
-])('getSkyPhase returns, for hour %i, %s', (hour, expectedPhase) => {
+])('getSkyPhase(%i) returns %s', (hour, expectedPhase) => {
   expect(getSkyPhase(hour)).toBe(expectedPhase);
 });
 
@@ -31,6 +31,6 @@ test.each([
   ['BR', 'south'],
   ['DE', 'north'],
   [null, 'north'],
-])('getRegionHemisphere returns, for region %s, %s', (regionCode, expectedHemisphere) => {
+])('getRegionHemisphere(%s) returns %s', (regionCode, expectedHemisphere) => {
   expect(getRegionHemisphere(regionCode)).toBe(expectedHemisphere);
 });

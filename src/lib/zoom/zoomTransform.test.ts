@@ -25,23 +25,26 @@ test.each([
   ['fills the viewport', undefined],
   ['is a panorama', 6],
   ['is a tall strip', 0.1],
-])('no gestures make the margins unequal when the content %s', (_, aspectRatio) => {
-  const bounds = createZoomBounds(VIEWPORT, aspectRatio);
+])(
+  'opposite margins are equal after any gesture sequence when the content %s',
+  (_, aspectRatio) => {
+    const bounds = createZoomBounds(VIEWPORT, aspectRatio);
 
-  fc.assert(
-    fc.property(fc.array(gestureArbitrary), (gestures) => {
-      const { scale, x, y } = gestures.reduce(
-        (transform, { factor, focus, offset }) =>
-          applyZoom(applyPan(transform, offset, bounds), factor, focus, bounds),
-        IDENTITY_TRANSFORM,
-      );
-      const [left, right] = measureMargins(x, scale, VIEWPORT.width, bounds.content.width);
-      const [top, bottom] = measureMargins(y, scale, VIEWPORT.height, bounds.content.height);
-      expect(Math.abs(left - right) + Math.abs(top - bottom)).toBeLessThan(TOLERANCE);
-    }),
-    { seed: 1 },
-  );
-});
+    fc.assert(
+      fc.property(fc.array(gestureArbitrary), (gestures) => {
+        const { scale, x, y } = gestures.reduce(
+          (transform, { factor, focus, offset }) =>
+            applyZoom(applyPan(transform, offset, bounds), factor, focus, bounds),
+          IDENTITY_TRANSFORM,
+        );
+        const [left, right] = measureMargins(x, scale, VIEWPORT.width, bounds.content.width);
+        const [top, bottom] = measureMargins(y, scale, VIEWPORT.height, bounds.content.height);
+        expect(Math.abs(left - right) + Math.abs(top - bottom)).toBeLessThan(TOLERANCE);
+      }),
+      { seed: 1 },
+    );
+  },
+);
 
 test.each([
   [0.2, 1],
