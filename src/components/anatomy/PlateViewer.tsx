@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { RoundButton } from '~/components/ui/RoundButton';
 import { ThemeScope } from '~/components/ui/ThemeScope';
-import { ZoomView } from '~/components/ui/ZoomView';
+import { ZoomButtons, ZoomView } from '~/components/ui/ZoomView';
 import { PLATE_IMAGES } from '~/generated/images';
 import { useZoom } from '~/hooks/useZoom';
 import { t } from '~/i18n';
@@ -28,7 +27,7 @@ export function PlateViewer({
   onSelectPart,
 }: PlateViewerProps): ReactNode {
   const zoom = useZoom(size, size, selectedPart);
-  const { transform, level, zoomIn, zoomOut } = zoom;
+  const { transform } = zoom;
 
   return (
     <View className="overflow-hidden rounded-2xl bg-illustrationBackground">
@@ -64,18 +63,7 @@ export function PlateViewer({
           <AppText variant="secondary" color="onIllustration" className="flex-1">
             {t('anatomy.hint')}
           </AppText>
-          <RoundButton
-            icon="remove"
-            label={t('anatomy.zoomOut')}
-            isDisabled={level === 'min'}
-            onPress={zoomOut}
-          />
-          <RoundButton
-            icon="add"
-            label={t('anatomy.zoomIn')}
-            isDisabled={level === 'max'}
-            onPress={zoomIn}
-          />
+          <ZoomButtons zoom={zoom} />
         </View>
       </ThemeScope>
     </View>

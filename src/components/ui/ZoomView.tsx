@@ -4,6 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Zoom } from '~/hooks/useZoom';
+import { t } from '~/i18n';
+
+import { RoundButton } from './RoundButton';
 
 /** Fills its parent, whose size is the one given to `useZoom`. */
 export function ZoomView({ zoom, children }: { zoom: Zoom; children: ReactNode }): ReactNode {
@@ -24,5 +27,24 @@ export function ZoomView({ zoom, children }: { zoom: Zoom; children: ReactNode }
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+export function ZoomButtons({ zoom }: { zoom: Zoom }): ReactNode {
+  return (
+    <>
+      <RoundButton
+        icon="remove"
+        label={t('common.zoomOut')}
+        isDisabled={zoom.level === 'min'}
+        onPress={zoom.zoomOut}
+      />
+      <RoundButton
+        icon="add"
+        label={t('common.zoomIn')}
+        isDisabled={zoom.level === 'max'}
+        onPress={zoom.zoomIn}
+      />
+    </>
   );
 }

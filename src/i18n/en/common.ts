@@ -9,6 +9,8 @@ export const common = {
   save: 'Save',
   today: 'Today',
   yesterday: 'Yesterday',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
 };
 
 export const tabs = {

@@ -17,8 +17,6 @@ export const anatomy = {
   plateLabel: 'Plate',
   plate: { body: 'Body', head: 'Head', mesosoma: 'Mesosoma', leg: 'Leg', waist: 'Waist' },
   hint: 'Pinch to zoom. Tap a number.',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   marker: 'Part {{number}}, {{name}}',
   parts: 'Parts',
   description: 'What it is',

@@ -1,5 +1,5 @@
 import { SPECIES_LIST } from '~/generated/speciesList';
-import type { Species } from '~/types/species';
+import type { Region, Species } from '~/types/species';
 
 const SPECIES_BY_ID = new Map(SPECIES_LIST.map((species) => [species.id, species]));
 
@@ -12,4 +12,8 @@ export function getSpecies(speciesId: string): Species {
   const species = findSpecies(speciesId);
   if (!species) throw new Error(`speciesId "${speciesId}" is not in the catalog`);
   return species;
+}
+
+export function listNativeRegions({ regions, introducedRegions }: Species): Region[] {
+  return regions.filter((region) => !introducedRegions.includes(region));
 }
