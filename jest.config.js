@@ -43,6 +43,9 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: '<rootDir>/test/support/compileStyles.js',
   maxWorkers: '100%',
+  // V8 keeps the module graphs of finished suites, over 1 GB a worker. Freeing that at exit can take
+  // longer than the 500 ms after which Jest kills the worker, so a large worker is restarted.
+  workerIdleMemoryLimit: '400MB',
   // With a cold cache, a suite's first test also waits for React Native's lazy modules to compile.
   testTimeout: 120_000,
   projects: [
