@@ -11,7 +11,6 @@ import { findMissingTexts } from './modelText';
 import {
   downloadSheetImage,
   fillField,
-  goBack,
   openSpeciesSheet,
   pressControl,
 } from '../../scripts/preview/actions';
@@ -25,6 +24,11 @@ async function openShareScreen(page, species = getSpecies('lasius-niger')) {
   await openSpeciesSheet(page, species.scientificName);
   await pressControl(page, 'Share');
   return page.getByTestId('exported-sheet').first();
+}
+
+/** Unlike `pressControl`, this does not wait for TapGuard, which costs 0.9 s per navigation. */
+function dispatchClick(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().dispatchEvent('click');
 }
 
 /** Runs in the page. The first card is skipped, because its portrait scales with it. */
@@ -47,6 +51,7 @@ test.describe('the whole-sheet layout', () => {
 
   test.beforeAll(async ({ browser }) => {
     page = await openPreview(browser);
+    await pressControl(page, 'Catalog', 'tab');
   });
   test.afterAll(() => page.close());
 
@@ -55,13 +60,17 @@ test.describe('the whole-sheet layout', () => {
       let layout;
 
       test.beforeAll(async () => {
-        const sheet = await openShareScreen(page, species);
+        await fillField(page, 'Search species', species.scientificName);
+        await dispatchClick(page, new RegExp(`^${species.scientificName},`));
+        await dispatchClick(page, 'Share');
+        const sheet = page.getByTestId('exported-sheet');
         layout = {
           text: await sheet.textContent(),
           height: await sheet.evaluate((element) => element.offsetHeight),
           ...(await sheet.getByTestId('sheet-columns').evaluate(measureColumns)),
         };
-        await goBack(page, 2);
+        await dispatchClick(page, 'Back');
+        await dispatchClick(page, 'Back');
       });
 
       test('contains every text of its model', () => {
