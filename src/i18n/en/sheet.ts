@@ -15,8 +15,8 @@ export const sheet = {
   caste: { queen: 'Queen', gamergate: 'Gamergate', worker: 'Worker', male: 'Male' },
   temperature: {
     title: 'Nest temperature',
-    caption: 'in active season',
-    convertedCaption: '{{range}}, active season',
+    caption: 'when active',
+    convertedCaption: '{{range}} when active',
   },
   humidity: {
     title: 'Nest humidity',
@@ -96,7 +96,7 @@ export const sheet = {
       'The {{caste}} is {{queen}}\u00a0mm long, a typical worker {{worker}}\u00a0mm and a male {{male}}\u00a0mm',
   },
   term: {
-    claustral: 'founding sealed in, without food',
+    claustral: 'founding sealed in, usually unfed',
     'semi-claustral': 'founding with trips outside for food',
     'social-parasite': 'an ant that takes over a host colony',
     fission: 'founding by splitting a colony',

@@ -44,7 +44,7 @@ describe('temperature', () => {
   test.each(['image', 'pdf'])('the %s has both units', (medium) => {
     const { temperature, calendar } = buildModel({}, { medium });
 
-    expect(temperature.caption).toBe('75–82 °F, active season');
+    expect(temperature.caption).toBe('75–82 °F when active');
     expect(temperature.scale.tickRows.map((ticks) => ticks[1])).toEqual(['25 °C', '77 °F']);
     expect(calendar.sentence).toContain('5–8 °C (41–46 °F)');
   });
