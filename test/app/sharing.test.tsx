@@ -115,14 +115,20 @@ describe('choices', () => {
     expect(getControl('PDF', 'radio')).toBeChecked();
   });
 
-  test('a choice applies when its write fails', async () => {
-    await openShareScreen();
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('write failed'));
+  describe('a failed write', () => {
+    beforeEach(async () => {
+      await openShareScreen();
+      AsyncStorage.setItem.mockRejectedValueOnce(new Error('write failed'));
+      await pressControl('PDF', 'radio');
+    });
 
-    await pressControl('PDF', 'radio');
+    test('is announced', () => {
+      expect(getLastAnnouncement()).toMatch(/^Could not save/);
+    });
 
-    expect(getLastAnnouncement()).toMatch(/^Could not save/);
-    expect(getControl('PDF', 'radio')).toBeChecked();
+    test('does not revert the choice', () => {
+      expect(getControl('PDF', 'radio')).toBeChecked();
+    });
   });
 
   test('the layout persists across a restart', async () => {

@@ -1,12 +1,12 @@
 // Keys of a SheetModel whose values are not shown as text.
-const HIDDEN_KEYS = ['svg', 'tone', 'glossaryId', 'fileName', 'documentTitle', 'portraitLabel'];
+const NON_TEXT_KEYS = ['svg', 'tone', 'glossaryId', 'fileName', 'documentTitle', 'portraitLabel'];
 
 export const MARKUP_TEXT = `Keep <b>warm</b> & "dry" <script>alert('x')</script> &amp; </div>`;
 
 function listTexts(value) {
   if (typeof value === 'string') return [value];
   return Object.entries(value ?? {}).flatMap(([key, child]) =>
-    HIDDEN_KEYS.includes(key) ? [] : listTexts(child),
+    NON_TEXT_KEYS.includes(key) ? [] : listTexts(child),
   );
 }
 

@@ -118,7 +118,7 @@ test('the maximum text lengths of the schema fit both pages', async () => {
   expect(await measureSpareHeight()).toBeGreaterThanOrEqual(0);
 });
 
-test('the ruled lines lose their heading when no line fits', async () => {
+test('the heading of the ruled lines is omitted when no line fits', async () => {
   const { pageTexts } = await printSpecies(SCHEMA_LIMIT_SPECIES);
 
   expect(pageTexts[1]).not.toContain('Notes');

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RoundButton } from '~/components/ui/RoundButton';
 import { SecondaryText } from '~/components/ui/SecondaryText';
-import { ZoomView } from '~/components/ui/ZoomView';
+import { ZoomButtons, ZoomView } from '~/components/ui/ZoomView';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { useZoom } from '~/hooks/useZoom';
-import { t } from '~/i18n';
 
 const VIEWPORT_FRACTION = 0.95;
 
 interface ZoomablePreviewProps {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   caption: string;
   /** The layout width of `children`, whose height is measured. */
@@ -19,7 +17,7 @@ interface ZoomablePreviewProps {
   children: ReactNode;
 }
 
-/** Scales `children` to fit the available space, from where gestures and buttons zoom in. */
+/** Scales `children` to fit the viewport. Gestures and buttons zoom in from that scale. */
 export function ZoomablePreview({
   label,
   caption,
@@ -60,18 +58,7 @@ export function ZoomablePreview({
       </View>
       <View className="-mr-1 flex-row items-center pl-1">
         <SecondaryText className="flex-1 pr-1">{caption}</SecondaryText>
-        <RoundButton
-          icon="remove"
-          label={t('share.zoomOut')}
-          isDisabled={zoom.level === 'min'}
-          onPress={zoom.zoomOut}
-        />
-        <RoundButton
-          icon="add"
-          label={t('share.zoomIn')}
-          isDisabled={zoom.level === 'max'}
-          onPress={zoom.zoomIn}
-        />
+        <ZoomButtons zoom={zoom} />
       </View>
     </View>
   );

@@ -14,7 +14,7 @@ interface DescribedFigureProps {
   children: ReactNode;
 }
 
-/** A figure above the sentence that says the same, which is also its screen reader label. */
+/** A figure above its text alternative, `sentence`, which is also its accessibility label. */
 function DescribedFigure({ sentence, children }: DescribedFigureProps): ReactNode {
   return (
     <View accessible role="img" aria-label={sentence} className="gap-1">

@@ -9,7 +9,7 @@ import type { SheetModel } from '~/lib/sheet/sheetModel';
 
 import { SheetCard } from './SheetCard';
 
-/** Chips that open definitions; in an image, where nothing can be tapped, short explanations. */
+/** Chips that open definitions, or short explanations outside a DefinitionProvider. */
 export function TermsCard({ title, items }: SheetModel['terms']): ReactNode {
   const showDefinition = use(DefinitionContext);
   return (

@@ -13,7 +13,7 @@ const SNOWFLAKE_ARM = 'M0,0L0,-7.5M-2.2,-6.2L0,-4L2.2,-6.2';
 const SUN_RAY = 'M0,-5.4L0,-7.8';
 const ICON_STROKE_WIDTH = 1.2;
 
-export interface CalendarOptions {
+interface CalendarOptions {
   /** Months 1–12, already shifted to the keeper's hemisphere. */
   diapauseMonths: readonly number[];
   isOptional: boolean;

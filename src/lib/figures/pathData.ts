@@ -1,11 +1,7 @@
 import { roundCoordinate } from '~/lib/figures/figure';
+import type { Point, Size } from '~/types/geometry';
 
-export interface Frame {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+export type Frame = Point & Size;
 
 /** A negative scale mirrors the shape horizontally. Rotation is clockwise. */
 export type Transform = readonly [x: number, y: number, scale?: number, rotationDegrees?: number];

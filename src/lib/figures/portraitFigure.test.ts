@@ -8,8 +8,8 @@ import { buildPortraitFigure, GENERIC_PORTRAIT } from './portraitFigure';
 import { getElementIds, measureMargin } from '../../../test/support/rasterizeFigure';
 
 const SHEET_OPTIONS = { width: 358, height: 190, idPrefix: 'sheet' };
-const ENTRIES = [...SPECIES_LIST, { id: 'unknown', portrait: GENERIC_PORTRAIT }];
-const SHEET_FIGURES = ENTRIES.map(({ id, portrait }) => ({
+const SPECIES_PORTRAITS = [...SPECIES_LIST, { id: 'unknown', portrait: GENERIC_PORTRAIT }];
+const SHEET_FIGURES = SPECIES_PORTRAITS.map(({ id, portrait }) => ({
   id,
   ...buildPortraitFigure(portrait, SHEET_OPTIONS),
 }));
@@ -24,7 +24,7 @@ function findSpeciesIds(predicate: (svg: string) => boolean): string[] {
 
 describe('portraitSchema', () => {
   test('accepts every portrait', () => {
-    const invalidEntries = ENTRIES.filter(
+    const invalidEntries = SPECIES_PORTRAITS.filter(
       ({ portrait }) => !portraitSchema.safeParse(portrait).success,
     );
     expect(invalidEntries.map(({ id }) => id)).toEqual([]);
@@ -40,18 +40,23 @@ describe('buildPortraitFigure', () => {
     [358, 190],
     [300, 220],
     [200, 200],
-  ])('fills a %i×%i frame without touching it, for every species', async (width, height) => {
-    const results = await Promise.all(
-      ENTRIES.map(async ({ id, portrait }) => ({
-        id,
-        margin: await measureMargin(buildPortraitFigure(portrait, { width, height, idPrefix: id })),
-      })),
-    );
-    expect(results.filter(({ margin }) => margin < 4 || margin > 14)).toEqual([]);
-  });
+  ])(
+    'fills a %i×%i frame with a margin of 4 to 14 units, for every species',
+    async (width, height) => {
+      const results = await Promise.all(
+        SPECIES_PORTRAITS.map(async ({ id, portrait }) => ({
+          id,
+          margin: await measureMargin(
+            buildPortraitFigure(portrait, { width, height, idPrefix: id }),
+          ),
+        })),
+      );
+      expect(results.filter(({ margin }) => margin < 4 || margin > 14)).toEqual([]);
+    },
+  );
 
   test('draws each species differently', () => {
-    expect(new Set(SHEET_FIGURES.map(({ svg }) => svg)).size).toBe(ENTRIES.length);
+    expect(new Set(SHEET_FIGURES.map(({ svg }) => svg)).size).toBe(SPECIES_PORTRAITS.length);
   });
 
   test('starts every id with idPrefix', () => {

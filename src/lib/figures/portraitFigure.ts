@@ -5,14 +5,14 @@ import type { PathPoint } from './ant/geometry';
 import { adaptPose, COMPACT_POSE, WALKING_POSE } from './ant/pose';
 import { createFigure, type Figure } from './figure';
 
-export interface PortraitOptions {
+interface PortraitOptions {
   width: number;
   height: number;
   /** Starts every SVG id; it must be unique in the document. */
   idPrefix: string;
 }
 
-/** Stands in for a colony of unknown species. */
+/** The placeholder for a colony of unknown species. */
 export const GENERIC_PORTRAIT: Portrait = {
   build: 1,
   head: { color: '#75685B', shape: 'oval', size: 1, eyeSize: 0.9 },

@@ -87,10 +87,11 @@ describe.each([
         );
       }),
     );
+    // The negated comparison also selects NaN.
     expect(results.flat().filter(({ relativeError }) => !(relativeError <= 0.02))).toEqual([]);
   });
 
-  test('keeps every limb off the frame', async () => {
+  test('has a margin of at least 1 unit', async () => {
     const results = await Promise.all(
       cases.map(async ({ id, figure }) => ({ id, margin: await measureMargin(figure) })),
     );

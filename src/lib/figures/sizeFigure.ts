@@ -80,7 +80,7 @@ function sumValues(values: number[]): number {
 function getLargestScale(specimens: SpecimenDrawing[], width: number): number {
   const heightMm = Math.max(...specimens.map((specimen) => specimen.heightMm));
   const widthsMm = specimens.map(({ widthMm }) => widthMm).sort((first, second) => second - first);
-  // The widest one, two or three ants share what the minimum columns of the others leave.
+  // The widest `index + 1` ants share the width minus MIN_COLUMN_WIDTH for each other ant.
   const columnLimits = widthsMm.map((_, index) => {
     const reservedWidth = (widthsMm.length - index - 1) * MIN_COLUMN_WIDTH;
     return (width - reservedWidth) / sumValues(widthsMm.slice(0, index + 1));

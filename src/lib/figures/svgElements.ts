@@ -1,7 +1,7 @@
 import { roundCoordinate } from './figure';
 
 export type Attributes = Record<string, string | number>;
-/** iOS drops a stop's opacity in a PDF, so a sheet's figures leave it out. */
+/** iOS drops a stop's opacity in a PDF, so a sheet's figures omit it. */
 export type GradientStop = readonly [offset: number, color: string, opacity?: number];
 /** Subpaths are merged into one element, because each element is a native view on a phone. */
 type Subpaths = string | readonly string[];

@@ -115,7 +115,7 @@ test.each([
   expect(buildModel({ activeHours }).activity.sentence).toBe(expectedSentence);
 });
 
-test('a queenless species has a gamergate where others have a queen', () => {
+test('queenNumber queenless labels the queen caste "Gamergate"', () => {
   const { queenLifespan, lifespans, size } = buildModel(getSpecies('diacamma-rugosum'));
 
   expect([queenLifespan.title, lifespans.rows[0].caste, size.casteLabels[0].name]).toEqual([

@@ -1,4 +1,5 @@
 import { t } from '~/i18n';
+import { listNativeRegions } from '~/lib/catalog/catalog';
 import { buildActivityFigure } from '~/lib/figures/activityFigure';
 import { buildCalendarFigure } from '~/lib/figures/calendarFigure';
 import { buildSizeFigure } from '~/lib/figures/sizeFigure';
@@ -19,7 +20,6 @@ import {
   getOtherUnit,
   MONTH_NAMES,
 } from './formatting';
-import { listNativeRegions } from './heading';
 import type { ActivitySection, CalendarSection, SheetOptions, SizeSection } from './sheetModel';
 
 function describeActivity(activeHours: readonly number[]): string {

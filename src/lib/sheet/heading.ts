@@ -1,5 +1,6 @@
 import { t } from '~/i18n';
 import { getDifficultyBadge, getSpeciesWarnings, type SpeciesBadge } from '~/lib/catalog/badges';
+import { listNativeRegions } from '~/lib/catalog/catalog';
 import { prefixFigureIds } from '~/lib/figures/figure';
 import { memoizeByIdentity } from '~/lib/figures/memoizeByIdentity';
 import { buildPortraitFigure } from '~/lib/figures/portraitFigure';
@@ -12,10 +13,6 @@ import type { SheetHeading, SheetOptions } from './sheetModel';
 const getPortraitFigure = memoizeByIdentity(({ portrait }: Species) =>
   buildPortraitFigure(portrait, { width: 350, height: 250, idPrefix: 'portrait' }),
 );
-
-export function listNativeRegions({ regions, introducedRegions }: Species): Region[] {
-  return regions.filter((region) => !introducedRegions.includes(region));
-}
 
 function buildRegionBadges(origin: 'nativeTo' | 'introducedIn', regions: Region[]): SpeciesBadge[] {
   if (regions.length === 0) return [];

@@ -5,7 +5,7 @@ import type { SheetFormat, TemperatureUnit } from '~/types/settings';
 import type { Hemisphere } from '~/types/time';
 
 export interface SheetOptions {
-  /** An exported sheet stands alone: it has both temperature units and explains its terms. */
+  /** An exported sheet has both temperature units and explains its terms. */
   medium: 'screen' | SheetFormat;
   hemisphere: Hemisphere;
   temperatureUnit: TemperatureUnit;

@@ -34,7 +34,7 @@ export const SHEET_TERM_IDS = Object.keys(TERM_PATTERNS) as TermId[];
 // Capture group n + 1 belongs to SHEET_TERM_IDS[n].
 const TERM_REGEX = new RegExp(`\\b(?:(${Object.values(TERM_PATTERNS).join(')|(')}))\\b`, 'gi');
 
-export interface TextRun {
+interface TextRun {
   text: string;
   glossaryId?: TermId;
 }

@@ -14,7 +14,7 @@ import { getFlatPaint, lightenColor } from './paint';
 import { foreshortenLimb, type Pose } from './pose';
 import { mapSurfacePoint, type Sclerite } from './sclerite';
 
-export interface Antenna {
+interface Antenna {
   scape: LimbSegment;
   funiculus: LimbSegment[];
 }

@@ -14,7 +14,7 @@ import { drawGloss, drawSculpture } from './surface';
 import { createWings, drawWings, drawWingScars } from './wings';
 
 /** One ant in ant coordinates. */
-export interface AntDrawing {
+interface AntDrawing {
   markup: string;
   /** From the mandible tips to the gaster tip. */
   bodyBounds: Bounds;

@@ -7,7 +7,7 @@ import { mapSurfacePoint, type Sclerite } from './sclerite';
 import { traceEllipse } from './tracing';
 
 const EYE_COLOR = '#211916';
-/** Shows on a blackish head. */
+/** Contrasts with a head for which `isDarkColor` is true. */
 const PALE_EYE_COLOR = '#52463A';
 const EYE_SHEEN_COLOR = '#9A8C78';
 const OCELLUS_COLOR = '#E3C99A';

@@ -76,4 +76,3 @@ export function createRange(start: number, end: number, count: number): number[]
 
 /** The sign of x on the ant's left and right side. */
 export const SIDES = [-1, 1] as const;
-export type Side = (typeof SIDES)[number];

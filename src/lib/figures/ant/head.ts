@@ -10,7 +10,7 @@ import { traceCurve, traceShape } from './tracing';
 const FRONTAL_LOBE_COLOR = '#B9772F';
 
 // prettier-ignore
-const FEATURES = {
+const HEAD_FEATURES = {
   clypeus: [[-0.56, 0.1], [-0.3, 0.17], [0, 0.22], [0.3, 0.17], [0.56, 0.1]],
   frontalCarina: [[0.12, 0.21], [0.26, 0.33], [0.24, 0.44]],
   ocularFurrow: [[0.1, 0.46], [0.46, 0.5], [0.8, 0.62]],
@@ -38,14 +38,14 @@ function mapFeatures(head: Sclerite, features: PathPoint[][]): PathPoint[][] {
 export function drawHeadFeatures(anatomy: Anatomy, head: Sclerite): string {
   const { shape, color } = anatomy.head;
   if (shape === 'shield') {
-    const lobes = mapFeatures(head, mirrorFeature(FEATURES.frontalLobe));
+    const lobes = mapFeatures(head, mirrorFeature(HEAD_FEATURES.frontalLobe));
     return renderPath(
       lobes.map(traceShape),
       getFlatPaint(mixColors(color, FRONTAL_LOBE_COLOR, 0.6)),
     );
   }
   if (shape === 'truncate') {
-    const plates = mapFeatures(head, [FEATURES.truncation]);
+    const plates = mapFeatures(head, [HEAD_FEATURES.truncation]);
     return renderPath(plates.map(traceShape), getFlatPaint(darkenColor(color, 0.12)));
   }
   const hasLobes = ['bilobed', 'heart', 'pear'].includes(shape);
@@ -54,10 +54,10 @@ export function drawHeadFeatures(anatomy: Anatomy, head: Sclerite): string {
     hasLobes ? head.profile[head.profile.length - 1] : [0, 0.5],
   ];
   const sutures = mapFeatures(head, [
-    FEATURES.clypeus,
+    HEAD_FEATURES.clypeus,
     furrow,
-    ...mirrorFeature(FEATURES.frontalCarina),
-    ...(shape === 'pear' ? mirrorFeature(FEATURES.ocularFurrow) : []),
+    ...mirrorFeature(HEAD_FEATURES.frontalCarina),
+    ...(shape === 'pear' ? mirrorFeature(HEAD_FEATURES.ocularFurrow) : []),
   ]);
   return renderStroke(sutures.map(traceCurve), darkenColor(color, 0.6), 3, 0.6);
 }

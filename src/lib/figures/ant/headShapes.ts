@@ -3,7 +3,7 @@ import type { Portrait } from '~/types/portrait';
 import type { PathPoint } from './geometry';
 import type { ScleriteShape } from './sclerite';
 
-export interface HeadShape extends ScleriteShape {
+interface HeadShape extends ScleriteShape {
   /** Center of the right eye, as a surface point. */
   eye: PathPoint;
   /** Outer end of the right mandible's base, as a fraction of `halfWidth`. */

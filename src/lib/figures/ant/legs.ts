@@ -33,7 +33,7 @@ const LEG_SHAPES = [
 
 const TARSOMERE_FRACTIONS = [0.46, 0.17, 0.13, 0.1, 0.14];
 
-/** Turns a segment of a long leg toward the body axis, which leaves more room for the body. */
+/** Turns a segment of a long leg toward the body axis, which allows a larger scale in the frame. */
 function narrowHeading(heading: number, limbLength: number): number {
   const axisHeading = heading > 90 ? 180 : 0;
   return axisHeading + (heading - axisHeading) / Math.max(1, limbLength) ** 1.6;
@@ -77,7 +77,7 @@ function traceClaws({ tarsus }: Leg): string {
   return tracePolyline([movePoint(end, heading - 38, 13), end, movePoint(end, heading + 38, 13)]);
 }
 
-/** The first bristle lies at the end of the tibia, where it stands for the spur. */
+/** The first bristle lies at the end of the tibia, and represents the tibial spur. */
 function traceBristles({ start, end, radius }: LimbSegment, count: number): string[] {
   const heading = getHeading(start, end);
   return createRange(1, 0.25, count).map((position, index) => {

@@ -1,9 +1,9 @@
 import type { Portrait } from '~/types/portrait';
 
 /** Headings in degrees, from the ant's front toward the side of the limb. */
-export type LegHeadings = [femur: number, tibia: number, tarsus: number];
+type LegHeadings = [femur: number, tibia: number, tarsus: number];
 
-export interface SidePose {
+interface SidePose {
   antenna: [scape: number, funiculus: number];
   legs: [fore: LegHeadings, middle: LegHeadings, hind: LegHeadings];
 }

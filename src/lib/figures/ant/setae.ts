@@ -14,7 +14,7 @@ import { mapSurfacePoint, type Sclerite } from './sclerite';
 import { scatterSurfacePoints } from './surface';
 import { tracePolyline, traceQuadratic } from './tracing';
 
-/** A midtone that shows on a black ant and on the pale background. */
+/** A midtone that contrasts with both a black cuticle and the illustration background. */
 const SETA_COLOR = '#A98B58';
 
 function traceSeta(base: PathPoint, heading: number, length: number, curvature: number): string {

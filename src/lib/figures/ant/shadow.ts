@@ -13,7 +13,7 @@ function projectPoint(point: PathPoint, height: number): PathPoint {
   return translatePoint(point, [height, height * 0.55]);
 }
 
-/** The shadow meets the leg at its tip, which makes the ant stand on the page. */
+/** Each joint is offset by its height, which is 0 at the tip of the tarsus. */
 function traceLegShadow({ femur, tibia, tarsus }: Leg): string {
   return tracePolyline([
     projectPoint(femur.start, BODY_HEIGHT),

@@ -1,6 +1,6 @@
 import { getDistance, type PathPoint } from './geometry';
 
-export type BezierSegment = [
+type BezierSegment = [
   start: PathPoint,
   startHandle: PathPoint,
   endHandle: PathPoint,

@@ -4,7 +4,7 @@ import { DARK_DETAIL_COLOR, lightenColor } from './paint';
 import { mapSurfacePoint, type Sclerite } from './sclerite';
 import { traceCurve, traceShape } from './tracing';
 
-export interface Wing {
+interface Wing {
   outline: PathPoint[];
   veins: PathPoint[][];
   stigmata: PathPoint[][];
@@ -15,7 +15,7 @@ const VEIN_COLOR = '#7A5A34';
 
 // A right wing that points to the rear, in fractions of its length; the leading edge is at +x.
 // prettier-ignore
-const OUTLINE: PathPoint[] = [
+const WING_OUTLINE: PathPoint[] = [
   [0, 0, 'corner'], [0.06, 0.35], [0.08, 0.75], [0, 0.99], [-0.16, 0.9], [-0.22, 0.6], [-0.12, 0.24],
 ];
 // prettier-ignore
@@ -49,7 +49,7 @@ export function createWings(mesosoma: Sclerite): Wing[] {
         );
       }
       return {
-        outline: mapPoints(OUTLINE),
+        outline: mapPoints(WING_OUTLINE),
         veins: veins.map(mapPoints),
         stigmata: stigmata.map(mapPoints),
       };

@@ -8,7 +8,7 @@ import {
 } from '../pathData';
 
 export const ITEM_KINDS = ['brood', 'cocoon', 'seed', 'wing', 'leaf'] as const;
-export type ItemKind = (typeof ITEM_KINDS)[number];
+type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** `frame` is in soil figure units, and all path data is relative to the frame's origin. */
 export interface Chamber {
