@@ -20,7 +20,7 @@ export function html(strings: TemplateStringsArray, ...values: MarkupValue[]): M
   return { html: strings.map((part, index) => part + serializeValue(values[index])).join('') };
 }
 
-/** For figures and style sheets, which the app generates and which contain no species or user text. */
+/** For generated figures and style sheets, which contain no species or user text. */
 export function trustMarkup(markup: string): Markup {
   return { html: markup };
 }
