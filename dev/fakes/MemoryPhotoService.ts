@@ -14,6 +14,8 @@ export class MemoryPhotoService implements PhotoService {
 
   async discardPickedPhoto(): Promise<void> {}
 
+  async clearPickerCache(): Promise<void> {}
+
   async importPhoto(uri: string, path: string): Promise<void> {
     this.urisByPath.set(path, uri);
   }

@@ -30,12 +30,15 @@ interface LaunchResult {
 /** Removes and returns the stored draft, with the photo that was taken in the meantime. */
 async function consumeFormDraft(
   repository: Repository,
-  services: Services,
+  { photoService }: Services,
 ): Promise<FormDraft | null> {
   const draft = await repository.readFormDraft();
-  if (draft === null) return null;
+  if (draft === null) {
+    // A killed process can leave picked files, and only a draft references one.
+    await photoService.clearPickerCache();
+    return null;
+  }
   await repository.removeFormDraft();
-  const { photoService } = services;
   const uri = await photoService.getPendingPhoto();
   if (uri === null) return draft;
   const { draftValues } = draft.params;

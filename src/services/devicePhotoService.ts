@@ -47,6 +47,10 @@ export const devicePhotoService: PhotoService = {
     if (uri.startsWith(Paths.cache.uri)) removeIfExists(new File(uri));
   },
 
+  async clearPickerCache() {
+    removeIfExists(new Directory(Paths.cache, 'ImagePicker'));
+  },
+
   async removePhoto(path) {
     removeIfExists(getPreviewFile(path));
     removeIfExists(getPhotoFile(path));

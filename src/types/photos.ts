@@ -19,6 +19,8 @@ export interface PhotoService {
   /** The URI of a photo that was picked while Android had destroyed the activity. */
   getPendingPhoto(): Promise<string | null>;
   discardPickedPhoto(uri: string): Promise<void>;
+  /** Removes every temporary file of the picker. These files still have their EXIF data. */
+  clearPickerCache(): Promise<void>;
   /** Re-encodes the picked file and writes the result to `path`. */
   importPhoto(uri: string, path: string): Promise<void>;
   /** The URI of the original, or else of its preview. Null while this device has neither. */

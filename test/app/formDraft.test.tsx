@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { createColony } from '../../dev/recordFactories';
@@ -167,5 +167,29 @@ describe('a format 1 draft', () => {
     await saveFormat1Draft({ name: 'EntryForm', params: { colonyId: colony.id, draftValues } });
 
     expect(await readStoredEntries(colony)).toMatchObject([fields]);
+  });
+});
+
+describe("a file in the picker's cache", () => {
+  let file;
+
+  beforeEach(async () => {
+    await openEntryForm('Note');
+    file = new File(Paths.cache, 'ImagePicker', 'original.jpg');
+    file.create({ intermediates: true });
+  });
+
+  test('is removed by a launch without a draft', async () => {
+    await launchApp();
+
+    expect(file.exists).toBe(false);
+  });
+
+  test('is kept by a launch with a draft', async () => {
+    await typeText('Note text', 'Eggs');
+
+    await restartFromBackground();
+
+    expect(file.exists).toBe(true);
   });
 });

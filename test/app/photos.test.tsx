@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
@@ -220,4 +221,15 @@ test('replacing a cover photo removes the old file', async () => {
   await setCoverPhoto();
 
   expect(listFileUris(Paths.document)).toEqual([expect.not.stringContaining(oldUri)]);
+});
+
+test('the viewer downscales a picked original', async () => {
+  await launchColonyScreen(colony, []);
+  await openNewEntry('Photo');
+  await pressControl('Take photo');
+
+  await pressControl(/^View photo/);
+
+  const image = within(screen.getByTestId('photo-pager')).UNSAFE_getByType(Image);
+  expect(image.props.allowDownscaling).toBe(true);
 });

@@ -29,7 +29,8 @@ function PhotoPage({ photo, onLoad }: PhotoPageProps): ReactNode {
       accessibilityLabel={photo.caption ?? t('journal.type.photo')}
       contentFit="contain"
       cachePolicy="none"
-      allowDownscaling={false}
+      // A picked original can exceed Android's bitmap size limit. A stored photo is already resized.
+      allowDownscaling={photo.kind === 'picked'}
       style={{ flex: 1 }}
       onLoad={({ source }) => onLoad(source.width / source.height)}
     />
