@@ -28,8 +28,9 @@ export function showToast(type: ToastType, message: string, action?: ToastAction
   announceMessage(message);
 }
 
-export function hideErrorToast(): void {
-  if (lastToastType === 'error') Toast.hide();
+/** Hides the current toast if it is of `type`. */
+export function hideToast(type: ToastType): void {
+  if (lastToastType === type) Toast.hide();
 }
 
 export function describeSaveError(error: unknown): string {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EVENT_STYLES } from '~/components/journal/eventStyles';
+import { TouchTarget } from '~/components/ui/TouchTarget';
 
 import { createColony, createEntry } from '../../dev/recordFactories';
 import {
@@ -100,6 +101,14 @@ describe('filter', () => {
     await pressControl('Note', 'radio');
 
     expect(listLabels(ROW_LABEL_PATTERN)).toEqual(['Note, Eggs, Jul 13']);
+  });
+
+  test('a sticky chip retains a press at any scroll distance from its layout position', async () => {
+    await launchColonyScreen(colony, []);
+
+    const chip = screen.UNSAFE_getAllByType(TouchTarget).find(({ props }) => props.label === 'All');
+
+    expect(chip.children[0].props.pressRetentionOffset.bottom).toBeGreaterThan(1_000_000);
   });
 
   test('a type without entries has its own empty state', async () => {

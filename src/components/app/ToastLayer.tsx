@@ -33,7 +33,13 @@ function ToastButton({ label, onPress }: ToastAction): ReactNode {
   }
 
   return (
-    <TouchTarget label={label} onPress={runAction} className="-mr-2 justify-center py-2">
+    <TouchTarget
+      label={label}
+      // The toast's pan responder would otherwise capture a touch that moves more than 2 pt.
+      cancelable={false}
+      onPress={runAction}
+      className="-mr-2 justify-center py-2"
+    >
       <View className="rounded-3xl bg-surface px-3.5 py-2">
         <AppText variant="secondaryLabel" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}

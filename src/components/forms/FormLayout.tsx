@@ -1,4 +1,4 @@
-import { createContext, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -12,6 +12,7 @@ import { BottomBar } from '~/components/ui/BottomBar';
 import { Button } from '~/components/ui/Button';
 import { useLayoutSize } from '~/hooks/useLayoutSize';
 import { t } from '~/i18n';
+import { hideToast } from '~/services/feedback';
 
 /** Keeps a field's error message visible under the focused field. */
 const ERROR_MESSAGE_CLEARANCE = 48;
@@ -40,6 +41,9 @@ export function FormLayout({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+
+  // The confirmation of a previous save, and its Undo, would appear to belong to this form.
+  useEffect(() => hideToast('success'), []);
 
   function scrollToView(view: View | null): void {
     if (!contentRef.current) return;

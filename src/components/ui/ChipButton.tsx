@@ -10,7 +10,7 @@ import { TouchTarget, type TouchTargetProps } from './TouchTarget';
 
 interface ChipButtonProps extends Pick<
   TouchTargetProps,
-  'label' | 'onPress' | 'role' | 'isSelected'
+  'label' | 'onPress' | 'role' | 'isSelected' | 'pressRetentionOffset'
 > {
   /** The visible text, where it differs from `label`. */
   text?: string;

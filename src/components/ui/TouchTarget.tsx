@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 
-import { hideErrorToast } from '~/services/feedback';
+import { hideToast } from '~/services/feedback';
 import { MIN_TOUCH_TARGET } from '~/theme/layout';
 
-export interface TouchTargetProps {
+export interface TouchTargetProps extends Pick<
+  PressableProps,
+  'cancelable' | 'pressRetentionOffset'
+> {
   /** The accessibility label. */
   label: string;
   onPress(): void;
@@ -32,17 +35,19 @@ export function TouchTarget({
   className = '',
   style,
   children,
+  ...pressableProps
 }: TouchTargetProps): ReactNode {
   const isCheckable = role === 'radio' || role === 'checkbox';
 
   function handlePress(): void {
     // Every retry starts with a press, which makes the previous attempt's error stale.
-    hideErrorToast();
+    hideToast('error');
     onPress();
   }
 
   return (
     <Pressable
+      {...pressableProps}
       role={role}
       aria-label={label}
       aria-checked={isCheckable ? isSelected : undefined}
