@@ -15,8 +15,19 @@ export interface FormExit {
   closeForm(navigate?: () => void): void;
 }
 
-/** Confirms back navigation if `hasChanges`. `onClose` follows a discard or a write. */
-export function useFormExit(hasChanges: boolean, onClose?: () => void): FormExit {
+interface FormExitOptions {
+  /** Replaces the confirmation's default text, which says that nothing is saved. */
+  discardPrompt?: { title: string; message: string; confirmLabel: string };
+  onDiscard?(): void;
+  /** Follows a discard or a write. */
+  onClose?(): void;
+}
+
+/** Confirms back navigation if `hasChanges`. */
+export function useFormExit(
+  hasChanges: boolean,
+  { discardPrompt, onDiscard, onClose }: FormExitOptions = {},
+): FormExit {
   const { dialogService } = useServices();
   const navigation = useNavigation();
   const { isRunning: isWriting, runTask: runWrite } = useExclusiveTask();
@@ -30,8 +41,10 @@ export function useFormExit(hasChanges: boolean, onClose?: () => void): FormExit
       message: t('forms.discardDetail'),
       confirmLabel: t('forms.discard'),
       cancelLabel: t('forms.keepEditing'),
+      ...discardPrompt,
     });
     if (!isConfirmed) return;
+    onDiscard?.();
     onClose?.();
     navigation.dispatch(data.action);
   });

@@ -62,9 +62,11 @@ export function useRecordForm<Values extends { photo: PhotoSelection | null }, I
     { draftValues: values, initialValues },
     isPicking || (hasEdits && !isAppActive),
   );
-  const formExit = useFormExit(hasEdits || isPicking, () => {
-    removeDraft();
-    void photoPicker.releaseFiles();
+  const formExit = useFormExit(hasEdits || isPicking, {
+    onClose() {
+      removeDraft();
+      void photoPicker.releaseFiles();
+    },
   });
 
   const submitForm: RecordForm<Values, Input>['submitForm'] = (save) =>

@@ -15,9 +15,15 @@ interface RoundSaving extends RoundResult {
   journals: JournalState['journals'];
   /** Resolves to true, and shows the confirmation, once every entry is saved. */
   saveEntries(entries: RoundEntry[]): Promise<boolean>;
+  /** Shows the confirmation for the `savedEntries` of a failed attempt. */
+  confirmPartialSave(): void;
 }
 
-function showConfirmation(repository: Repository, savedEntries: SavedRoundEntry[]): void {
+function showConfirmation(
+  repository: Repository,
+  savedEntries: SavedRoundEntry[],
+  message: string,
+): void {
   function undoEntries(): void {
     undoRound(repository, savedEntries).then(
       () => showToast('info', t('round.undone')),
@@ -29,7 +35,6 @@ function showConfirmation(repository: Repository, savedEntries: SavedRoundEntry[
     );
   }
 
-  const message = t('round.saved', { count: listColonyIds(savedEntries).length });
   showToast('success', message, { label: t('round.undo'), onPress: undoEntries });
 }
 
@@ -40,6 +45,11 @@ export function useRoundSaving(): RoundSaving {
   const [frozenJournals, setFrozenJournals] = useState<JournalState['journals']>();
   const journals = useJournalStore((state) => frozenJournals ?? state.journals);
 
+  function finishRound({ savedEntries }: RoundResult, message: string): void {
+    savedEntries.forEach(() => analytics.track('entry_created'));
+    showConfirmation(repository, savedEntries, message);
+  }
+
   async function saveEntries(entries: RoundEntry[]): Promise<boolean> {
     setFrozenJournals(journals);
     const newResult = await saveRound(repository, createId, entries, result.savedEntries);
@@ -47,10 +57,15 @@ export function useRoundSaving(): RoundSaving {
       setResult(newResult);
       return false;
     }
-    newResult.savedEntries.forEach(() => analytics.track('entry_created'));
-    showConfirmation(repository, newResult.savedEntries);
+    const count = listColonyIds(newResult.savedEntries).length;
+    finishRound(newResult, t('round.saved', { count }));
     return true;
   }
 
-  return { ...result, journals, saveEntries };
+  return {
+    ...result,
+    journals,
+    saveEntries,
+    confirmPartialSave: () => finishRound(result, t('round.partlySaved')),
+  };
 }

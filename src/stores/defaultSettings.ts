@@ -10,7 +10,7 @@ export function getDefaultSettings({ regionCode, temperatureUnit }: DeviceLocale
     imageLayout: 'whole',
     shareNote: '',
     roundCare: 'feeding',
-    roundExcludedColonyIds: [],
+    roundExcludedColonyIds: {},
     lastBackupAt: null,
   };
 }

@@ -21,8 +21,8 @@ export interface Settings {
   /** The optional note on every shared care sheet. */
   shareNote: string;
   roundCare: RoundCare;
-  /** The colonies that the user deselected in a round. */
-  roundExcludedColonyIds: string[];
+  /** The colonies that the user deselected in a round, by its care. */
+  roundExcludedColonyIds: Partial<Record<RoundCare, string[]>>;
   lastBackupAt: string | null;
 }
 

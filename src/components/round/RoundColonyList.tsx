@@ -11,12 +11,13 @@ import { t } from '~/i18n';
 import type { RoundFormValues } from '~/lib/forms/roundForm';
 import type { ColonyPlan } from '~/lib/journal/round';
 import { reportSaveError } from '~/services/feedback';
+import type { RoundCare } from '~/types/settings';
 
 import { RoundColonyRow } from './RoundColonyRow';
 
 interface RoundColonyListProps {
   plans: ColonyPlan[];
-  hasWatering: boolean;
+  care: RoundCare;
   isBackdated: boolean;
 }
 
@@ -27,22 +28,23 @@ function setMembership(ids: string[], plans: ColonyPlan[], isMember: boolean): s
   return isMember ? [...otherIds, ...changedIds] : otherIds;
 }
 
-export function RoundColonyList({
-  plans,
-  hasWatering,
-  isBackdated,
-}: RoundColonyListProps): ReactNode {
+export function RoundColonyList({ plans, care, isBackdated }: RoundColonyListProps): ReactNode {
   const { getValues, setValue } = useFormContext<RoundFormValues>();
   const { updateSettings } = useRepository();
+  const hasWatering = care !== 'feeding';
   // "Select all" must not add a feeding that the round skips.
-  const selectablePlans = plans.filter(({ skipReason }) => hasWatering || skipReason === null);
+  const selectablePlans = plans.filter(
+    ({ isFounded, skipReason }) => isFounded && (hasWatering || skipReason === null),
+  );
   const areAllSelected = selectablePlans.every(({ isSelected }) => isSelected);
   const toggleAllLabel = t(areAllSelected ? 'round.selectNone' : 'round.selectAll');
 
   function setExcluded(changedPlans: ColonyPlan[], isExcluded: boolean): void {
-    const ids = setMembership(getValues('excludedColonyIds'), changedPlans, isExcluded);
-    setValue('excludedColonyIds', ids);
-    updateSettings({ roundExcludedColonyIds: ids }).catch(reportSaveError);
+    const previousIdsByCare = getValues('excludedColonyIds');
+    const ids = setMembership(previousIdsByCare[care] ?? [], changedPlans, isExcluded);
+    const idsByCare = { ...previousIdsByCare, [care]: ids };
+    setValue('excludedColonyIds', idsByCare);
+    updateSettings({ roundExcludedColonyIds: idsByCare }).catch(reportSaveError);
   }
 
   function toggleAll(): void {

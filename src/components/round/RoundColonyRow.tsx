@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { StatusLine } from '~/components/colonies/StatusLine';
 import { LabeledTextField } from '~/components/forms/TextField';
 import { AppText } from '~/components/ui/AppText';
 import { ChipButton } from '~/components/ui/ChipButton';
 import { Icon } from '~/components/ui/Icon';
 import { SecondaryText } from '~/components/ui/SecondaryText';
 import { TouchTarget } from '~/components/ui/TouchTarget';
+import { useToday } from '~/hooks/useClock';
+import { useColonyStatus } from '~/hooks/useColonyStatus';
 import { useIsLargeText } from '~/hooks/useIsLargeText';
+import { useSettingsStore } from '~/hooks/useStores';
 import { t } from '~/i18n';
+import { findDiapauseHint } from '~/lib/journal/colonyHints';
 import type { ColonyPlan } from '~/lib/journal/round';
 
 interface RoundColonyRowProps {
@@ -20,9 +25,10 @@ interface RoundColonyRowProps {
 }
 
 function describePlan(
-  { skipReason, feeding, isSelected, isFeedingAdded }: ColonyPlan,
+  { isFounded, skipReason, feeding, isSelected, isFeedingAdded }: ColonyPlan,
   isBackdated: boolean,
 ): string {
+  if (!isFounded) return t('round.notFounded');
   const reasonText =
     skipReason === 'alreadyFed' && isBackdated
       ? t('round.fedThatDay')
@@ -40,23 +46,32 @@ export function RoundColonyRow({
   onToggleColony,
   onToggleFeeding,
 }: RoundColonyRowProps): ReactNode {
-  const { colony, isSelected, skipReason, isFeedingAdded, needsTypedFood } = plan;
+  const { colony, isFounded, isSelected, skipReason, isFeedingAdded, needsTypedFood } = plan;
   const { name } = colony;
   const isLargeText = useIsLargeText();
   const detail = describePlan(plan, isBackdated);
+  const status = useColonyStatus(colony);
+  const hemisphere = useSettingsStore((settings) => settings.hemisphere);
+  const isDiapauseSeason = findDiapauseHint(colony, hemisphere, useToday()) === 'diapauseSeason';
+  const wateringText = isFounded && hasWatering && status?.wateringText;
+  const diapauseText = isFounded && isDiapauseSeason && t('colonies.diapauseSeason');
+  const unselectedIcon = isFounded ? 'ellipse-outline' : 'remove';
 
   return (
     <View className="px-3">
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <TouchTarget
           role="checkbox"
-          label={detail ? `${name}, ${detail}` : name}
+          label={[name, detail, wateringText, diapauseText].filter(Boolean).join(', ')}
           isSelected={isSelected}
+          isDisabled={!isFounded}
+          // A disabled row keeps its contrast, because its text gives the reason.
+          style={{ opacity: 1 }}
           onPress={skipReason && !hasWatering ? onToggleFeeding : onToggleColony}
           className={`flex-row items-center gap-2.5 py-2 ${isLargeText ? 'w-full' : 'flex-1'}`}
         >
           <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            name={isSelected ? 'checkmark-circle' : unselectedIcon}
             color={isSelected ? 'accent' : 'textSecondary'}
             size={26}
           />
@@ -65,6 +80,10 @@ export function RoundColonyRow({
               {name}
             </AppText>
             {detail !== '' && <SecondaryText numberOfLines={3}>{detail}</SecondaryText>}
+            <View className="flex-row flex-wrap gap-x-2">
+              {wateringText && <StatusLine topic="watering" text={wateringText} />}
+              {diapauseText && <StatusLine topic="diapause" text={diapauseText} />}
+            </View>
           </View>
         </TouchTarget>
         {skipReason && hasWatering && isSelected && (

@@ -9,7 +9,7 @@ const roundChoicesSchema = z.object({
   care: z.enum(ROUND_CARES),
   at: entryTimeSchema,
   food: optionalTextSchema,
-  excludedColonyIds: z.array(z.string()),
+  excludedColonyIds: z.record(z.enum(ROUND_CARES), z.array(z.string())),
   addedColonyIds: z.array(z.string()),
   typedFoods: z.record(optionalTextSchema).default({}),
 });

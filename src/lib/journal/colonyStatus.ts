@@ -39,6 +39,15 @@ export function findLastFeeding(journal: Journal, today: Date): EntryOfType<'fee
   return findLatestEntry(omitFutureEntries(journal, today), 'feeding');
 }
 
+/** True for a founding queen of a species outside the catalog, until her first feeding or worker. */
+export function isFoodNeedUnknown(colony: Colony, journal: Journal, today: Date): boolean {
+  return (
+    !findSpecies(colony.speciesId) &&
+    isAwaitingFirstWorkers(colony, omitFutureEntries(journal, today)) &&
+    !findLastFeeding(journal, today)
+  );
+}
+
 export function isFedToday(journal: Journal, today: Date): boolean {
   const feeding = findLastFeeding(journal, today);
   return feeding !== undefined && isSameDay(feeding.at, today);
@@ -60,8 +69,9 @@ function describeLastCare(type: CareType, journal: Journal, today: Date): string
 
 function describeUnfedColony(colony: Colony, journal: Journal, today: Date): string {
   if (needsNoFood(colony, journal, today)) return t('colonies.noFoodNeeded');
-  const isNeedUnknown = !findSpecies(colony.speciesId) && isAwaitingFirstWorkers(colony, journal);
-  return t(isNeedUnknown ? 'colonies.checkFoodNeed' : 'colonies.notFed');
+  return t(
+    isFoodNeedUnknown(colony, journal, today) ? 'colonies.checkFoodNeed' : 'colonies.notFed',
+  );
 }
 
 export function describeColonyStatus(colony: Colony, journal: Journal, today: Date): ColonyStatus {

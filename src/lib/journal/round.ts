@@ -1,8 +1,9 @@
 import type { EntryInput } from '~/lib/forms/entryForm';
+import { toCalendarDate } from '~/lib/time/dates';
 import type { Colony, EntryOfType } from '~/types/records';
-import type { RoundCare } from '~/types/settings';
+import type { RoundCare, Settings } from '~/types/settings';
 
-import { findLastFeeding, isFedToday, needsNoFood } from './colonyStatus';
+import { findLastFeeding, isFedToday, isFoodNeedUnknown, needsNoFood } from './colonyStatus';
 import type { Journal } from './entries';
 
 export interface RoundChoices {
@@ -10,7 +11,7 @@ export interface RoundChoices {
   at: string;
   /** Null defaults to each colony's last food. */
   food: string | null;
-  excludedColonyIds: readonly string[];
+  excludedColonyIds: Settings['roundExcludedColonyIds'];
   /** The colonies that are fed despite a `skipReason`. */
   addedColonyIds: readonly string[];
   /** By colony id, the food typed for an added colony that has no other. */
@@ -18,10 +19,12 @@ export interface RoundChoices {
 }
 
 type Feeding = Pick<EntryOfType<'feeding'>, 'food' | 'amount'>;
-type SkipReason = 'needsNoFood' | 'alreadyFed' | 'noLastFood';
+type SkipReason = 'needsNoFood' | 'unknownFoodNeed' | 'alreadyFed' | 'noLastFood';
 
 export interface ColonyPlan {
   colony: Colony;
+  /** False if `foundedOn` is after the round's date. Such a colony cannot be selected. */
+  isFounded: boolean;
   isSelected: boolean;
   /** Why the round skips this colony's feeding. `isFeedingAdded` overrides it. */
   skipReason: SkipReason | null;
@@ -58,23 +61,26 @@ function findSkipReason(
   if (choices.care === 'watering') return null;
   if (isFedToday(journal, date)) return 'alreadyFed';
   if (needsNoFood(colony, journal, date)) return 'needsNoFood';
+  if (isFoodNeedUnknown(colony, journal, date)) return 'unknownFoodNeed';
   return findDefaultFeeding(journal, choices) ? null : 'noLastFood';
 }
 
 function planColony(colony: Colony, journal: Journal, choices: RoundChoices): ColonyPlan {
-  const { care, excludedColonyIds, addedColonyIds, typedFoods } = choices;
+  const { care, at, excludedColonyIds, addedColonyIds, typedFoods } = choices;
   const skipReason = findSkipReason(colony, journal, choices);
   const isFeedingAdded = skipReason !== null && addedColonyIds.includes(colony.id);
   const isFed = care !== 'watering' && (skipReason === null || isFeedingAdded);
+  const isFounded = colony.foundedOn <= toCalendarDate(new Date(at));
+  const isExcluded = excludedColonyIds[care]?.includes(colony.id);
   // Without a watering, selecting a skipped colony and adding its feeding are the same choice.
-  const isSelected =
-    care === 'feeding' && skipReason ? isFeedingAdded : !excludedColonyIds.includes(colony.id);
+  const isSelected = isFounded && (care === 'feeding' && skipReason ? isFeedingAdded : !isExcluded);
 
   const defaultFeeding = findDefaultFeeding(journal, choices);
   const typedFood = typedFoods[colony.id];
   const typedFeeding = typedFood ? { food: typedFood, amount: null } : null;
   return {
     colony,
+    isFounded,
     isSelected,
     skipReason,
     isFeedingAdded,

@@ -51,7 +51,7 @@ export function RoundScreen({ route }: StackScreenProps<'Round'>): ReactNode {
   });
   const values = useWatch({ control: form.control }) as RoundFormValues;
 
-  const { journals, savedEntries, failures, saveEntries } = useRoundSaving();
+  const { journals, savedEntries, failures, saveEntries, confirmPartialSave } = useRoundSaving();
   const failedIds = listColonyIds(failures);
   const isRetry = failedIds.length > 0;
   const colonies = listColonies(records).filter(({ id }) => !isRetry || failedIds.includes(id));
@@ -59,7 +59,18 @@ export function RoundScreen({ route }: StackScreenProps<'Round'>): ReactNode {
   const selectedCount = plans.filter(({ isSelected }) => isSelected).length;
 
   const hasInput = hasRoundInput(values);
-  const { isWriting, runWrite, closeForm } = useFormExit(hasInput || isRetry);
+  const partialSaveOptions = {
+    discardPrompt: {
+      title: t('round.leaveTitle'),
+      message: t('round.leaveDetail'),
+      confirmLabel: t('round.leave'),
+    },
+    onDiscard: confirmPartialSave,
+  };
+  const { isWriting, runWrite, closeForm } = useFormExit(
+    hasInput || isRetry,
+    savedEntries.length > 0 ? partialSaveOptions : {},
+  );
   // A draft does not know which entries are saved, so a restored one would duplicate them.
   useFormDraft({ draftValues: values }, hasInput && !isAppActive && !isWriting && !isRetry);
 
@@ -111,7 +122,7 @@ export function RoundScreen({ route }: StackScreenProps<'Round'>): ReactNode {
           )}
           <RoundColonyList
             plans={plans}
-            hasWatering={values.care !== 'feeding'}
+            care={values.care}
             isBackdated={values.at !== null && !isSameDay(values.at, today)}
           />
           <EntryDateField />
