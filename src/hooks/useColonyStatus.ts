@@ -1,12 +1,18 @@
+import { t } from '~/i18n';
 import { describeColonyStatus, type ColonyStatus } from '~/lib/journal/colonyStatus';
 import type { Colony } from '~/types/records';
 
 import { useToday } from './useClock';
-import { useIsJournalUnreadable, useJournal } from './useStores';
+import { useIsJournalUnreadable, useIsRestoring, useJournal } from './useStores';
 
 /** Null while the colony's journal is unreadable. */
 export function useColonyStatus(colony: Colony): ColonyStatus | null {
   const today = useToday();
   const journal = useJournal(colony.id);
-  return useIsJournalUnreadable(colony.id) ? null : describeColonyStatus(colony, journal, today);
+  const isRestoring = useIsRestoring();
+  if (useIsJournalUnreadable(colony.id)) return null;
+  if (isRestoring && journal.length === 0) {
+    return { workerText: null, feedingText: t('colonies.restoring'), wateringText: null };
+  }
+  return describeColonyStatus(colony, journal, today);
 }

@@ -69,10 +69,10 @@ describe('species picker', () => {
     expect(getControl('Species, Messor barbarus')).toBeVisible();
   });
 
-  test('stores trimmed text as speciesName', async () => {
+  test('stores text as speciesName, without surplus whitespace', async () => {
     await openEditForm();
 
-    await searchSpecies(' Formica sp. ');
+    await searchSpecies(' Formica   sp. ');
     await pressControl('Use “Formica sp.”');
     await pressControl('Save');
 
@@ -96,6 +96,14 @@ describe('species picker', () => {
       expect(await readStoredColonies()).toMatchObject([{ speciesId, speciesName: null }]);
     },
   );
+
+  test('opens with speciesName as its query', async () => {
+    await openEditForm({ ...colony, speciesId: null, speciesName: 'Formica sp.' });
+
+    await pressControl('Species, Formica sp.');
+
+    expect(screen.getByLabelText('Search species')).toHaveDisplayValue('Formica sp.');
+  });
 
   test('does not offer the whole name of a catalog species as text', async () => {
     await openNewColonyForm();

@@ -168,7 +168,19 @@ describe('hint', () => {
       locale: { regionCode: 'DE', temperatureUnit: 'celsius' },
     });
 
-    expect(screen.getByText('How to rest them at 5–8 °C')).toBeVisible();
+    expect(screen.getByText('How to rest them at 5–\u20608\u00a0°C')).toBeVisible();
+  });
+
+  test.each([
+    ['Founding', null],
+    ['Growing', 9],
+  ])('the diapause hint advises a delay at stage %s with pupae %j', async (stage, pupae) => {
+    jest.setSystemTime(new Date('2026-12-15'));
+    const count = createDatedEntry(colony, 0, { type: 'count', eggs: 12, pupae });
+
+    await launchColonyScreen({ ...colony, stage }, [count]);
+
+    expect(screen.getByText(/^Wait until no pupae are left/)).toBeVisible();
   });
 });
 

@@ -53,10 +53,11 @@ describe('with two counts', () => {
     ]);
   });
 
-  test('has a summary for screen readers', () => {
+  test('has a summary for screen readers only', () => {
     const name = '2 counts, from 5 workers on Jul 1 to 12 workers on Jul 15';
 
     expect(screen.getByRole('img', { name })).toBeVisible();
+    expect(screen.queryByText(name)).toBeNull();
   });
 
   describe.each(['chart-tap', 'chart-drag'])('%s', (testId) => {

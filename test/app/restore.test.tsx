@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createCloudKitStore } from '~/services/cloud/cloudKitStore';
 
 import { FakeCloudKit } from '../../dev/fakes/FakeCloudKit';
-import { advanceTime, launchApp, openColony, pressControl } from '../support/appDriver';
+import { createColony } from '../../dev/recordFactories';
+import { advanceTime, getControl, launchApp, openColony, pressControl } from '../support/appDriver';
 import { SimulatedDevice } from '../support/simulatedDevice';
 
 const LATENCY_MS = 10_000;
@@ -21,8 +22,8 @@ beforeEach(async () => {
   await restartApp();
 });
 
-function restartApp() {
-  return launchApp({ services: { cloudStore: createCloudKitStore(cloudKit) } });
+function restartApp(colonies) {
+  return launchApp({ colonies, services: { cloudStore: createCloudKitStore(cloudKit) } });
 }
 
 function completeRequests(requestCount) {
@@ -43,6 +44,14 @@ test.each([
   await completeRequests(requestCount);
 
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('a colony with an empty journal has the status "Restoring…"', async () => {
+  await completeRequests(1);
+
+  await restartApp([createColony({ name: 'Q2' })]);
+
+  expect(getControl(/^Q2,/)).toHaveTextContent(/Restoring…$/);
 });
 
 test('a stopped restore shows its reason after a restart', async () => {

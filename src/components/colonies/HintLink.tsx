@@ -9,8 +9,14 @@ import { useJournal, useSettingsStore } from '~/hooks/useStores';
 import { usePalette } from '~/hooks/useTheme';
 import { t } from '~/i18n';
 import { findSpecies } from '~/lib/catalog/catalog';
-import { findColonyHint, HINT_SECTIONS, type ColonyHint } from '~/lib/journal/colonyHints';
+import {
+  findColonyHint,
+  HINT_SECTIONS,
+  shouldDelayDiapause,
+  type ColonyHint,
+} from '~/lib/journal/colonyHints';
 import { formatTemperatureRange } from '~/lib/sheet/formatting';
+import { preventQuantityLineBreaks } from '~/lib/text/preventQuantityLineBreaks';
 import { useStackNavigation } from '~/navigation/routes';
 import { TONES, type Tone } from '~/theme/tones';
 import type { Colony } from '~/types/records';
@@ -28,16 +34,21 @@ export function HintLink({ colony }: { colony: Colony }): ReactNode {
   const palette = usePalette();
   const hemisphere = useSettingsStore((settings) => settings.hemisphere);
   const unit = useSettingsStore((settings) => settings.temperatureUnit);
-  const hint = findColonyHint(colony, useJournal(colony.id), hemisphere, useToday());
+  const journal = useJournal(colony.id);
+  const today = useToday();
+  const hint = findColonyHint(colony, journal, hemisphere, today);
   if (hint === null) return null;
 
   const { icon, tone } = HINT_STYLES[hint];
   const { foreground, background } = TONES[tone];
   const diapauseTempC = findSpecies(colony.speciesId)?.diapauseTempC;
   const title = t(`colonies.hint.${hint}.title`);
-  const detail = t(`colonies.hint.${hint}.detail`, {
-    diapauseTemperature: diapauseTempC && formatTemperatureRange(diapauseTempC, unit),
-  });
+  const detail =
+    hint === 'diapauseSeason' && shouldDelayDiapause(colony, journal, today)
+      ? t('colonies.hint.diapauseSeason.delayDetail')
+      : t(`colonies.hint.${hint}.detail`, {
+          diapauseTemperature: diapauseTempC && formatTemperatureRange(diapauseTempC, unit),
+        });
 
   return (
     <TouchTarget
@@ -52,7 +63,7 @@ export function HintLink({ colony }: { colony: Colony }): ReactNode {
         <AppText variant="secondaryLabel" color={foreground}>
           {title}
         </AppText>
-        <AppText variant="secondary">{detail}</AppText>
+        <AppText variant="secondary">{preventQuantityLineBreaks(detail)}</AppText>
       </View>
       <Icon name="chevron-forward" color={foreground} size={16} />
     </TouchTarget>

@@ -52,7 +52,11 @@ export function SpeciesField(): ReactNode {
         <Icon name="chevron-forward" color="textSecondary" size={16} />
       </TouchTarget>
       {isPickerOpen && (
-        <SpeciesPicker onSelect={selectSpecies} onClose={() => setIsPickerOpen(false)} />
+        <SpeciesPicker
+          initialQuery={speciesName ?? ''}
+          onSelect={selectSpecies}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </FieldFrame>
   );

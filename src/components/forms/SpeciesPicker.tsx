@@ -6,9 +6,9 @@ import { CatalogList } from '~/components/catalog/CatalogList';
 import { CatalogSearchInput } from '~/components/catalog/CatalogSearchInput';
 import { SpeciesThumbnail } from '~/components/catalog/SpeciesThumbnail';
 import { AppText } from '~/components/ui/AppText';
+import { Button } from '~/components/ui/Button';
 import { Divider } from '~/components/ui/Divider';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { IconDisc } from '~/components/ui/IconDisc';
 import { ModalLayer } from '~/components/ui/ModalLayer';
 import { RoundButton } from '~/components/ui/RoundButton';
 import { MAX_HEADER_FONT_SCALE } from '~/components/ui/Screen';
@@ -18,8 +18,10 @@ import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { t } from '~/i18n';
 import { searchCatalog } from '~/lib/catalog/searchCatalog';
 import { isCustomSpeciesName, speciesNameSchema, type SpeciesChoice } from '~/lib/forms/colonyForm';
+import { collapseWhitespace } from '~/lib/text/collapseWhitespace';
 
 interface SpeciesPickerProps {
+  initialQuery: string;
   onSelect(choice: SpeciesChoice): void;
   onClose(): void;
 }
@@ -41,38 +43,37 @@ function UnknownSpeciesRow({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-function CustomSpeciesRow({ name, onPress }: { name: string; onPress(): void }): ReactNode {
-  const isLargeText = useIsLargeText();
-  const label = t('forms.useCustomSpecies', { name });
+interface CustomSpeciesRowProps {
+  name: string;
+  isPrimary: boolean;
+  onPress(): void;
+}
+
+function CustomSpeciesRow({ name, isPrimary, onPress }: CustomSpeciesRowProps): ReactNode {
   const error = speciesNameSchema.safeParse(name).error?.issues[0].message;
   return (
-    <View className="border-b border-border bg-surface">
-      <TouchTarget
-        label={label}
-        isDisabled={error !== undefined}
-        onPress={onPress}
-        className="flex-row items-center gap-3 px-4 py-2.5"
-      >
-        {!isLargeText && <IconDisc icon="add" tone="accent" />}
-        <AppText variant="label" color="accent" className="flex-1" numberOfLines={3}>
-          {label}
-        </AppText>
-      </TouchTarget>
+    <View className="border-b border-border bg-surface px-4 py-2.5">
       {error !== undefined && (
-        <SecondaryText color="danger" className="px-4 pb-2.5">
+        <SecondaryText color="danger" className="pb-2">
           {error}
         </SecondaryText>
       )}
+      <Button
+        label={t('forms.useCustomSpecies', { name })}
+        tone={isPrimary ? 'primary' : 'accent'}
+        isDisabled={error !== undefined}
+        onPress={onPress}
+      />
     </View>
   );
 }
 
-export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactNode {
-  const [query, setQuery] = useState('');
+export function SpeciesPicker({ initialQuery, onSelect, onClose }: SpeciesPickerProps): ReactNode {
+  const [query, setQuery] = useState(initialQuery);
   const { top, bottom } = useSafeAreaInsets();
   const result = searchCatalog(query);
   const hasUnknownRow = query.trim() === '' || (result.isApproximate && result.matches.length > 0);
-  const customName = query.trim();
+  const customName = collapseWhitespace(query);
   const selectUnknown = (): void => onSelect({ speciesId: null, speciesName: null });
   const selectCustom = (): void => onSelect({ speciesId: null, speciesName: customName });
 
@@ -105,7 +106,11 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
           header={
             <>
               {isCustomSpeciesName(customName) && (
-                <CustomSpeciesRow name={customName} onPress={selectCustom} />
+                <CustomSpeciesRow
+                  name={customName}
+                  isPrimary={result.matches.length === 0}
+                  onPress={selectCustom}
+                />
               )}
               {hasUnknownRow && <UnknownSpeciesRow onPress={selectUnknown} />}
             </>
@@ -115,7 +120,7 @@ export function SpeciesPicker({ onSelect, onClose }: SpeciesPickerProps): ReactN
               illustration="no-results"
               title={t('catalog.noMatch')}
               actionLabel={t('forms.useUnknown')}
-              actionTone="accent"
+              actionTone="plain"
               onAction={selectUnknown}
             />
           }

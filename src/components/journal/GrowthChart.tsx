@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AxisLabel, MAX_AXIS_FONT_SCALE } from '~/components/ui/AxisLabel';
-import { SecondaryText } from '~/components/ui/SecondaryText';
 import { useScreenWidth } from '~/hooks/useScreenWidth';
 import { buildChartLayout, findNearestIndex } from '~/lib/journal/growthChart';
 import type { WorkerCount } from '~/lib/journal/workerCounts';
@@ -12,11 +11,13 @@ import { CARD_INSET, SCREEN_GUTTER } from '~/theme/layout';
 import { GrowthPlot } from './GrowthPlot';
 
 const PLOT_HEIGHT = 140;
+const SINGLE_COUNT_PLOT_HEIGHT = 60;
 /** In points. A touch that first moves this far sideways selects; vertically, it scrolls. */
 const DRAG_THRESHOLD = 8;
 
 interface GrowthChartProps {
   counts: WorkerCount[];
+  /** The accessibility label. */
   summary: string;
   highlightedIndex: number;
   /** `isHeld` is true while the touch continues. */
@@ -31,9 +32,10 @@ export function GrowthChart({
 }: GrowthChartProps): ReactNode {
   const width = useScreenWidth() - 2 * (SCREEN_GUTTER + CARD_INSET);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+  const height = counts.length === 1 ? SINGLE_COUNT_PLOT_HEIGHT : PLOT_HEIGHT;
   const layout = useMemo(
-    () => buildChartLayout(counts, { width, height: PLOT_HEIGHT, fontScale }),
-    [counts, width, fontScale],
+    () => buildChartLayout(counts, { width, height, fontScale }),
+    [counts, width, height, fontScale],
   );
 
   function selectNearestCount(x: number, isHeld: boolean): void {
@@ -54,7 +56,7 @@ export function GrowthChart({
     .onStart(({ x }) => selectNearestCount(x, false));
 
   return (
-    <View accessible role="img" aria-label={summary} className="gap-2">
+    <View accessible role="img" aria-label={summary}>
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           testID="growth-chart"
@@ -74,7 +76,6 @@ export function GrowthChart({
           ))}
         </View>
       </GestureDetector>
-      <SecondaryText>{summary}</SecondaryText>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ILLUSTRATIONS } from '~/generated/images';
 
@@ -8,16 +8,14 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { SecondaryText } from './SecondaryText';
 
-/** In a shorter window, the full-size illustration moves the button outside the viewport. */
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
-
 interface EmptyStateProps {
   illustration: 'no-colonies' | 'empty-chamber' | 'no-results' | 'empty-journal' | 'error';
   title: string;
   detail?: string;
   actionLabel: string;
-  /** `accent` is for a screen that has a primary button of its own. */
-  actionTone?: 'primary' | 'accent';
+  /** `accent` and `plain` are for a screen that has a primary button of its own. */
+  actionTone?: 'primary' | 'accent' | 'plain';
+  isCompact?: boolean;
   onAction(): void;
 }
 
@@ -27,9 +25,9 @@ export function EmptyState({
   detail,
   actionLabel,
   actionTone,
+  isCompact = false,
   onAction,
 }: EmptyStateProps): ReactNode {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <View className={`items-center px-4 ${isCompact ? 'gap-2 py-2' : 'gap-3 py-6'}`}>
       <Illustration

@@ -30,6 +30,7 @@ export const colonies = {
     diapauseSeason: {
       title: 'Usual diapause season',
       detail: 'How to rest them at {{diapauseTemperature}}',
+      delayDetail: 'Wait until no pupae are left before cooling them',
     },
     firstWorkers: {
       title: 'The first workers are here',
@@ -44,6 +45,7 @@ export const colonies = {
       detail: 'How to prepare them for {{diapauseTemperature}}',
     },
   },
+  restoring: 'Restoring…',
   journalUnreadable: 'Journal could not be read',
   foundedOn: 'Founded {{date}}',
   foundedToday: 'Founded today',

@@ -67,7 +67,7 @@ export const backup = {
     stopped: 'Restore paused',
     retrying: 'Trying again…',
     found: 'Your colonies are still in iCloud.',
-    listing: 'Found your backup. Looking through it…',
+    listing: 'Reading your backup…',
     progress: {
       records: '{{doneCount, number}} of {{totalCount, number}} colonies and entries',
       photos: '{{doneCount, number}} of {{totalCount, number}} photos',

@@ -4,7 +4,7 @@ import type { Colony } from '~/types/records';
 import type { Hemisphere } from '~/types/time';
 
 import { findSpeciesName } from './colonies';
-import { omitFutureEntries, type Journal } from './entries';
+import { findLatestEntry, omitFutureEntries, type Journal } from './entries';
 import { isWorkerCount } from './workerCounts';
 
 type DiapauseHint = 'diapauseSeason' | 'diapauseNextMonth';
@@ -32,6 +32,12 @@ export function findDiapauseHint(
     colony.stage !== 'Founding' &&
     species.diapauseMonths.includes((northernMonth % 12) + 1);
   return needsPreparation ? 'diapauseNextMonth' : null;
+}
+
+/** True at stage Founding, or if the last count has `pupae` above 0. */
+export function shouldDelayDiapause(colony: Colony, journal: Journal, today: Date): boolean {
+  const lastCount = findLatestEntry(omitFutureEntries(journal, today), 'count');
+  return colony.stage === 'Founding' || Boolean(lastCount?.pupae);
 }
 
 /** The applicable hint with the highest priority. */

@@ -32,14 +32,24 @@ test.each([
   [2, ['0', '1', '2']],
   [212, ['0', '100', '200', '300']],
   [1_000_000, ['0', '500,000', '1,000,000']],
-])('a count of %i has the worker ticks %j', (workers, expectedLabels) => {
+])('a maximum count of %i has the worker ticks %j', (workers, expectedLabels) => {
+  expect(
+    listLabels(buildLayout([START_TIME, 0], [START_TIME + HOUR_MS, workers]).workerTicks),
+  ).toEqual(expectedLabels);
+});
+
+test.each([
+  [1, ['0', '2']],
+  [5, ['0', '10']],
+  [100, ['0', '200']],
+])('a single count of %i is between the worker ticks %j', (workers, expectedLabels) => {
   expect(listLabels(buildLayout([START_TIME, workers]).workerTicks)).toEqual(expectedLabels);
 });
 
 describe('for any worker count', () => {
   const layouts = fc
     .sample(fc.oneof(fc.nat(20), fc.nat(1_000_000)), { seed: 1, numRuns: 500 })
-    .map((workers) => buildLayout([START_TIME, workers]));
+    .map((workers) => buildLayout([START_TIME, workers], [START_TIME + HOUR_MS, 0]));
 
   test('there are two to six worker ticks', () => {
     for (const { workerTicks } of layouts) expect([2, 3, 4, 5, 6]).toContain(workerTicks.length);

@@ -81,8 +81,10 @@ function buildTimeTicks(scale: ScaleTime<number, number>, size: ChartSize): Char
 export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize): ChartLayout {
   const labelHeight = TYPE_STYLES.tick.lineHeight * size.fontScale;
   const maxWorkers = counts.reduce((maximum, count) => Math.max(maximum, count.workers), 1);
+  // A single count is drawn between two grid lines, near the middle.
+  const isSingleCount = counts.length === 1;
   const workerScale = scaleLinear()
-    .domain([0, maxWorkers])
+    .domain([0, isSingleCount ? 2 * maxWorkers : maxWorkers])
     .nice(WORKER_TICK_COUNT)
     .range([size.height - PLOT_PADDING, PLOT_PADDING]);
   const labelWidth =
@@ -97,14 +99,12 @@ export function buildChartLayout(counts: readonly WorkerCount[], size: ChartSize
     y: workerScale(workers),
   }));
   const linePath = `M${points.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}`;
-  const workerTicks = workerScale
-    .ticks(WORKER_TICK_COUNT)
-    .filter(Number.isInteger)
-    .map((workers) => ({
-      position: workerScale(workers),
-      label: formatInteger(workers),
-      frame: { left: 0, top: workerScale(workers) - labelHeight / 2, width: labelWidth },
-    }));
+  const tickValues = isSingleCount ? workerScale.domain() : workerScale.ticks(WORKER_TICK_COUNT);
+  const workerTicks = tickValues.filter(Number.isInteger).map((workers) => ({
+    position: workerScale(workers),
+    label: formatInteger(workers),
+    frame: { left: 0, top: workerScale(workers) - labelHeight / 2, width: labelWidth },
+  }));
 
   return {
     points,

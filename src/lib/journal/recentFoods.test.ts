@@ -21,6 +21,12 @@ test.each([
     ['Sugar water', 'Cricket', 'Seeds'],
   ],
   [['Seeds (chia, poppy), 0,5 ml honey'], ['Seeds (chia, poppy)', '0,5 ml honey']],
+  [['Honey,2 flies'], ['Honey', '2 flies']],
+  [['Flies x2,Honey'], ['Flies x2', 'Honey']],
+  [['Honey; Cricket'], ['Honey', 'Cricket']],
+  [['Honey\u060c Cricket'], ['Honey', 'Cricket']],
+  [['蜂蜜、2匹，种子'], ['蜂蜜', '2匹', '种子']],
+  [['Sugar   water', 'Sugar water'], ['Sugar water']],
 ])('the feedings %j give the single foods %j', (foods, expectedFoods) => {
   expect(listRecentFoods([], createJournal(...foods))).toEqual(expectedFoods);
 });

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '~/lib/text/collapseWhitespace';
+
 import { listEntries, sortJournal, type Journal } from './entries';
 
 const MAX_FOOD_COUNT = 8;
@@ -5,13 +7,15 @@ const MAX_FOOD_COUNT = 8;
 const OWN_RECORD_COUNT = 60;
 const OTHER_RECORD_COUNT = 10;
 
-// A comma, except a decimal one ("0,5 ml") or one in parentheses ("Seeds (chia, poppy)").
-const FOOD_SEPARATOR_PATTERN = /[,，、](?!\d)(?![^(]*\))/;
+// A Latin, Arabic or CJK semicolon or comma, except a comma between two digits ("0,5 ml") and any
+// separator in parentheses ("Seeds (chia, poppy)").
+const FOOD_SEPARATOR_PATTERN =
+  /(?:[;\u061b；]|(?<!\d)[,\u060c，、]|[,\u060c，、](?!\d))(?![^(]*\))/;
 
 function splitFoods(foodList: string): string[] {
   return foodList
     .split(FOOD_SEPARATOR_PATTERN)
-    .map((food) => food.trim())
+    .map(collapseWhitespace)
     .filter((food) => food !== '');
 }
 

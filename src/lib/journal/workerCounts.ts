@@ -41,7 +41,7 @@ export function describeLastChange(counts: readonly WorkerCount[], today: Date):
     : t('chart.changeSinceDate', { change, date: formatShortDate(new Date(previous.time), today) });
 }
 
-/** The sentence under the chart. `counts` is not empty. */
+/** The chart's accessibility label. `counts` is not empty. */
 export function summarizeGrowth(counts: readonly WorkerCount[], today: Date): string {
   const [first, last] = [counts[0], counts[counts.length - 1]].map(({ workers, time }) =>
     t('chart.countOnDate', {

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, useWindowDimensions } from 'react-native';
 
 import { ColonyCard } from '~/components/colonies/ColonyCard';
 import { LoadFailureNotice } from '~/components/colonies/LoadFailureNotice';
@@ -30,6 +30,9 @@ function useStageFilter(colonyCount: number): [Stage | null, (stage: Stage | nul
   return [stage, setStage];
 }
 
+/** In a shorter window, the nest panel moves a full-size empty state's button outside the viewport. */
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+
 export function ColoniesScreen(): ReactNode {
   const navigation = useStackNavigation();
   const records = useColonyStore((state) => state.records);
@@ -45,10 +48,12 @@ export function ColoniesScreen(): ReactNode {
   const canLogRound = colonies.filter(isActiveColony).length >= MIN_ROUND_COLONY_COUNT;
   const addColony = (): void => navigation.navigate('ColonyForm', {});
 
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const emptyState =
     stage === null ? (
       <EmptyState
         illustration="no-colonies"
+        isCompact={isCompact}
         title={t('colonies.empty')}
         actionLabel={t('colonies.addFirst')}
         onAction={addColony}
@@ -56,6 +61,7 @@ export function ColoniesScreen(): ReactNode {
     ) : (
       <EmptyState
         illustration="empty-chamber"
+        isCompact={isCompact}
         title={t('colonies.emptyStage', {
           stage: t(`colonies.stage.${stage}`).toLowerCase(),
         })}
