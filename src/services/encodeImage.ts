@@ -1,12 +1,9 @@
 import { ImageManipulator, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
 
-export interface PixelSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '~/types/geometry';
 
 /** Scales the size down, if necessary, so that its longer side is at most `maxDimension`. */
-export function limitImageSize({ width, height }: PixelSize, maxDimension: number): PixelSize {
+export function limitImageSize({ width, height }: Size, maxDimension: number): Size {
   const scale = Math.min(1, maxDimension / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),
@@ -17,7 +14,7 @@ export function limitImageSize({ width, height }: PixelSize, maxDimension: numbe
 /** Passes the decoded, optionally resized bitmap to `task`, then releases its native memory. */
 export async function runWithBitmap<T>(
   source: string | ImageRef,
-  size: PixelSize | null,
+  size: Size | null,
   task: (bitmap: ImageRef) => Promise<T>,
 ): Promise<T> {
   const context = ImageManipulator.manipulate(source);
@@ -33,7 +30,7 @@ export async function runWithBitmap<T>(
 /** Writes `source` at `size` to a new cache file without metadata, and resolves to its URI. */
 export function encodeImage(
   source: string | ImageRef,
-  size: PixelSize,
+  size: Size,
   options: SaveOptions,
 ): Promise<string> {
   return runWithBitmap(source, size, async (bitmap) => (await bitmap.saveAsync(options)).uri);

@@ -76,7 +76,7 @@ describe('tip jar', () => {
 
   describe.each([
     ['ok', 'Thank you for supporting Nanitic!', ['tip_purchased']],
-    ['cancelled', 'Tip cancelled', []],
+    ['cancelled', 'Tip canceled', []],
     ['failed', 'The tip did not go through', []],
     ['pending', 'Your tip is awaiting approval', []],
   ])('the result "%s"', (result, expectedMessage, expectedEvents) => {

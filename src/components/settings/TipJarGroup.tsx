@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Divided } from '~/components/ui/Divider';
+import { DividedList } from '~/components/ui/Divider';
 import { GroupRow } from '~/components/ui/GroupRow';
 import type { IconName } from '~/components/ui/Icon';
 import { RowGroup } from '~/components/ui/RowGroup';
@@ -37,7 +37,7 @@ function TipTierRows({ tipStore }: { tipStore: TipStore }): ReactNode {
     );
   }
   return (
-    <Divided>
+    <DividedList>
       {tiers.map(({ id, displayPrice }) => (
         <GroupRow
           key={id}
@@ -61,7 +61,7 @@ function TipTierRows({ tipStore }: { tipStore: TipStore }): ReactNode {
           }
         />
       ))}
-    </Divided>
+    </DividedList>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '~/components/ui/AppText';
-import { Divided } from '~/components/ui/Divider';
+import { DividedList } from '~/components/ui/Divider';
 import { StepList } from '~/components/ui/StepList';
 import type { SheetModel, TextSection } from '~/lib/sheet/sheetModel';
 
@@ -32,7 +32,7 @@ export function FoundingStepsCard({ title, steps }: SheetModel['foundingSteps'])
 export function LifespanCard({ title, rows }: SheetModel['lifespans']): ReactNode {
   return (
     <SheetCard title={title}>
-      <Divided>
+      <DividedList>
         {rows.map(({ caste, value }) => (
           <View key={caste} accessible className="flex-row flex-wrap justify-between gap-x-3">
             <AppText>{caste}</AppText>
@@ -41,7 +41,7 @@ export function LifespanCard({ title, rows }: SheetModel['lifespans']): ReactNod
             </AppText>
           </View>
         ))}
-      </Divided>
+      </DividedList>
     </SheetCard>
   );
 }

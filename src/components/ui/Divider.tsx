@@ -6,7 +6,7 @@ export function Divider(): ReactNode {
 }
 
 /** Puts a divider between each two children. */
-export function Divided({ children }: { children: ReactNode }): ReactNode {
+export function DividedList({ children }: { children: ReactNode }): ReactNode {
   return Children.toArray(children).map((child, index) => (
     <Fragment key={index}>
       {index > 0 && <Divider />}

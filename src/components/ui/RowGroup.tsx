@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Caption } from './Caption';
 import { CARD_CLASSES } from './Card';
-import { Divided } from './Divider';
+import { DividedList } from './Divider';
 import { SecondaryText } from './SecondaryText';
 
 interface RowGroupProps {
@@ -17,7 +17,7 @@ export function RowGroup({ title, footer, children }: RowGroupProps): ReactNode 
     <View className="gap-2">
       <Caption className="px-1">{title}</Caption>
       <View className={CARD_CLASSES}>
-        <Divided>{children}</Divided>
+        <DividedList>{children}</DividedList>
       </View>
       {footer !== undefined && <SecondaryText className="px-1">{footer}</SecondaryText>}
     </View>

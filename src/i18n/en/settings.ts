@@ -85,7 +85,7 @@ export const tips = {
   unsupported: 'Tips are not available on this device',
   result: {
     ok: 'Thank you for supporting Nanitic!',
-    cancelled: 'Tip cancelled',
+    cancelled: 'Tip canceled',
     failed: 'The tip did not go through',
     pending: 'Your tip is awaiting approval',
   },

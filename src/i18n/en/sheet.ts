@@ -134,8 +134,6 @@ export const share = {
     pdf: 'Two pages to print. The first works alone as a handout.',
   },
   preview: { image: 'Preview of the image', pdf: 'Preview of the two pages' },
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   note: { label: 'Your note', placeholder: 'Your name or contact details', clear: 'Clear note' },
   action: { image: 'Share image', pdf: 'Share PDF' },
   progress: { image: 'Creating image…', pdf: 'Creating PDF…' },
